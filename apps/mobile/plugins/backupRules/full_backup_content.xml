@@ -1,0 +1,7 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The rules of data_extraction_rules.xml for Android 11 and earlier. -->
+<full-backup-content>
+  <include domain="file" path="SQLite/" />
+  <include domain="file" path="mmkv/" />
+  <include domain="file" path="photos/" requireFlags="deviceToDeviceTransfer" />
+</full-backup-content>
