@@ -1,0 +1,68 @@
+import type { DatabaseConnection, SqliteOrm } from '../services/databaseDriver';
+import { createEmitter, type Unsubscribe } from '../services/subscription';
+
+/** Accepted by queries, so that they run both inside and outside a transaction. */
+export type DatabaseReader = Pick<SqliteOrm, 'select' | 'selectDistinct'>;
+
+export type Transaction = DatabaseReader & Pick<SqliteOrm, 'insert' | 'update' | 'delete'>;
+
+export interface AppDatabase extends DatabaseReader {
+  /**
+   * The only way to change rows: runs the synchronous `change` in a transaction, then notifies
+   * the subscribers of every window. A nested call joins the outer transaction.
+   */
+  write<Result>(change: (transaction: Transaction) => Result): Result;
+  /** Increases with each committed write. */
+  getRevision(): number;
+  subscribe: (listener: () => void) => Unsubscribe;
+  /** Rewrites the file and empties the write-ahead log, so that no deleted text remains. */
+  purgeDeletedContent(): void;
+}
+
+export function createAppDatabase(connection: DatabaseConnection): AppDatabase {
+  const { orm } = connection;
+  const changes = createEmitter();
+  let revision = 0;
+  let isInTransaction = false;
+
+  function runTransaction<Result>(change: (transaction: Transaction) => Result): Result {
+    connection.execute('BEGIN IMMEDIATE');
+    isInTransaction = true;
+    try {
+      const result = change(orm);
+      connection.execute('COMMIT');
+      return result;
+    } catch (error) {
+      rollBack(connection);
+      throw error;
+    } finally {
+      isInTransaction = false;
+    }
+  }
+
+  return {
+    select: orm.select.bind(orm),
+    selectDistinct: orm.selectDistinct.bind(orm),
+    write(change) {
+      if (isInTransaction) return change(orm);
+      const result = runTransaction(change);
+      revision += 1;
+      changes.emit();
+      return result;
+    },
+    getRevision: () => revision,
+    subscribe: changes.subscribe,
+    purgeDeletedContent() {
+      connection.execute('VACUUM');
+      connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
+    },
+  };
+}
+
+function rollBack(connection: DatabaseConnection): void {
+  try {
+    connection.execute('ROLLBACK');
+  } catch {
+    // On a full disk SQLite has already rolled back. The caller needs that error, not this one.
+  }
+}

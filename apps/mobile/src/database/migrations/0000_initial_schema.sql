@@ -1,0 +1,43 @@
+CREATE TABLE `care_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`duration_sec` integer NOT NULL,
+	`brushed` integer NOT NULL,
+	`interdental` integer NOT NULL,
+	`rinsed` integer,
+	`status` text NOT NULL,
+	`is_manual` integer NOT NULL,
+	`is_health_write_pending` integer NOT NULL,
+	`health_written` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `care_sessions_date` ON `care_sessions` (`local_date`,`started_at`);--> statement-breakpoint
+CREATE TABLE `readings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`photo_id` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`photo_id`) REFERENCES `photo_entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `readings_photo` ON `readings` (`photo_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `photo_entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`taken_at` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`photo_view` text NOT NULL,
+	`local_uri` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`note` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photo_entries_order` ON `photo_entries` (`taken_at`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photo_entries_view` ON `photo_entries` (`photo_view`,`taken_at`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photo_entries_date` ON `photo_entries` (`local_date`);

@@ -1,0 +1,6 @@
+export type HapticPattern = 'selection' | 'impact' | 'success';
+
+export interface Haptics {
+  /** Best effort: never throws, since no action depends on the vibration. */
+  playHaptic(pattern: HapticPattern): void;
+}
