@@ -1,0 +1,205 @@
+/** Matches up to `maxWordCount` words within one clause, none of them negation or `excludedTerms`. */
+function matchGap(maxWordCount: number, excludedTerms?: string): string {
+  const exclusions = excludedTerms ? `NOT|but|${excludedTerms}` : 'NOT|but';
+  return ` (?:(?!(?:${exclusions}) )\\w+ ){0,${maxWordCount}}`;
+}
+
+function matchSequence(
+  first: string,
+  second: string,
+  maxWordCount: number,
+  excludedTerms?: string,
+): string {
+  return `(?:${first})${matchGap(maxWordCount, excludedTerms)}(?:${second})`;
+}
+
+function matchNear(
+  first: string,
+  second: string,
+  maxWordCount: number,
+  excludedTerms?: string,
+): string {
+  return `${matchSequence(first, second, maxWordCount, excludedTerms)}|${matchSequence(second, first, maxWordCount, excludedTerms)}`;
+}
+
+/** Swollen gums are routine, so swelling counts for `site` only with no gum between the two. */
+function matchSwellingAt(site: string): string {
+  return [
+    matchSequence(site, 'SWELLING(?! GUM)', 6, 'GUM'),
+    matchSequence('SWELLING', site, 7, 'GUM|and'),
+    `SWELLING (?:\\w+ ){1,3}and (?:my )?(?:${site})(?! (?:is |are )?PAIN)`,
+  ].join('|');
+}
+
+function compilePattern(...alternatives: string[]): RegExp {
+  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
+}
+
+const LESION = 'LUMP|PATCH|RED_PATCH|ULCER';
+
+/** Patterns over the output of `normalizeSymptomText`. Rules combine them into urgent symptoms. */
+const PATTERN_BY_FINDING = {
+  troubleBreathingOrSwallowing: compilePattern(
+    matchSequence('DIFFICULTY', 'BREATHE|SWALLOW', 4, 'RESTORATION|can'),
+    matchSequence('BREATHE|SWALLOW', 'DIFFICULTY|hard', 3, 'and'),
+    'NOT BREATHE',
+    'THROAT_CLOSING',
+  ),
+  troubleSpeaking: compilePattern(matchNear('DIFFICULTY', 'SPEAK', 3), 'slurr\\w+', 'muffled'),
+  painfulSwallowing: compilePattern(matchNear('PAIN', 'SWALLOW', 3), 'drooling', 'choking'),
+  troubleOpeningMouth: compilePattern(
+    matchSequence('DIFFICULTY|PAIN to', `open(?:ing)?${matchGap(2)}(?:MOUTH|JAW|wide)`, 3),
+    matchSequence('MOUTH|JAW', `(?:DIFFICULTY|NOT|only)${matchGap(1)}open(?:s|ing)?`, 4),
+  ),
+  lockedJaw: compilePattern(
+    matchNear('JAW', 'locked|stuck (?:shut|open|closed)', 2),
+    'lockjaw|trismus',
+    'DIFFICULTY (?:even )?open (?:my|his|her) (?:MOUTH|JAW)(?! wide| enough)',
+  ),
+
+  swelling: compilePattern('SWELLING'),
+  eyeOrNeckSwelling: compilePattern(
+    matchSwellingAt('EYE|NECK'),
+    'SWELLING[^.]{0,60} GROWING (?:\\w+ ){0,3}(?:EYE|NECK)',
+    'EYE (?:is )?(?:closing|shut)',
+  ),
+  faceSwelling: compilePattern(
+    matchSwellingAt('FACE|JAW'),
+    'FACE (?:is|looks|has gone) (?:\\w+ )?(?:LARGE|lopsided)',
+  ),
+  majorMouthSwelling: compilePattern(
+    matchSwellingAt('TONGUE|floor of (?:my |the )?MOUTH'),
+    matchNear('(?:LARGE|SEVERE|lots? of|very|really) SWELLING(?! GUM)', 'MOUTH', 4, 'GUM'),
+  ),
+  eyeSymptom: compilePattern('VISION_CHANGE', matchNear('EYE', 'PAIN', 3, 'and')),
+
+  abscess: compilePattern(
+    'ABSCESS',
+    matchNear('PIMPLE', 'GUM', 5),
+    matchNear('INFECTION', 'TOOTH|GROWING|root canal', 3),
+    matchNear('yellow|green|smelly|FOUL_TASTE', 'DISCHARGE', 3),
+  ),
+  infection: compilePattern('INFECTION|DISCHARGE'),
+  fever: compilePattern('FEVER'),
+  foulTaste: compilePattern('FOUL_TASTE'),
+
+  pain: compilePattern('PAIN|AGONY'),
+  dentalPain: compilePattern(
+    matchNear('PAIN|AGONY', 'TOOTH|GUM|JAW|MOUTH|FACE|RESTORATION|root canal', 6),
+  ),
+  severePain: compilePattern(
+    'AGONY',
+    matchSequence('SEVERE', 'PAIN', 2, 'and|at|about'),
+    matchSequence('PAIN', 'SEVERE', 4, 'and|FOUL_TASTE'),
+    'PAIN (?:\\w+ ){0,2}UNSTOPPABLE',
+  ),
+  ineffectivePainkiller: compilePattern(
+    matchSequence('PAINKILLER', 'INEFFECTIVE|UNSTOPPABLE|still (?:in )?PAIN', 6),
+    matchSequence(
+      'PAINKILLER',
+      '(?:but|,) (?:\\w+ ){0,3}(?:INEFFECTIVE|NO_RELIEF|still (?:in )?PAIN)',
+      5,
+    ),
+    matchSequence('INEFFECTIVE|despite|even (?:with|after|on)|PERSISTENT with', 'PAINKILLER', 3),
+    'NOT PAINKILLER (?:\\w+ )?(?:help|work|touch)\\w*',
+  ),
+  unrelievedOrDisruptive: compilePattern('NO_RELIEF|DISRUPTION'),
+  worsening: compilePattern('WORSENING|GROWING'),
+
+  bleeding: compilePattern('BLEEDING'),
+  heavyBleeding: compilePattern(
+    matchNear('BLEEDING', 'UNSTOPPABLE', 7),
+    matchNear('BLEEDING', 'HEAVY', 4, 'smoker|brush\\w*'),
+    'BLEEDING (?:\\w+ ){0,8}(?:[.,]|but) (?:and |it |its |i |just |still |that )*UNSTOPPABLE',
+    'SEVERE BLEEDING|BLEEDING (?:is )?(?:SEVERE|everywhere)',
+    matchSequence(
+      'BLEEDING',
+      '(?:hours?|hrs|all (?:night|day)|[2-9]\\d min\\w*)(?! ago)',
+      5,
+      'brush\\w*',
+    ),
+    'HEAVY (?:\\w+ ){0,3}(?:gauze|towels?)',
+  ),
+  continuedBleeding: compilePattern(
+    matchSequence('still|keeps?|kept|continu\\w+|started', 'BLEEDING|DISCHARGE', 2),
+    matchSequence('BLEEDING', 'again|continu\\w+|PERSISTENT|since|days', 3),
+  ),
+
+  trauma: compilePattern('TRAUMA|INJURY|KNOCK'),
+  faceOrJawInjury: compilePattern(
+    matchNear('BROKEN|SHATTERED', 'JAW', 3, 'TOOTH|RESTORATION|and|when|clicks?'),
+    matchNear('(?:SEVERE|LARGE|bad) (?:\\w+ )?INJURY|SHATTERED', 'FACE|JAW|MOUTH', 3, 'TOOTH'),
+    matchNear('INJURY', 'FACE|JAW', 3),
+    matchSequence('TRAUMA', 'FACE|JAW', 5, 'TOOTH|and'),
+    '(?:FACE|JAW) (?:\\w+ ){0,3}TRAUMA',
+  ),
+  misalignedJaw: compilePattern(
+    '(?:NOT|DIFFICULTY) (?:\\w+ )?(?:line up|meet|close|fit together|move (?:my )?JAW)',
+    'out of place',
+    'JAW (?:\\w+ ){0,2}(?:crooked|SWELLING)',
+  ),
+  concussionSign: compilePattern('FAINTED|VOMITING|VISION_CHANGE|dizzy|confused|drowsy'),
+
+  knockedOutTooth: compilePattern(
+    matchNear('KNOCKED_OUT', 'TOOTH', 5, 'BABY_TOOTH|RESTORATION'),
+    `(?:KNOCK|TRAUMA)${matchGap(4)}TOOTH (?:clean |right |completely )?out`,
+    matchSequence('(?<!RESTORATION (?:\\w+ ){1,4})TOOTH', 'FELL_OUT', 3, 'RESTORATION'),
+  ),
+  lostTooth: compilePattern(
+    matchNear('lost|missing|gone', 'TOOTH', 3),
+    'TOOTH (?:is )?out',
+    'TOOTH[^.]{0,40} it FELL_OUT',
+  ),
+  badlyBrokenTooth: compilePattern(
+    matchNear('SHATTERED', 'TOOTH', 4, 'RESTORATION'),
+    matchNear('SEVERE BROKEN|BROKEN SEVERE', 'TOOTH', 4),
+    '(?:BROKEN|CUT) (?:\\w+ ){0,3}TOOTH (?:\\w+ )?SEVERE',
+  ),
+  brokenTooth: compilePattern(matchNear('BROKEN|CUT|came off|FELL_OUT|lost', 'TOOTH', 5)),
+  majorToothLoss: compilePattern(
+    'in (?:half|two|pieces)|(?:half|most) (?:of )?(?:my|a|the|his|her) (?:\\w+ ){0,2}TOOTH|half (?:of it|is)|down the middle',
+    'LARGE (?:piece|chunk|part|bit)|(?:to|at|below) the (?:GUM|root)',
+    matchNear('nerve|pulp', 'exposed|showing|visible|see|hanging', 3),
+  ),
+  deepCut: compilePattern(
+    matchNear('deep(?:ly)?|gaping|SEVERE|LARGE|stitches', 'CUT', 5, 'TOOTH'),
+    'CUT (?:\\w+ ){0,3}(?:LIP|GUM|TONGUE|FACE) (?:wide )?open|LIP (?:\\w+ )?CUT (?:wide )?open',
+    'CUT (?:\\w+ ){0,6}[.,] (?:\\w+ ){0,4}(?:deep|stitches)',
+    '(?:bit|bitten|went|CUT) (?:right |clean |straight )?through (?:\\w+ ){0,2}(?:LIP|TONGUE|FACE)',
+  ),
+
+  extraction: compilePattern('EXTRACTION'),
+  drySocket: compilePattern('(?:have|got|its|is it|is this) (?:a )?dry EXTRACTION'),
+
+  gumDisease: compilePattern(
+    'GUM_DISEASE',
+    matchNear('GUM', 'BLEEDING|SWELLING|reced\\w+|inflamed|INFECTION', 5),
+  ),
+  veryPainfulGums: compilePattern(
+    matchNear(
+      'GUM|GUM_DISEASE',
+      '(?:very|really|so|super|incredibly|SEVERE) (?:SWELLING (?:and |, )?)?PAIN',
+      6,
+    ),
+    '(?:very|really) PAIN , SWELLING GUM',
+  ),
+  looseTooth: compilePattern(
+    matchNear('LOOSE', 'TOOTH', 5, 'RESTORATION|wire'),
+    'TOOTH (?:are|is|have started) (?:moving|falling out)',
+  ),
+  lesion: compilePattern('LUMP|RED_PATCH|ULCER'),
+
+  growingOrPersistentLesion: compilePattern(
+    matchSequence(`${LESION}|SWELLING(?! GUM)`, 'GROWING', 12),
+    matchSequence(LESION, 'PERSISTENT|WORSENING', 14),
+    matchSequence('(?<!GUM (?:\\w+ ){0,4})SWELLING(?! GUM)', 'PERSISTENT|WORSENING', 8),
+    matchSequence('GROWING|PERSISTENT', `${LESION}|SWELLING(?! GUM)`, 4),
+    `(?:${LESION}) (?:\\w+ ){0,12}(?:[.,]|but) (?:[a-z]+ |NOT |PAIN |, ){0,8}(?:GROWING|PERSISTENT)`,
+  ),
+} satisfies Record<string, RegExp>;
+
+export type Finding = keyof typeof PATTERN_BY_FINDING;
+
+export function hasFinding(normalizedText: string, finding: Finding): boolean {
+  return PATTERN_BY_FINDING[finding].test(normalizedText);
+}

@@ -1,0 +1,179 @@
+const NEGATION =
+  '(?:no|not|never|without|nor|neither|dont|doesnt|didnt|isnt|arent|wasnt|werent|hasnt|havent|hadnt|wont|wouldnt|aint|cant|cannot|couldnt)';
+const ADVERB =
+  '(?:(?:really|even|been|seem to|seem to be|want to|able to|be|at all|fully|properly) )*';
+const NUMBER =
+  '(?:\\d+|an?|two|three|four|five|six|ten|twelve|a few|a couple of|a couple|several|many)';
+const APPROXIMATELY = '(?:(?:the|past|last|over|about|almost|nearly|around|like|more than) )*';
+
+/**
+ * Lay wording and the canonical term that replaces it, as regular expressions over lowercase words
+ * without apostrophes. Entries apply in order, so idioms precede the words that they contain.
+ */
+export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: string[]])[] = [
+  // Idioms that contain a symptom word or a negation but mean neither.
+  [
+    'other',
+    `${NEGATION} (?:sure|know|tell|certain)|no idea|hay fever|fever blisters?|cutting teeth`,
+    'cut (?:down|back|out)|(?:water|food|drink|room|tea|coffee) temperature|temperature (?:changes?|sensitivity)',
+    'sensitiv\\w+ to temperatures?|(?:bad|morning|fresh|smelly|stinky) breath|(?:chewing|sugar free|nicotine) gum|nicotine patch(?:es)?',
+    'knock(?:ed)? (?:me|you) out|(?:be|get|being) knocked out (?:for|during)|oil pull\\w+|fell asleep|hit (?:a|the) nerve',
+    'swallow(?:ing)? (?:\\w+ )?(?:pills?|tablets?|capsules?|toothpaste|mouthwash)|breath(?:e|ing)? (?:through|thru|out of) (?:my|the|his|her) nose',
+    '(?:hard|difficult|tough) to (?:brush|floss|clean|reach|see|remove)|broken? (?:\\w+ )?(?:retainer|bracket|wire|brace|braces|dentures?|aligner|toothbrush|floss)',
+  ],
+  ['BABY_TOOTH', '(?:baby|milk|primary) (?:tooth|teeth|molars?)|tooth fairy'],
+  [
+    'RESTORATION',
+    '(?:tooth )?(?:fillings?|crowns?|veneers?|brackets?|retainers?|dentures?|aligners?|caps?|floss)',
+  ],
+
+  // Idioms in which a negation states a symptom.
+  [
+    'UNSTOPPABLE',
+    `${NEGATION} ${ADVERB}(?:(?:get|make) (?:\\w+ ){1,3}?(?:to )?)?(?:stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
+    'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping',
+  ],
+  [
+    'PERSISTENT',
+    `${NEGATION} ${ADVERB}(?:go(?:es|ing|ne)? (?:away|down)|heal(?:s|ed|ing)?|clear(?:s|ed|ing)?(?: up)?|(?:get(?:ting)?|got(?:ten)?) (?:any )?better|improv\\w+|shrink\\w*|budge|shift(?:ed|ing)?|go(?:ne)?(?= [.,]))`,
+    `persist\\w*|non ?healing|still (?:there|here)|for (?:ages|a long time|a while)|since last (?:month|year)`,
+    `(?:for|after) ${APPROXIMATELY}(?:(?:${NUMBER} )?(?:weeks|wks|months?|years?|fortnight)|(?:1[4-9]|[2-9]\\d) days)`,
+    `(?:${NUMBER} )?(?:weeks|wks|months?) (?:now|later|on)`,
+  ],
+  [
+    'INEFFECTIVE',
+    `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|respond\\w*|relief|difference|effect)`,
+    '(?:do|does|did|doing|done) nothing|useless|barely (?:help|touch|work)\\w*|stopped working',
+  ],
+  ['NO_RELIEF', 'nothing (?:\\w+ ){0,3}?(?:help|work|touch|eas|reliev)\\w*'],
+  [
+    'DISRUPTION',
+    `(?:${NEGATION}|unable to|barely|hardly|trouble|hard to) ${ADVERB}(?:get (?:any |to )?)?(?:sleep(?:ing)?|slept|function|concentrate|think straight)`,
+    '(?:keep|kept)\\w* (?:me|him|her) (?:up|awake)|(?:wak|wok)\\w+ me|(?:up|awake) all night|(?:stop|prevent)\\w* me (?:from )?(?:sleep|work)ing|los\\w+ sleep',
+    '(?:miss\\w*|off|cant go to) (?:work|school)|crying|in tears|screaming',
+  ],
+  [
+    'AGONY',
+    `${NEGATION} (?:bear|stand|take|handle|cope with) (?:the|this) pain|never (?:had|felt|been in) (?:\\w+ ){0,2}pain (?:like|this|so)|worst (?:pain|toothache)`,
+    'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
+  ],
+  [
+    'DIFFICULTY BREATHE',
+    '(?:short(?:ness)? of|out of|cant catch my) breath|breathless|gasping|wheez\\w+|suffocating|cant get (?:enough |any )?air',
+  ],
+  ['THROAT_CLOSING', '(?:throat|airway) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)'],
+  [
+    'DIFFICULTY',
+    'cant|cannot|can not|couldnt|wont(?= open)|unable|not able|barely|hardly|trouble|difficult(?:y|ies)?|struggl\\w+|impossible|problems?|issues?|labou?red',
+    'hard(?:er)?(?= to| time| for| [.,])|(?:stop|prevent)\\w* me|affect(?:s|ing)|can only',
+  ],
+  ['NOT', NEGATION, 'free of'],
+
+  // Events.
+  [
+    'KNOCKED_OUT',
+    '(?:k?nock(?:ed|t)?|punched|kicked|smashed|ripped) (?:clean |right |completely )?out|avuls\\w+|out of (?:its|the) socket',
+  ],
+  [
+    'FAINTED',
+    '(?:pass|black)(?:ed|ing)? out|faint(?:ed|ing)|unconscious|(?:lost|loss of|losing) consciousness|concuss\\w+|out cold',
+  ],
+  [
+    'FELL_OUT',
+    '(?:fell|fallen|falls?|came|come|comes|popped|flew|dropped) (?:clean |right |completely |straight )?out',
+  ],
+  [
+    'EXTRACTION',
+    'extract(?:ed|ions?)|pulled(?! back| away)|yanked|(?:oral|dental|tooth|teeth) surgery|socket',
+    '(?:tooth|teeth|molars?) (?:\\w+ ){0,2}?(?:removed|removal|taken out)|(?:had|got|having|getting) (?:\\w+ ){1,3}?(?:tooth|teeth|molars?) out|wisdom (?:tooth|teeth) out',
+    '(?:removed|took out|removal of) (?:\\w+ ){0,3}?(?:tooth|teeth|molars?)',
+  ],
+  ['KNOCK', 'k?nock(?:ed|t|ing)?'],
+  [
+    'TRAUMA',
+    'hit|punch(?:ed)?|kick(?:ed)?|elbow(?:ed)?|head ?butt\\w*|struck|whacked|smacked|banged|bashed|slammed|bumped|blow|assault\\w*|attacked|fight|beaten',
+    'fell(?! off [.,])|fall|tripped|slipped|crash(?:ed)?|accident|colli\\w+|tackled?|face ?plant\\w*|came off (?:my|his|her|a) \\w+|(?:ball|bat|puck|stick) to',
+  ],
+  ['INJURY', 'injur\\w+|trauma'],
+  ['SHATTERED', 'shatter\\w*|snapp?(?:ed)?|smashed|crumbl\\w+|split(?= \\w*(?:tooth|molar))'],
+  ['BROKEN', 'broken?|break|fractur\\w+|dislocat\\w+|crack(?:ed)?|chipp?(?:ed)?'],
+  ['CUT', 'cuts?|gash(?:ed)?|lacerat\\w+|split|slic(?:ed|e)|tore|torn|wound|busted'],
+
+  // Symptoms.
+  ['ABSCESS', 'abscess(?:es|ed)?|ab[sc]+[ei]s+t?|gum ?boils?|pus+|pocket of infection'],
+  ['INFECTION', 'infect(?:ed|ions?)'],
+  [
+    'SWELLING',
+    'swell(?:s|ed|ing|ings)?|swollen|swole|puffy|puff(?:ed|ing)(?: up)?|balloon\\w*|blown up|blew up|o?edema|size of a \\w+|like a (?:chipmunk|hamster)|twice (?:the|its) (?:normal |usual )?size',
+  ],
+  ['BLEEDING', 'bleed(?:s|ing)?|bled|blood(?! pressure| thinner| sugar| test| clot)y?'],
+  ['HEAVY BLEEDING', 'ha?emorr?h?ag\\w+'],
+  [
+    'FEVER',
+    'fe[ae]?ve?r(?:s|ish)?|febrile|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
+    '(?:3[89]|4[01]|10[0-5])(?:_\\d)? ?(?:c|f|degrees)|temp(?:erature)? (?:3[89]|4[01]|10[0-5])(?:_\\d)?',
+  ],
+  [
+    'FOUL_TASTE',
+    '(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile|unpleasant|salty|bitter|terrible) tast(?:e|ing)|tastes? (?:\\w+ )?(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile)',
+  ],
+  [
+    'VISION_CHANGE',
+    '(?:see(?:ing)?|saw) double|(?:double|blurr?(?:y|ed)|los[ts]\\w*(?: of| my)?|changes? in(?: my)?) (?:vision|(?:eye)?sight)|(?:vision|(?:eye)?sight) (?:\\w+ ){0,3}?(?:blurr?(?:y|ed)|double|chang\\w+|fuzzy|funny|worse)|DIFFICULTY see(?:ing)? (?:properly|clearly|straight|out of)',
+  ],
+  ['VOMITING', 'vomit\\w*|(?:threw|throw(?:ing|n|s)?) up|puk(?:e|ed|ing)|(?:been|being|was) sick'],
+  [
+    'PAINKILLER',
+    'pain ?(?:killers?|relie(?:f|vers?)|meds?|medicines?|medications?|pills?|tablets?)|ibuprofen|paracetamol|acetaminophen|tylenol|advil|motrin|nurofen|aleve|naproxen|aspirin|(?:co ?)?cod(?:eine|amol)|panadol|meds',
+  ],
+  [
+    'ULCER',
+    '(?:canker|mouth) sores?|cankers?|ulcers?|sores|lesions?|(?:an?|this|that|the|open) (?:small |little |white |red |painful |painless )?sore(?= (?:on|in|inside|under|that|which|has|is|at|for|NOT|PERSISTENT|keeps|[.,]))',
+  ],
+  ['TOOTH PAIN', 'tooth ?(?:aches?|ake)|toothpain'],
+  ['PAIN', 'pain(?:s|ful)?|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|sore(?:ness)?|tender'],
+  ['LUMP', 'lumps?|bumps?|growths?|mass|nodule|bulge|tumou?r|cyst|thicken\\w+'],
+  ['PIMPLE', 'pimple|boil|zit|whitehead'],
+  ['RED_PATCH', 'red(?:dish)? (?:and white )?patch(?:es)?'],
+  ['PATCH', 'patch(?:es)?|(?:white|red) (?:spots?|areas?|marks?)'],
+  ['LOOSE', 'loose(?:r|ning|ned)?|wobbl\\w+|wiggl\\w+'],
+  ['DISCHARGE', 'discharge|ooz\\w+|leak\\w+|drain\\w+'],
+
+  // Abilities.
+  ['BREATHE', 'breath(?:e|es|ing)?|breeth\\w*'],
+  ['SWALLOW', 'swallow(?:s|ing)?'],
+  ['SPEAK', 'speak(?:ing)?|talk(?:ing)?|speech'],
+
+  // Sites.
+  ['TOOTH', '(?:eye ?)?(?:tooth|teeth)|tooths|teef|toof|molars?|premolars?|incisors?|canines?'],
+  ['GUM_DISEASE', 'gum disease|gingivitis|periodont(?:itis|al disease)'],
+  ['GUM', 'gums?|gumline'],
+  ['JAW', 'jaws?|jaw ?(?:line|bone)|cheek ?bone|mandible'],
+  ['FACE', 'face|facial|cheeks?|chin'],
+  ['EYE', 'eyes?|eyelids?'],
+  ['NECK', 'neck|throat'],
+  ['HEAD', 'head|skull'],
+  ['TONGUE', 'tongue|tounge|toung|tung'],
+  ['LIP', 'lips?'],
+  ['MOUTH', 'mouth|palate'],
+
+  // Degree and course.
+  ['WORSENING', 'worse|worsen\\w*|increas\\w+'],
+  [
+    'GROWING',
+    'grow(?:s|ing|n)?(?! in [.,]| back)|grew|bigger|larger|spread(?:s|ing)?|enlarg\\w+|doubled',
+  ],
+  [
+    'HEAVY',
+    'heav(?:y|ily)|profuse(?:ly)?|gush\\w+|pour\\w+|spurt\\w+|soak\\w+|(?:lots|loads|a lot|alot|mouthfuls?|full) of(?= BLEEDING)|(?:so much|fill\\w* (?:up )?with)(?= BLEEDING)',
+  ],
+  [
+    'SEVERE',
+    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:9|10) (?:out of )?10',
+  ],
+  ['LARGE', 'big|large|huge|massive(?:ly)?|major'],
+  [
+    'RESOLVED',
+    'gone(?: down| away)?(?= [.,]| and| but| now)|went (?:down|away)|stopped|cleared up|healed|subsided|resolved|settled',
+  ],
+];
