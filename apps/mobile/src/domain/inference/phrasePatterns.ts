@@ -1,0 +1,46 @@
+/** Lowercases `sentence`, expands contractions and reduces it to words, digits and clause marks. */
+export function normalizeSentence(sentence: string): string {
+  return sentence
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
+    .toLowerCase()
+    .replace(/[‘’ʼ`]/g, "'")
+    .replace(/\bcan'?t\b|\bcannot\b/g, 'can not')
+    .replace(/\bwon'?t\b/g, 'will not')
+    .replace(/\b(do|does|did|is|are|was|were|has|have|should|would|could|need)n'?t\b/g, '$1 not')
+    .replace(/'re\b/g, ' are')
+    .replace(/'ve\b/g, ' have')
+    .replace(/'ll\b/g, ' will')
+    .replace(/'d\b/g, ' would')
+    .replace(/'m\b/g, ' am')
+    .replace(/\b(it|that|there|here|what|everything|nothing|all)'s\b/g, '$1 is')
+    .replace(/[;:()—]|\s[-–]\s/g, ',')
+    .replace(/[^a-z0-9,%]+/g, ' ')
+    .replace(/\s*,[\s,]*/g, ' , ')
+    .replace(/^[\s,]+|[\s,]+$/g, '');
+}
+
+/** Compiles regular expression sources into one pattern that matches any of them as whole words. */
+export function compilePhrases(sources: readonly string[]): RegExp {
+  return new RegExp(`\\b(?:${sources.join('|')})(?![a-z])`);
+}
+
+/** A source that matches up to `maxWordCount` words of one clause, each with its trailing space. */
+export function skipWords(maxWordCount: number): string {
+  return `(?:[a-z0-9%]+ ){0,${maxWordCount}}`;
+}
+
+/** Ends the text that precedes a phrase which is supposed or doubted: "even if your gums …". */
+const suppositionPrefix = new RegExp(
+  '\\b(?:if|whether|unless|when|once|until|not (?:always |necessarily )?(?:mean|assume|prove)|' +
+    'not (?:tell|say|confirm|know|show)(?: you)?|(?:make|be) sure|ensure)(?: that)? ' +
+    '(?:(?:you|they) (?:think|suspect) (?:that )?)?' +
+    '(?:(?:your|the|an?) [a-z]+ (?:and [a-z]+ )?|(?:it|they|this|that|you|there|everything) )?$',
+);
+
+/** Whether `text` states a phrase of `pattern` as a fact, not as a supposition. */
+export function assertsPhrase(text: string, pattern: RegExp): boolean {
+  return [...text.matchAll(new RegExp(pattern, 'g'))].some(
+    (match) => !suppositionPrefix.test(text.slice(0, match.index)),
+  );
+}
