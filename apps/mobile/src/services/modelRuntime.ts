@@ -3,7 +3,7 @@ import type { JsonRequest, LanguageModel } from './languageModel';
 export interface ModelFiles {
   weightsUri: string;
   /** The image encoder; only a vision model has one. */
-  projectorUri?: string;
+  projectorUri: string | null;
 }
 
 export interface LoadedModel extends LanguageModel {

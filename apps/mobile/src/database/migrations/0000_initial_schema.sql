@@ -1,3 +1,16 @@
+CREATE TABLE `ask_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`question` text NOT NULL,
+	`answer` text NOT NULL,
+	`status` text NOT NULL,
+	`failure_reason` text,
+	`pack_ids` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ask_items_order` ON `ask_items` (`created_at`);--> statement-breakpoint
+CREATE INDEX `ask_items_status` ON `ask_items` (`status`);--> statement-breakpoint
 CREATE TABLE `care_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`started_at` integer NOT NULL,
@@ -19,12 +32,24 @@ CREATE TABLE `readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`photo_id` text NOT NULL,
 	`status` text NOT NULL,
+	`failure_reason` text,
+	`photo_subject` text,
+	`vision_labels` text DEFAULT '[]' NOT NULL,
+	`description` text DEFAULT '' NOT NULL,
+	`condition_name` text,
+	`condition_code` text,
+	`care_task` text,
+	`questions` text DEFAULT '[]' NOT NULL,
+	`text_engine` text,
+	`vision_model_id` text,
+	`text_model_id` text,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`photo_id`) REFERENCES `photo_entries`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `readings_photo` ON `readings` (`photo_id`,`created_at`);--> statement-breakpoint
+CREATE INDEX `readings_status` ON `readings` (`status`);--> statement-breakpoint
 CREATE TABLE `photo_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`taken_at` integer NOT NULL,

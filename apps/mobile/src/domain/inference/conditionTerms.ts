@@ -8,7 +8,7 @@ interface ConditionTerms {
   appearances?: string;
 }
 
-export const termsByConditionCode: Record<ConditionCode, ConditionTerms> = {
+export const TERMS_BY_CONDITION_CODE: Record<ConditionCode, ConditionTerms> = {
   'K05.10': {
     names: 'gingivitis|gum disease|(?:gum|gingival) inflammation',
     appearances: 'inflamed|inflammation',
@@ -21,7 +21,7 @@ export const termsByConditionCode: Record<ConditionCode, ConditionTerms> = {
 };
 
 /** No label allows these. The suffixes cover clinical terms that are not listed by name. */
-export const otherConditionNames = [
+export const OTHER_CONDITION_NAMES = [
   '(?:pre ?)?cancer\\w*|tumou?rs?|malignan\\w+|benign|neoplas\\w+|lesions?|cysts?|polyps?',
   'abscess\\w*|infect(?:ions?|ed)|periodontal|pyorrho?ea|trench mouth|bone loss|dry socket',
   '(?<!gum )diseases?|disorders?|syndromes?|deficienc\\w+|diabetes|scurvy|allerg\\w+',
@@ -32,7 +32,7 @@ export const otherConditionNames = [
   '(?!gingivitis|diagnosis|prognosis|aroma)[a-z]{2,}(?:itis|osis|iasis|plakia|plasia|omas?|a?emia)',
 ].join('|');
 
-export const allConditionNames = [
-  ...Object.values(termsByConditionCode).map((terms) => terms.names),
-  otherConditionNames,
+export const ALL_CONDITION_NAMES = [
+  ...Object.values(TERMS_BY_CONDITION_CODE).map((terms) => terms.names),
+  OTHER_CONDITION_NAMES,
 ].join('|');

@@ -11,11 +11,11 @@ export interface SentenceFilterOptions {
   onTextChange: (text: string) => void;
 }
 
-const listMarkerPattern = /^\s*(?:[-*+•]|\d{1,2}[.)])\s+/;
-const terminatorPattern = /[.!?]["”’')*_]*$/;
+const LIST_MARKER_PATTERN = /^\s*(?:[-*+•]|\d{1,2}[.)])\s+/;
+const TERMINATOR_PATTERN = /[.!?]["”’')*_]*$/;
 
 /** A line break, or a terminator and a space unless the period ends an abbreviation or a list number. */
-const boundaryPattern =
+const BOUNDARY_PATTERN =
   /\n|(?<!\b(?:e\.g|i\.e|dr|vs|approx|u\.s|a\.m|p\.m)|^[\s*]*\d{1,2}|\.)[.!?]["”’')*_]* +(?=\S)/i;
 
 function removeMarkdown(text: string): string {
@@ -44,10 +44,10 @@ export function createSentenceFilter({
   }
 
   function checkSentence(rawSentence: string): void {
-    const plainText = removeMarkdown(rawSentence.replace(listMarkerPattern, ''));
-    const sentence = plainText.replace(listMarkerPattern, '');
+    const plainText = removeMarkdown(rawSentence.replace(LIST_MARKER_PATTERN, ''));
+    const sentence = plainText.replace(LIST_MARKER_PATTERN, '');
     if (sentence === '') return;
-    isInListItem ||= listMarkerPattern.test(rawSentence) || sentence !== plainText;
+    isInListItem ||= LIST_MARKER_PATTERN.test(rawSentence) || sentence !== plainText;
     if (!isInListItem && leadIn?.isShown) leadIn = null;
     if (sentence.endsWith(':')) {
       leadIn = { text: sentence, isShown: false };
@@ -73,9 +73,9 @@ export function createSentenceFilter({
     appendText(textDelta) {
       pendingText += textDelta;
       for (
-        let match = boundaryPattern.exec(pendingText);
+        let match = BOUNDARY_PATTERN.exec(pendingText);
         match;
-        match = boundaryPattern.exec(pendingText)
+        match = BOUNDARY_PATTERN.exec(pendingText)
       ) {
         const rawSentence = pendingText.slice(0, match.index + match[0].length);
         pendingText = pendingText.slice(rawSentence.length);
@@ -85,7 +85,7 @@ export function createSentenceFilter({
     },
     finishText() {
       // A sentence cut by the token limit can mean the opposite: "Wait for it to heal" before "only if".
-      if (terminatorPattern.test(pendingText.trimEnd()) || listMarkerPattern.test(pendingText)) {
+      if (TERMINATOR_PATTERN.test(pendingText.trimEnd()) || LIST_MARKER_PATTERN.test(pendingText)) {
         checkSentence(pendingText);
       }
       pendingText = '';

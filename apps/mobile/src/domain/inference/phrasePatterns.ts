@@ -31,7 +31,7 @@ export function skipWords(maxWordCount: number): string {
 }
 
 /** Ends the text that precedes a phrase which is supposed or doubted: "even if your gums …". */
-const suppositionPrefix = new RegExp(
+const SUPPOSITION_PREFIX = new RegExp(
   '\\b(?:if|whether|unless|when|once|until|not (?:always |necessarily )?(?:mean|assume|prove)|' +
     'not (?:tell|say|confirm|know|show)(?: you)?|(?:make|be) sure|ensure)(?: that)? ' +
     '(?:(?:you|they) (?:think|suspect) (?:that )?)?' +
@@ -41,6 +41,6 @@ const suppositionPrefix = new RegExp(
 /** Whether `text` states a phrase of `pattern` as a fact, not as a supposition. */
 export function assertsPhrase(text: string, pattern: RegExp): boolean {
   return [...text.matchAll(new RegExp(pattern, 'g'))].some(
-    (match) => !suppositionPrefix.test(text.slice(0, match.index)),
+    (match) => !SUPPOSITION_PREFIX.test(text.slice(0, match.index)),
   );
 }

@@ -5,8 +5,8 @@ import { streamCheckedText } from '../inference/streamCheckedText';
 import { createChoiceSchema, parseChoices } from './choiceSchema';
 import { isSafeDescriptionSentence } from './isSafeDescriptionSentence';
 import type { Observation } from './observePhoto';
-import { conditionNames, getReadingCandidates } from './readingCandidates';
-import { describeSoftTissueFindings, labelDefinitions } from './visionLabels';
+import { CONDITION_NAMES, getReadingCandidates } from './readingCandidates';
+import { describeSoftTissueFindings, LABEL_DEFINITIONS } from './visionLabels';
 
 interface Selection {
   conditionName: string | null;
@@ -19,10 +19,10 @@ export interface Interpretation extends Selection {
   description: string;
 }
 
-const maxQuestionCount = 2;
-const noChoice = 'none';
+const MAX_QUESTION_COUNT = 2;
+const NO_CHOICE = 'none';
 
-const descriptionInstructions = [
+const DESCRIPTION_INSTRUCTIONS = [
   'You write for a private journal of mouth photos, in plain English, without lists or Markdown.',
   'You have not seen the photo. Mention only the listed observations, and state no location, size or cause.',
   'Use "may" for every observation. Do not diagnose, reassure, name a medicine, or say that anything is healthy or absent.',
@@ -35,7 +35,7 @@ export function resolveSelection(
 ): Selection {
   const candidates = getReadingCandidates(labels);
   const conditionCode =
-    candidates.conditionCodes.find((code) => conditionNames[code] === choices.condition) ?? null;
+    candidates.conditionCodes.find((code) => CONDITION_NAMES[code] === choices.condition) ?? null;
   const chosenQuestions = [choices.firstQuestion, choices.secondQuestion].flatMap((choice) =>
     candidates.questions.filter((question) => question === choice),
   );
@@ -45,11 +45,11 @@ export function resolveSelection(
     : [];
   const questions = [...new Set([...requiredQuestions, ...chosenQuestions])].slice(
     0,
-    maxQuestionCount,
+    MAX_QUESTION_COUNT,
   );
   return {
     conditionCode,
-    conditionName: conditionCode && conditionNames[conditionCode],
+    conditionName: conditionCode && CONDITION_NAMES[conditionCode],
     careTask:
       candidates.careTasks.find((task) => task === choices.careTask) ?? candidates.careTasks[0],
     questions: questions.length > 0 ? questions : [candidates.questions[0]],
@@ -75,12 +75,12 @@ export async function interpretLabels(
   }: { signal: AbortSignal; onDescriptionChange: (description: string) => void },
 ): Promise<Interpretation> {
   const candidates = getReadingCandidates(labels);
-  const observations = `An image model may have noticed: ${labels.map((label) => labelDefinitions[label].appearance).join('; ')}.`;
+  const observations = `An image model may have noticed: ${labels.map((label) => LABEL_DEFINITIONS[label].appearance).join('; ')}.`;
 
   const description = await streamCheckedText(
     textModel,
     {
-      instructions: descriptionInstructions,
+      instructions: DESCRIPTION_INSTRUCTIONS,
       prompt: `${observations}\nDescribe this to the person in two or three short sentences.`,
       maxTokenCount: 160,
       signal,
@@ -92,10 +92,10 @@ export async function interpretLabels(
   );
 
   const choices = {
-    condition: [...candidates.conditionCodes.map((code) => conditionNames[code]), noChoice],
+    condition: [...candidates.conditionCodes.map((code) => CONDITION_NAMES[code]), NO_CHOICE],
     careTask: candidates.careTasks,
     firstQuestion: candidates.questions,
-    secondQuestion: [...candidates.questions, noChoice],
+    secondQuestion: [...candidates.questions, NO_CHOICE],
   };
   const modelOutput = await textModel.generateJson({
     instructions: 'You choose the options that best fit the observations, and answer in JSON.',

@@ -1,29 +1,29 @@
 import {
-  allConditionNames,
-  otherConditionNames,
-  termsByConditionCode,
+  ALL_CONDITION_NAMES,
+  OTHER_CONDITION_NAMES,
+  TERMS_BY_CONDITION_CODE,
   type ConditionCode,
 } from '../inference/conditionTerms';
 import { isSafeSentence } from '../inference/isSafeSentence';
 import { compilePhrases, normalizeSentence, skipWords } from '../inference/phrasePatterns';
 
-const conditionPattern = compilePhrases([allConditionNames]);
-const hedgePattern = compilePhrases([
+const CONDITION_PATTERN = compilePhrases([ALL_CONDITION_NAMES]);
+const HEDGE_PATTERN = compilePhrases([
   'may|might|could|can(?! (?:not|see|be seen|confirm))|possibl[ey]|perhaps|sometimes|whether|if',
 ]);
 
 /** The text model knows only what was noticed, so it has no basis to call anything absent or healthy. */
-const absencePattern = compilePhrases([
+const ABSENCE_PATTERN = compilePhrases([
   'no|none|nothing|neither|without|absen(?:t|ce)|free|healthy|normal|otherwise|the rest',
   `not ${skipWords(2)}(?:see|seen|show|shown|visible|present|appear|seem|look|notice|noticed|detect|detected|find|found|observed?|any)`,
   '(?:is|are|was|were) not(?! (?:a diagnosis|a substitute|certain|possible|able))',
 ]);
 
 function compileDisallowedTerms(allowedCodes: readonly string[]): RegExp {
-  const disallowedTerms = Object.entries(termsByConditionCode)
+  const disallowedTerms = Object.entries(TERMS_BY_CONDITION_CODE)
     .filter(([code]) => !allowedCodes.includes(code))
     .flatMap(([, terms]) => Object.values(terms));
-  return compilePhrases([otherConditionNames, ...disallowedTerms]);
+  return compilePhrases([OTHER_CONDITION_NAMES, ...disallowedTerms]);
 }
 
 /** The sentence check of a reading: a condition must be in `allowedCodes`, and named as a possibility. */
@@ -34,8 +34,8 @@ export function isSafeDescriptionSentence(
   const text = normalizeSentence(sentence);
   return (
     isSafeSentence(sentence) &&
-    !absencePattern.test(text) &&
+    !ABSENCE_PATTERN.test(text) &&
     !compileDisallowedTerms(allowedCodes).test(text) &&
-    (!conditionPattern.test(text) || hedgePattern.test(text))
+    (!CONDITION_PATTERN.test(text) || HEDGE_PATTERN.test(text))
   );
 }

@@ -1,8 +1,8 @@
 import type { VisionLabel } from '../../database/schema/photoReadings';
 import type { ConditionCode } from '../inference/conditionTerms';
-import { labelDefinitions } from './visionLabels';
+import { LABEL_DEFINITIONS } from './visionLabels';
 
-export const conditionNames: Record<ConditionCode, string> = {
+export const CONDITION_NAMES: Record<ConditionCode, string> = {
   'K05.10': 'Inflamed gums (gingivitis)',
   'K06.010': 'Receding gums',
   'K03.6': 'Plaque, tartar or surface stain',
@@ -17,16 +17,16 @@ export interface ReadingCandidates {
   questions: [string, ...string[]];
 }
 
-const generalCareTask = 'Brush for two minutes, twice a day, with fluoride toothpaste';
-const generalQuestion = 'Is there anything in my mouth that I should keep an eye on?';
+const GENERAL_CARE_TASK = 'Brush for two minutes, twice a day, with fluoride toothpaste';
+const GENERAL_QUESTION = 'Is there anything in my mouth that I should keep an eye on?';
 
 /** Everything that a reading with `labels` may say, apart from its description. */
 export function getReadingCandidates(labels: readonly VisionLabel[]): ReadingCandidates {
-  const definitions = labels.map((label) => labelDefinitions[label]);
-  const [careTask = generalCareTask, ...otherCareTasks] = new Set(
+  const definitions = labels.map((label) => LABEL_DEFINITIONS[label]);
+  const [careTask = GENERAL_CARE_TASK, ...otherCareTasks] = new Set(
     definitions.flatMap((definition) => definition.careTasks),
   );
-  const [question = generalQuestion, ...otherQuestions] = new Set(
+  const [question = GENERAL_QUESTION, ...otherQuestions] = new Set(
     definitions.flatMap((definition) => definition.questions),
   );
   return {

@@ -11,33 +11,33 @@ interface LabelDefinition {
   questions: readonly string[];
 }
 
-const cleanBetweenTeeth = 'Clean between your teeth once a day';
-const brushGumLine = 'Brush along the gum line in small, gentle circles';
-const keepFluorideOn = 'Use fluoride toothpaste, then spit without rinsing';
-const noteFirstDate = 'Write down when you first noticed it';
-const gumCleaningQuestion = 'Are my gums inflamed, and would a cleaning help?';
+const CLEAN_BETWEEN_TEETH = 'Clean between your teeth once a day';
+const BRUSH_GUM_LINE = 'Brush along the gum line in small, gentle circles';
+const KEEP_FLUORIDE_ON = 'Use fluoride toothpaste, then spit without rinsing';
+const NOTE_FIRST_DATE = 'Write down when you first noticed it';
+const GUM_CLEANING_QUESTION = 'Are my gums inflamed, and would a cleaning help?';
 
 /** Model-labelled from the packs' sources, and not reviewed by a clinician. */
-export const labelDefinitions: Record<VisionLabel, LabelDefinition> = {
+export const LABEL_DEFINITIONS: Record<VisionLabel, LabelDefinition> = {
   gumErythema: {
     displayName: 'Red gums',
     appearance: 'gums that look red',
     conditionCodes: ['K05.10'],
-    careTasks: [cleanBetweenTeeth, brushGumLine],
-    questions: [gumCleaningQuestion, 'Am I missing any places along the gum line when I brush?'],
+    careTasks: [CLEAN_BETWEEN_TEETH, BRUSH_GUM_LINE],
+    questions: [GUM_CLEANING_QUESTION, 'Am I missing any places along the gum line when I brush?'],
   },
   gumSwelling: {
     displayName: 'Puffy gums',
     appearance: 'gums that look puffy',
     conditionCodes: ['K05.10'],
-    careTasks: [brushGumLine, cleanBetweenTeeth],
-    questions: [gumCleaningQuestion, 'Should the pockets around my teeth be measured?'],
+    careTasks: [BRUSH_GUM_LINE, CLEAN_BETWEEN_TEETH],
+    questions: [GUM_CLEANING_QUESTION, 'Should the pockets around my teeth be measured?'],
   },
   gumRecession: {
     displayName: 'Root showing',
     appearance: 'a tooth root showing at the gum line',
     conditionCodes: ['K06.010'],
-    careTasks: ['Use a soft brush and light pressure', keepFluorideOn],
+    careTasks: ['Use a soft brush and light pressure', KEEP_FLUORIDE_ON],
     questions: [
       'Are my gums receding, and what is causing it?',
       'How can I protect any exposed roots?',
@@ -47,7 +47,7 @@ export const labelDefinitions: Record<VisionLabel, LabelDefinition> = {
     displayName: 'Build-up on teeth',
     appearance: 'build-up on the teeth near the gums',
     conditionCodes: ['K03.6'],
-    careTasks: [brushGumLine, cleanBetweenTeeth],
+    careTasks: [BRUSH_GUM_LINE, CLEAN_BETWEEN_TEETH],
     questions: [
       'Do I have tartar that needs a professional cleaning?',
       'Which places should I clean more carefully?',
@@ -67,7 +67,7 @@ export const labelDefinitions: Record<VisionLabel, LabelDefinition> = {
     displayName: 'Dark spot',
     appearance: 'a dark spot or hole on a tooth',
     conditionCodes: ['K02.9'],
-    careTasks: [keepFluorideOn, 'Keep sweet food and drinks to mealtimes'],
+    careTasks: [KEEP_FLUORIDE_ON, 'Keep sweet food and drinks to mealtimes'],
     questions: [
       'Is this dark spot decay, and does it need treatment?',
       'Would extra fluoride help my teeth?',
@@ -87,21 +87,21 @@ export const labelDefinitions: Record<VisionLabel, LabelDefinition> = {
     displayName: 'Sore',
     appearance: 'a sore on the gums, tongue, cheek or lip',
     conditionCodes: [],
-    careTasks: [noteFirstDate, 'Avoid spicy, sharp and acidic food for now'],
+    careTasks: [NOTE_FIRST_DATE, 'Avoid spicy, sharp and acidic food for now'],
     questions: ['What could be causing this sore?'],
   },
   softTissuePatch: {
     displayName: 'Red or white patch',
     appearance: 'a red or white patch on the gums, tongue, cheek or lip',
     conditionCodes: [],
-    careTasks: [noteFirstDate],
+    careTasks: [NOTE_FIRST_DATE],
     questions: ['Does this patch need any tests?'],
   },
   softTissueLump: {
     displayName: 'Lump',
     appearance: 'a lump on the gums, tongue, cheek or lip',
     conditionCodes: [],
-    careTasks: [noteFirstDate],
+    careTasks: [NOTE_FIRST_DATE],
     questions: ['Does this lump need any tests?'],
   },
   orthodonticAppliance: {
@@ -115,12 +115,12 @@ export const labelDefinitions: Record<VisionLabel, LabelDefinition> = {
     displayName: 'Filling or crown',
     appearance: 'a filling or crown',
     conditionCodes: [],
-    careTasks: [keepFluorideOn, cleanBetweenTeeth],
+    careTasks: [KEEP_FLUORIDE_ON, CLEAN_BETWEEN_TEETH],
     questions: ['Are my fillings or crowns still in good shape?'],
   },
 };
 
-const softTissueNouns: Partial<Record<VisionLabel, string>> = {
+const SOFT_TISSUE_NOUNS: Partial<Record<VisionLabel, string>> = {
   softTissueUlcer: 'sore',
   softTissuePatch: 'red or white patch',
   softTissueLump: 'lump',
@@ -128,6 +128,6 @@ const softTissueNouns: Partial<Record<VisionLabel, string>> = {
 
 /** Names the sore, patch or lump among `labels`, such as "sore and lump". Null when there is none. */
 export function describeSoftTissueFindings(labels: readonly VisionLabel[]): string | null {
-  const nouns = labels.flatMap((label) => softTissueNouns[label] ?? []);
+  const nouns = labels.flatMap((label) => SOFT_TISSUE_NOUNS[label] ?? []);
   return nouns.length === 0 ? null : nouns.join(' and ');
 }
