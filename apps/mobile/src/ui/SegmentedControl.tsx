@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { createStyles } from './theme';
+import { layout, radius, space } from './tokens';
+
+interface SegmentedControlProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <AppPressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => {
+              onChange(option.value);
+            }}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
+          >
+            <AppText
+              variant={isSelected ? 'label' : 'secondary'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+            >
+              {option.label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.button,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: layout.minTargetSize,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.button,
+    borderWidth: 3,
+    borderColor: colors.surface,
+  },
+  selectedSegment: { backgroundColor: colors.surfaceSelected },
+}));

@@ -1,0 +1,93 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { createStyles } from './theme';
+import { layout, motion, space } from './tokens';
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Pinned below the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted and its screen is focused. */
+export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isScreenFocused = useIsScreenFocused();
+  if (!isScreenFocused) {
+    return null;
+  }
+  return (
+    <Overlay label={title} position="flex-end" onDismiss={onClose}>
+      <Animated.View
+        entering={FadeInDown.duration(motion.standard)}
+        style={[
+          styles.sheet,
+          {
+            marginTop: insets.top + space.md,
+            paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
+          },
+        ]}
+      >
+        <View style={styles.header}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.content}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: layout.screenMargin,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  title: { flex: 1, paddingStart: space.xs },
+  content: {
+    gap: space.md,
+    paddingHorizontal: layout.screenMargin,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+}));

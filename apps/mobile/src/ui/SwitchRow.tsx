@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, type ListRowProps } from './ListRow';
+import { SwitchIndicator } from './SwitchIndicator';
+
+interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing' | 'role'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      trailing={<SwitchIndicator isOn={isOn} />}
+      onPress={() => {
+        onChange(!isOn);
+      }}
+    />
+  );
+}
