@@ -20,5 +20,12 @@ export const careSessions = sqliteTable(
     healthWritten: integer('health_written', { mode: 'boolean' }).notNull(),
     ...timestampColumns,
   },
-  (table) => [index('care_sessions_date').on(table.localDate, table.startedAt)],
+  (table) => [
+    index('care_sessions_date').on(table.localDate, table.startedAt),
+    // Covers the streak query, which then never reads the table.
+    index('care_sessions_status_date').on(table.status, table.localDate),
+    index('care_sessions_health_write_pending').on(table.isHealthWritePending),
+  ],
 );
+
+export type CareSession = typeof careSessions.$inferSelect;

@@ -26,7 +26,9 @@ export const reminderSettingsSchema = z.object({
 export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 export type ReminderId = keyof ReminderSettings;
 
-export const defaultReminderSettings: ReminderSettings = {
+export const REMINDER_IDS: readonly ReminderId[] = ['morning', 'evening', 'photoDay'];
+
+export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   morning: { isOn: false, hour: 7, minute: 30 },
   evening: { isOn: false, hour: 21, minute: 30 },
   photoDay: { isOn: false, hour: 10, minute: 0, frequency: 'weekly', weekday: 0, dayOfMonth: 1 },
