@@ -1,3 +1,4 @@
+import type { DeviceInfo } from '../../src/services/deviceInfo';
 import type {
   DailySugarTotal,
   HealthAccess,
@@ -7,8 +8,6 @@ import type {
 } from '../../src/services/healthStore';
 
 export interface FakeHealthStore extends HealthStore {
-  displayName: string;
-  supportedDataTypes: HealthDataType[];
   access: Record<HealthDataType, HealthAccess>;
   /** The access that each type has after its system prompt. */
   promptResults: Record<HealthDataType, HealthAccess>;
@@ -17,13 +16,18 @@ export interface FakeHealthStore extends HealthStore {
   sugarTotals: DailySugarTotal[];
 }
 
-/** Behaves like HealthKit until its fields are changed. */
-export function createFakeHealthStore(): FakeHealthStore {
+/** Behaves like HealthKit on iOS and like Health Connect on Android. */
+export function createFakeHealthStore(platform: DeviceInfo['platform'] = 'ios'): FakeHealthStore {
+  const isHealthKit = platform === 'ios';
   const fake: FakeHealthStore = {
-    displayName: 'Apple Health',
-    supportedDataTypes: ['toothbrushing', 'dietarySugar'],
-    access: { toothbrushing: 'notRequested', dietarySugar: 'notRequested' },
-    promptResults: { toothbrushing: 'granted', dietarySugar: 'unknown' },
+    displayName: isHealthKit ? 'Apple Health' : 'Health Connect',
+    supportedDataTypes: isHealthKit ? ['toothbrushing', 'dietarySugar'] : ['dietarySugar'],
+    access: isHealthKit
+      ? { toothbrushing: 'notRequested', dietarySugar: 'notRequested' }
+      : { toothbrushing: 'unavailable', dietarySugar: 'denied' },
+    promptResults: isHealthKit
+      ? { toothbrushing: 'granted', dietarySugar: 'unknown' }
+      : { toothbrushing: 'unavailable', dietarySugar: 'granted' },
     writtenEvents: [],
     sugarTotals: [],
 

@@ -4,7 +4,7 @@ import { createHealthKitAdapter } from './createHealthKitAdapter';
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   AuthorizationStatus: { notDetermined: 0, sharingDenied: 1, sharingAuthorized: 2 },
   AuthorizationRequestStatus: { unknown: 0, shouldRequest: 1, unnecessary: 2 },
-  CategoryValue: { notApplicable: 0 },
+  CategoryValueNotApplicable: { notApplicable: 0 },
   isHealthDataAvailable: jest.fn(),
   authorizationStatusFor: jest.fn(),
   getRequestStatusForAuthorization: jest.fn(),

@@ -43,7 +43,7 @@ export function createHealthKitAdapter(): HealthStore {
       const healthKit = await loadHealthKit();
       const sample = await healthKit.saveCategorySample(
         TOOTHBRUSHING,
-        healthKit.CategoryValue.notApplicable,
+        healthKit.CategoryValueNotApplicable.notApplicable,
         startTime,
         endTime,
         { HKSyncIdentifier: id, HKSyncVersion: 1 },

@@ -28,6 +28,8 @@ CREATE TABLE `care_sessions` (
 );
 --> statement-breakpoint
 CREATE INDEX `care_sessions_date` ON `care_sessions` (`local_date`,`started_at`);--> statement-breakpoint
+CREATE INDEX `care_sessions_status_date` ON `care_sessions` (`status`,`local_date`);--> statement-breakpoint
+CREATE INDEX `care_sessions_health_write_pending` ON `care_sessions` (`is_health_write_pending`);--> statement-breakpoint
 CREATE TABLE `readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`photo_id` text NOT NULL,
