@@ -1,19 +1,15 @@
+import type { ModelHubFailure } from '../../services/modelHub';
+import type { SnapshotSource } from '../operations/snapshotStore';
 import type { ModelDefinition, ModelKind } from './modelManifest';
 
 export type ModelState =
   'notDownloaded' | 'downloading' | 'paused' | 'verifying' | 'ready' | 'failed';
 
-/** Every reason but `user` and `cellular` ends by itself, and the download then continues. */
+/** With any reason but `user`, the download continues as soon as the reason is gone. */
 export type PauseReason = 'user' | 'cellular' | 'offline' | 'background' | 'queued';
 
 export type FailureReason =
-  | 'notFound'
-  | 'hubError'
-  | 'connection'
-  | 'sizeMismatch'
-  | 'digestMismatch'
-  | 'insufficientStorage'
-  | 'fileSystem';
+  ModelHubFailure | 'digestMismatch' | 'insufficientStorage' | 'fileSystem';
 
 export interface ModelAsset extends ModelDefinition {
   state: ModelState;
@@ -37,9 +33,7 @@ export interface ReadyModel {
 }
 
 /** The one download queue of all windows. */
-export interface ModelAssetController {
-  getSnapshot(): ModelAssets;
-  subscribe(listener: () => void): () => void;
+export interface ModelAssetController extends SnapshotSource<ModelAssets> {
   /** Null unless every file of the model is verified. */
   getReadyModel(kind: ModelKind): ReadyModel | null;
   hasEnoughMemory(): boolean;
@@ -49,7 +43,21 @@ export interface ModelAssetController {
   confirmCellular(): void;
   pauseDownload(kind: ModelKind): void;
   /** Stops any download of the model and deletes its files. */
-  deleteModel(kind: ModelKind): Promise<void>;
+  deleteModel(kind: ModelKind): void;
   /** Stops all downloads and deletes the files of every model that is not ready. */
-  reset(): Promise<void>;
+  reset(): void;
+}
+
+export function isTransferring({ state }: ModelAsset): boolean {
+  return state === 'downloading' || state === 'verifying';
+}
+
+/** Whether the download runs, or will continue without another tap on Download or Resume. */
+export function isInQueue(asset: ModelAsset): boolean {
+  return isTransferring(asset) || (asset.state === 'paused' && asset.pauseReason !== 'user');
+}
+
+/** The bytes still missing, plus 10%. */
+export function getRequiredStorageBytes(missingBytes: number): number {
+  return missingBytes + Math.ceil(missingBytes / 10);
 }

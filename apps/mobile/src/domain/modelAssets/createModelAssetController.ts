@@ -1,0 +1,151 @@
+import { createActor, type SnapshotFrom } from 'xstate';
+
+import type { DomainContext } from '../domainContext';
+import { createSnapshotStore } from '../operations/snapshotStore';
+import { createModelTransfer, type TransferContext } from './createModelTransfer';
+import {
+  isInQueue,
+  isTransferring,
+  type ModelAsset,
+  type ModelAssetController,
+  type PauseReason,
+} from './modelAsset';
+import { modelDownloadMachine } from './modelDownloadMachine';
+import {
+  MODEL_KINDS,
+  MODEL_MANIFEST,
+  type ModelDefinition,
+  type ModelKind,
+  type ModelManifest,
+} from './modelManifest';
+import { deleteModelFiles, getModelBytes } from './storedModelFiles';
+
+const MIN_MEMORY_BYTES = 5e9;
+const KEEP_AWAKE_TAG = 'modelDownload';
+
+type ControllerContext = TransferContext &
+  Pick<DomainContext, 'appLifecycle' | 'keepAwake' | 'networkMonitor'>;
+
+function createModelAsset(
+  model: ModelDefinition,
+  { value, context }: SnapshotFrom<typeof modelDownloadMachine>,
+): ModelAsset {
+  const { storedBytes, remainingSeconds, pauseReason, failureReason } = context;
+  const bytes = getModelBytes(model);
+  const progress = storedBytes / bytes;
+  return {
+    ...model,
+    state: value,
+    bytes,
+    storedBytes,
+    progress,
+    remainingSeconds,
+    pauseReason,
+    failureReason,
+  };
+}
+
+export function createModelAssetController(
+  context: ControllerContext,
+  manifest: ModelManifest = MODEL_MANIFEST,
+): ModelAssetController {
+  const { appLifecycle, deviceInfo, keepAwake, modelFiles, networkMonitor } = context;
+  const actors = {
+    vision: createActor(modelDownloadMachine, {
+      input: createModelTransfer(context, manifest.vision),
+    }),
+    text: createActor(modelDownloadMachine, { input: createModelTransfer(context, manifest.text) }),
+  };
+  const getAsset = (kind: ModelKind): ModelAsset =>
+    createModelAsset(manifest[kind], actors[kind].getSnapshot());
+  const store = createSnapshotStore({ vision: getAsset('vision'), text: getAsset('text') });
+  let isCellularConfirmed = false;
+  let isScreenKeptAwake = false;
+
+  function getPauseReason(asset: ModelAsset, isFirstInQueue: boolean): PauseReason | null {
+    if (!isFirstInQueue) return 'queued';
+    // Only the verification is left, which needs no network.
+    if (asset.storedBytes === asset.bytes) return null;
+    if (appLifecycle.getState() === 'background') return 'background';
+    const connectionType = networkMonitor.getConnectionType() ?? 'offline';
+    if (connectionType === 'offline') return 'offline';
+    return connectionType === 'cellular' && !isCellularConfirmed ? 'cellular' : null;
+  }
+
+  /** Runs one model at a time, since the hub stalls on parallel connections. Idempotent. */
+  function updateQueue(): void {
+    const queuedAssets = MODEL_KINDS.map(getAsset).filter(isInQueue);
+    const firstAsset = queuedAssets.find(isTransferring) ?? queuedAssets[0];
+    if (!firstAsset) isCellularConfirmed = false;
+
+    for (const asset of queuedAssets) {
+      const reason = getPauseReason(asset, asset === firstAsset);
+      if (reason === asset.pauseReason) continue;
+      actors[asset.kind].send(reason ? { type: 'pause', reason } : { type: 'start' });
+    }
+  }
+
+  function updateKeepAwake(): void {
+    const isTransferRunning = MODEL_KINDS.map(getAsset).some(isTransferring);
+    if (isTransferRunning === isScreenKeptAwake) return;
+    isScreenKeptAwake = isTransferRunning;
+    const request = isTransferRunning
+      ? keepAwake.activate(KEEP_AWAKE_TAG)
+      : keepAwake.deactivate(KEEP_AWAKE_TAG);
+    // If the screen locks after all, the download pauses and later continues.
+    request.catch(() => undefined);
+  }
+
+  function hasEnoughMemory(): boolean {
+    const memoryBytes = deviceInfo.getTotalMemoryBytes();
+    return memoryBytes === null || memoryBytes >= MIN_MEMORY_BYTES;
+  }
+
+  function deleteModel(kind: ModelKind): void {
+    try {
+      deleteModelFiles(modelFiles, manifest[kind]);
+    } finally {
+      actors[kind].send({ type: 'filesDeleted' });
+    }
+  }
+
+  for (const kind of MODEL_KINDS) {
+    actors[kind].start().subscribe(() => {
+      store.setSnapshot({ ...store.getSnapshot(), [kind]: getAsset(kind) });
+      updateQueue();
+      updateKeepAwake();
+    });
+  }
+  appLifecycle.subscribe(updateQueue);
+  networkMonitor.subscribe(updateQueue);
+
+  return {
+    getSnapshot: store.getSnapshot,
+    subscribe: store.subscribe,
+    hasEnoughMemory,
+    deleteModel,
+    getReadyModel(kind) {
+      const { id, state, files } = getAsset(kind);
+      if (state !== 'ready') return null;
+      const [weights, projector] = files;
+      return {
+        id,
+        weightsUri: modelFiles.getUri(weights.name),
+        projectorUri: projector ? modelFiles.getUri(projector.name) : null,
+      };
+    },
+    downloadModel(kind) {
+      if (hasEnoughMemory()) actors[kind].send({ type: 'enqueue' });
+    },
+    confirmCellular() {
+      isCellularConfirmed = true;
+      updateQueue();
+    },
+    pauseDownload: (kind) => actors[kind].send({ type: 'pause', reason: 'user' }),
+    reset() {
+      for (const kind of MODEL_KINDS) {
+        if (getAsset(kind).state !== 'ready') deleteModel(kind);
+      }
+    },
+  };
+}
