@@ -118,6 +118,10 @@ export function createModelAssetController(
   }
   appLifecycle.subscribe(updateQueue);
   networkMonitor.subscribe(updateQueue);
+  if (MODEL_KINDS.some((kind) => getAsset(kind).storedBytes > 0)) {
+    // iOS can clear the backup exclusion, so each launch sets it again. The next launch is the retry.
+    modelFiles.prepareDirectory().catch(() => undefined);
+  }
 
   return {
     getSnapshot: store.getSnapshot,

@@ -1,15 +1,12 @@
 import type { DomainContext } from '../domainContext';
-import { downloadModelFiles } from './downloadModelFiles';
+import { type DownloadContext, downloadModelFiles } from './downloadModelFiles';
 import type { ModelTransfer } from './modelDownloadMachine';
 import type { ModelDefinition } from './modelManifest';
 import { createProgressReporter } from './progressReporter';
 import { getModelBytes, getStoredBytes, listUnverifiedFiles } from './storedModelFiles';
 import { verifyModelFiles } from './verifyModelFiles';
 
-export type TransferContext = Pick<
-  DomainContext,
-  'clock' | 'deviceInfo' | 'modelFiles' | 'modelHub' | 'operations'
->;
+export type TransferContext = Pick<DomainContext, 'clock' | 'operations'> & DownloadContext;
 
 export function createModelTransfer(
   context: TransferContext,

@@ -20,8 +20,8 @@ const RANGE_BYTES = 16 * 1024 * 1024;
 /** The wait after each consecutive request that delivered no byte. One more such request fails. */
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000];
 
-interface DownloadContext {
-  deviceInfo: Pick<DeviceInfo, 'getFreeStorageBytes'>;
+export interface DownloadContext {
+  deviceInfo: DeviceInfo;
   modelFiles: ModelFileStore;
   modelHub: ModelHub;
 }
