@@ -1,0 +1,133 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
+import { useLayoutSize } from './useLayoutSize';
+import {
+  animateZoom,
+  getZoomTransform,
+  panZoomTransform,
+  scaleZoomTransform,
+  setZoomTransform,
+  UNZOOMED,
+  type Zoom,
+  type ZoomTransform,
+} from './useZoom';
+
+const DOUBLE_TAP_SCALE = 3;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'zoomIn', label: 'Zoom in' },
+  { name: 'zoomOut', label: 'Zoom out' },
+  { name: 'showLeft', label: 'Move left' },
+  { name: 'showRight', label: 'Move right' },
+  { name: 'showTop', label: 'Move up' },
+  { name: 'showBottom', label: 'Move down' },
+];
+
+interface ZoomableViewProps {
+  zoom: Zoom;
+  label: string;
+  /** Width over height of a letterboxed child, so that panning stops at the child's edges. */
+  contentAspectRatio?: number;
+  style?: StyleProp<ViewStyle>;
+  /** Laid out in a box that fills the view. */
+  children: ReactNode;
+}
+
+export function ZoomableView({
+  zoom,
+  label,
+  contentAspectRatio,
+  style,
+  children,
+}: ZoomableViewProps): ReactElement {
+  const [viewport, handleLayout] = useLayoutSize();
+  const content = contentAspectRatio ? fitAspectRatio(viewport, contentAspectRatio) : viewport;
+
+  // Panning is off while unzoomed, which leaves drags to scrolling and to swipe back.
+  const [isZoomed, setIsZoomed] = useState(false);
+  useAnimatedReaction(
+    () => zoom.scale.get() > 1,
+    (value, previousValue) => {
+      if (value !== (previousValue ?? false)) scheduleOnRN(setIsZoomed, value);
+    },
+  );
+
+  function scaleBy(factor: number, x: number, y: number): ZoomTransform {
+    'worklet';
+    return scaleZoomTransform(getZoomTransform(zoom), factor, { x, y }, viewport, content);
+  }
+
+  function panBy(deltaX: number, deltaY: number): ZoomTransform {
+    'worklet';
+    return panZoomTransform(getZoomTransform(zoom), deltaX, deltaY, viewport, content);
+  }
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    setZoomTransform(zoom, scaleBy(scaleChange, focalX, focalY));
+  });
+  const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      setZoomTransform(zoom, panBy(changeX, changeY));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(24)
+    .onEnd(({ x, y }) => {
+      animateZoom(zoom, zoom.scale.get() > 1 ? UNZOOMED : scaleBy(DOUBLE_TAP_SCALE, x, y));
+    });
+
+  function performAccessibilityAction(actionName: string): void {
+    const halfWidth = viewport.width / 2;
+    const halfHeight = viewport.height / 2;
+    const transforms: Record<string, ZoomTransform> = {
+      zoomIn: scaleBy(2, halfWidth, halfHeight),
+      zoomOut: scaleBy(1 / 2, halfWidth, halfHeight),
+      showLeft: panBy(halfWidth, 0),
+      showRight: panBy(-halfWidth, 0),
+      showTop: panBy(0, halfHeight),
+      showBottom: panBy(0, -halfHeight),
+    };
+    const transform = transforms[actionName];
+    if (transform) animateZoom(zoom, transform);
+  }
+
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: zoom.x.get() },
+      { translateY: zoom.y.get() },
+      { scale: zoom.scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          performAccessibilityAction(nativeEvent.actionName)
+        }
+        onLayout={handleLayout}
+        style={[styles.viewport, style]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, styles.content, contentStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden' },
+  content: { pointerEvents: 'none' },
+});

@@ -1,0 +1,136 @@
+import { eq } from 'drizzle-orm';
+
+import { photoDrafts } from '../../database/schema/photos';
+import { ImageDecodeError, type ImageFile } from '../../services/imageProcessor';
+import type { PickedPhoto } from '../../services/photoLibrary';
+import { toLocalDate } from '../dates/localDate';
+import type { DomainContext } from '../domainContext';
+import { isAbortError } from '../operations/abortError';
+import { isStorageFullError } from '../storage/isStorageFullError';
+import { getCenteredSquare } from './cropRect';
+import { getDraft } from './draftRepository';
+import type { PhotoDraft } from './photo';
+import { writePhotoFiles, type ImageEdit, type PhotoFileContext } from './photoFiles';
+import { resolveImportDate } from './resolveImportDate';
+import { deleteTemporaryFile } from './temporaryFiles';
+
+export const MAX_IMPORT_COUNT = 30;
+export const MAX_IMPORT_MEGAPIXELS = 110;
+
+type DraftContext = PhotoFileContext & Pick<DomainContext, 'cacheFiles'>;
+
+/** The window that owns a new draft, and what the photo is of. */
+export type DraftTarget = Pick<PhotoDraft, 'windowId' | 'photoView'>;
+
+export type ImportFailureReason = 'unreadable' | 'tooLarge' | 'storageFull' | 'unknown';
+
+export interface ImportFailure {
+  /** The photo's index in the selection. */
+  index: number;
+  fileName: string | null;
+  reason: ImportFailureReason;
+}
+
+function createDraft(
+  context: DraftContext,
+  sourceUri: string,
+  edit: ImageEdit,
+  fields: DraftTarget & Pick<PhotoDraft, 'source' | 'takenAt' | 'dateIssue'>,
+): Promise<void> {
+  return writePhotoFiles(context, sourceUri, edit, (transaction, files) => {
+    const currentTime = context.clock.getCurrentTime();
+    transaction
+      .insert(photoDrafts)
+      .values({
+        ...fields,
+        ...files,
+        id: context.randomSource.generateUuid(),
+        localDate: toLocalDate(fields.takenAt),
+        note: '',
+        createdAt: currentTime,
+        updatedAt: currentTime,
+      })
+      .run();
+    return [];
+  });
+}
+
+/** The viewfinder is square. iOS crops a picture to it, while Android returns the whole sensor. */
+function cropToViewfinder(picture: ImageFile): ImageEdit {
+  return { crop: getCenteredSquare(picture) };
+}
+
+export async function createCameraDraft(
+  context: DraftContext,
+  picture: ImageFile,
+  target: DraftTarget,
+): Promise<void> {
+  try {
+    await createDraft(context, picture.uri, cropToViewfinder(picture), {
+      ...target,
+      source: 'camera',
+      takenAt: context.clock.getCurrentTime(),
+      dateIssue: null,
+    });
+  } finally {
+    await deleteTemporaryFile(context, picture.uri);
+  }
+}
+
+/** Replaces a draft's image and keeps its view, date and note. A failure keeps the old image. */
+export async function retakeDraft(
+  context: DraftContext,
+  picture: ImageFile,
+  draftId: string,
+): Promise<void> {
+  try {
+    await writePhotoFiles(context, picture.uri, cropToViewfinder(picture), (transaction, files) => {
+      const draft = getDraft(transaction, draftId);
+      if (!draft) throw new Error(`Photo draft not found: draftId=${draftId}`);
+      transaction
+        .update(photoDrafts)
+        .set({ ...files, crop: null })
+        .where(eq(photoDrafts.id, draftId))
+        .run();
+      return [draft];
+    });
+  } finally {
+    await deleteTemporaryFile(context, picture.uri);
+  }
+}
+
+/** Resolves with the reason for which `photo` was not imported, or with null. */
+async function importPhoto(
+  context: DraftContext,
+  photo: PickedPhoto,
+  target: DraftTarget,
+): Promise<ImportFailureReason | null> {
+  try {
+    if (photo.width * photo.height > MAX_IMPORT_MEGAPIXELS * 1e6) return 'tooLarge';
+    const date = resolveImportDate(photo.exifDateTime, context.clock.getCurrentTime());
+    await createDraft(context, photo.uri, {}, { ...target, ...date, source: 'library' });
+    return null;
+  } catch (error) {
+    if (isAbortError(error)) throw error;
+    if (isStorageFullError(error)) return 'storageFull';
+    return error instanceof ImageDecodeError ? 'unreadable' : 'unknown';
+  } finally {
+    await deleteTemporaryFile(context, photo.uri);
+  }
+}
+
+/** Makes a draft of each photo, one at a time to bound memory. A failure does not stop the rest. */
+export function importPhotos(
+  context: DraftContext,
+  photos: readonly PickedPhoto[],
+  target: DraftTarget,
+): Promise<ImportFailure[]> {
+  return context.operations.runOperation(async () => {
+    const failures: ImportFailure[] = [];
+    for (const [index, photo] of photos.entries()) {
+      const reason = await importPhoto(context, photo, target);
+      if (reason) failures.push({ index, fileName: photo.fileName, reason });
+    }
+    return failures;
+  });
+}

@@ -1,0 +1,86 @@
+import type { ImageSize, PixelRect } from '../../services/imageProcessor';
+
+/** Edges as fractions of the image's width and height, from 0 to 1. */
+export interface CropRect {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export interface CropCorner {
+  horizontalEdge: 'left' | 'right';
+  verticalEdge: 'top' | 'bottom';
+}
+
+export const FULL_CROP_RECT: CropRect = { left: 0, top: 0, right: 1, bottom: 1 };
+export const MIN_CROP_FRACTION = 0.15;
+
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+export function isFullCropRect({ left, top, right, bottom }: CropRect): boolean {
+  return left === 0 && top === 0 && right === 1 && bottom === 1;
+}
+
+/** Shifts the rectangle without resizing it, stopping at the image's edges. */
+export function moveCropRect(rect: CropRect, deltaX: number, deltaY: number): CropRect {
+  'worklet';
+  const x = clamp(deltaX, -rect.left, 1 - rect.right);
+  const y = clamp(deltaY, -rect.top, 1 - rect.bottom);
+  return { left: rect.left + x, top: rect.top + y, right: rect.right + x, bottom: rect.bottom + y };
+}
+
+/** Shifts one corner, stopping at the image's edges and at the minimum size. */
+export function moveCropCorner(
+  rect: CropRect,
+  { horizontalEdge, verticalEdge }: CropCorner,
+  deltaX: number,
+  deltaY: number,
+): CropRect {
+  'worklet';
+  const moved = { ...rect };
+  if (horizontalEdge === 'left') {
+    moved.left = clamp(rect.left + deltaX, 0, rect.right - MIN_CROP_FRACTION);
+  } else {
+    moved.right = clamp(rect.right + deltaX, rect.left + MIN_CROP_FRACTION, 1);
+  }
+  if (verticalEdge === 'top') {
+    moved.top = clamp(rect.top + deltaY, 0, rect.bottom - MIN_CROP_FRACTION);
+  } else {
+    moved.bottom = clamp(rect.bottom + deltaY, rect.top + MIN_CROP_FRACTION, 1);
+  }
+  return moved;
+}
+
+/** Moves all four edges outward by `distance`, or inward when it is negative. */
+export function expandCropRect(rect: CropRect, distance: number): CropRect {
+  const topLeft: CropCorner = { horizontalEdge: 'left', verticalEdge: 'top' };
+  const bottomRight: CropCorner = { horizontalEdge: 'right', verticalEdge: 'bottom' };
+  const moved = moveCropCorner(rect, topLeft, -distance, -distance);
+  return moveCropCorner(moved, bottomRight, distance, distance);
+}
+
+/** Rounds outward to whole pixels, so that the result is never empty. */
+export function toPixelRect(rect: CropRect, { width, height }: ImageSize): PixelRect {
+  const x = Math.max(0, Math.floor(rect.left * width));
+  const y = Math.max(0, Math.floor(rect.top * height));
+  return {
+    x,
+    y,
+    width: Math.min(width, Math.ceil(rect.right * width)) - x,
+    height: Math.min(height, Math.ceil(rect.bottom * height)) - y,
+  };
+}
+
+export function getCenteredSquare({ width, height }: ImageSize): PixelRect {
+  const side = Math.min(width, height);
+  return {
+    x: Math.floor((width - side) / 2),
+    y: Math.floor((height - side) / 2),
+    width: side,
+    height: side,
+  };
+}

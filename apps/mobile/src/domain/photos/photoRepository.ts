@@ -1,0 +1,80 @@
+import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { DatabaseReader } from '../../database/appDatabase';
+import { PHOTO_VIEWS, photoEntries } from '../../database/schema/photos';
+import type { PhotoEntry, PhotoView } from './photo';
+import type { PhotoFilter } from './photoViews';
+
+export type PhotoOrder = 'newestFirst' | 'oldestFirst';
+
+const ORDER_COLUMNS = [photoEntries.takenAt, photoEntries.createdAt, photoEntries.id];
+
+function matchFilter(filter: PhotoFilter): SQL | undefined {
+  return filter === 'all' ? undefined : eq(photoEntries.photoView, filter);
+}
+
+function matchOlderThan({ takenAt, createdAt, id }: PhotoEntry): SQL {
+  const columns = sql.join(ORDER_COLUMNS, sql`, `);
+  return sql`(${columns}) < (${takenAt.getTime()}, ${createdAt.getTime()}, ${id})`;
+}
+
+function selectPhotos(
+  database: DatabaseReader,
+  condition: SQL | undefined,
+  limit: number,
+  order: PhotoOrder,
+): PhotoEntry[] {
+  return database
+    .select()
+    .from(photoEntries)
+    .where(condition)
+    .orderBy(...ORDER_COLUMNS.map(order === 'newestFirst' ? desc : asc))
+    .limit(limit)
+    .all();
+}
+
+/** The journal's order, as a comparator: negative when `first` is the older photo. */
+export function comparePhotoOrder(first: PhotoEntry, second: PhotoEntry): number {
+  return (
+    first.takenAt.getTime() - second.takenAt.getTime() ||
+    first.createdAt.getTime() - second.createdAt.getTime() ||
+    Number(first.id > second.id) - Number(first.id < second.id)
+  );
+}
+
+export function getPhoto(database: DatabaseReader, photoId: string): PhotoEntry | null {
+  return database.select().from(photoEntries).where(eq(photoEntries.id, photoId)).get() ?? null;
+}
+
+export function listPhotos(
+  database: DatabaseReader,
+  filter: PhotoFilter,
+  limit: number,
+  order: PhotoOrder = 'newestFirst',
+): PhotoEntry[] {
+  return selectPhotos(database, matchFilter(filter), limit, order);
+}
+
+export function getLatestPhoto(
+  database: DatabaseReader,
+  filter: PhotoFilter = 'all',
+): PhotoEntry | null {
+  return listPhotos(database, filter, 1)[0] ?? null;
+}
+
+/** The photo just before `photo`, by default among the photos of its own view. */
+export function getPreviousPhoto(
+  database: DatabaseReader,
+  photo: PhotoEntry,
+  filter: PhotoFilter = photo.photoView,
+): PhotoEntry | null {
+  const condition = and(matchFilter(filter), matchOlderThan(photo));
+  return selectPhotos(database, condition, 1, 'newestFirst')[0] ?? null;
+}
+
+/** One index lookup per view, where `SELECT DISTINCT` would read an index entry per photo. */
+export function listViewsInUse(database: DatabaseReader): PhotoView[] {
+  return PHOTO_VIEWS.filter((photoView) =>
+    database.select({ id: photoEntries.id }).from(photoEntries).where(matchFilter(photoView)).get(),
+  );
+}
