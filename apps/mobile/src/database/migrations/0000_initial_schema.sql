@@ -52,12 +52,35 @@ CREATE TABLE `readings` (
 --> statement-breakpoint
 CREATE INDEX `readings_photo` ON `readings` (`photo_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `readings_status` ON `readings` (`status`);--> statement-breakpoint
+CREATE TABLE `pending_files` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `photo_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`taken_at` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`photo_view` text NOT NULL,
+	`local_uri` text NOT NULL,
+	`thumbnail_uri` text NOT NULL,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`note` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`window_id` text NOT NULL,
+	`source` text NOT NULL,
+	`date_issue` text,
+	`crop` text
+);
+--> statement-breakpoint
 CREATE TABLE `photo_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`taken_at` integer NOT NULL,
 	`local_date` text NOT NULL,
 	`photo_view` text NOT NULL,
 	`local_uri` text NOT NULL,
+	`thumbnail_uri` text NOT NULL,
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
 	`note` text NOT NULL,
