@@ -30,6 +30,25 @@ CREATE TABLE `care_sessions` (
 CREATE INDEX `care_sessions_date` ON `care_sessions` (`local_date`,`started_at`);--> statement-breakpoint
 CREATE INDEX `care_sessions_status_date` ON `care_sessions` (`status`,`local_date`);--> statement-breakpoint
 CREATE INDEX `care_sessions_health_write_pending` ON `care_sessions` (`is_health_write_pending`);--> statement-breakpoint
+CREATE TABLE `photo_alignments` (
+	`first_local_uri` text NOT NULL,
+	`second_local_uri` text NOT NULL,
+	`is_scale_fixed` integer NOT NULL,
+	`first_photo_id` text NOT NULL,
+	`second_photo_id` text NOT NULL,
+	`automatic_transform` text,
+	`score` real,
+	`is_lighting_different` integer,
+	`manual_transform` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	PRIMARY KEY(`first_local_uri`, `second_local_uri`, `is_scale_fixed`),
+	FOREIGN KEY (`first_photo_id`) REFERENCES `photo_entries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`second_photo_id`) REFERENCES `photo_entries`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `photo_alignments_first_photo` ON `photo_alignments` (`first_photo_id`);--> statement-breakpoint
+CREATE INDEX `photo_alignments_second_photo` ON `photo_alignments` (`second_photo_id`);--> statement-breakpoint
 CREATE TABLE `readings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`photo_id` text NOT NULL,
