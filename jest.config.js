@@ -1,5 +1,11 @@
 const babelTransform = (platform) => ({
-  '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  '\\.m?[jt]sx?$': [
+    'babel-jest',
+    {
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+      caller: { name: 'metro', bundler: 'metro', platform },
+    },
+  ],
 });
 
 /** Packages that publish ES modules or untranspiled source. */
@@ -22,7 +28,27 @@ const sharedOptions = {
     '/node_modules/react-native-worklets/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
-  modulePathIgnorePatterns: ['<rootDir>/output/', '<rootDir>/.cache/'],
+  modulePathIgnorePatterns: ['/output/', '<rootDir>/.cache/'],
+};
+
+const nodeOptions = {
+  ...sharedOptions,
+  testEnvironment: 'node',
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: [
+          ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/seedPropertyTests.ts'],
 };
 
 const createPhoneProject = (platform, testMatch) => ({
@@ -42,22 +68,16 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
-      ...sharedOptions,
+      ...nodeOptions,
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '/src/adapters/(?!http/)'],
-      transform: {
-        '\\.m?[jt]sx?$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: ['@babel/preset-typescript'],
-            plugins: ['@babel/plugin-transform-modules-commonjs'],
-          },
-        ],
-      },
-      setupFilesAfterEnv: ['<rootDir>/apps/mobile/test/seedPropertyTests.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/adapters/(?!http/)', '<rootDir>/e2e/'],
+    },
+    {
+      ...nodeOptions,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/e2e/*.test.ts'],
+      globalSetup: '<rootDir>/e2e/support/exportPreview.ts',
     },
     createPhoneProject('ios', [
       '<rootDir>/apps/mobile/**/*.test.tsx',

@@ -1,20 +1,35 @@
 import type { DeviceInfo } from '../../src/services/deviceInfo';
 import type { Services } from '../../src/services/services';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
+import { createFakeArchiver } from './createFakeArchiver';
+import { createFakeCamera } from './createFakeCamera';
+import { createFakeCameraPermission } from './createFakeCameraPermission';
 import { createFakeClock } from './createFakeClock';
+import { createFakeCuePlayer } from './createFakeCuePlayer';
 import { createFakeDatabaseDriver } from './createFakeDatabaseDriver';
 import { createFakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeDisk, type FakeDisk } from './createFakeDisk';
 import { createFakeFileStore } from './createFakeFileStore';
 import { createFakeHaptics } from './createFakeHaptics';
+import { createFakeHealthStore } from './createFakeHealthStore';
+import { createFakeImageProcessor } from './createFakeImageProcessor';
 import { createFakeKeepAwake } from './createFakeKeepAwake';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLinkOpener } from './createFakeLinkOpener';
+import { createFakeLocalNotifications } from './createFakeLocalNotifications';
+import { createFakeModelFileStore } from './createFakeModelFileStore';
+import { createFakeModelHub } from './createFakeModelHub';
+import { createFakeModelRuntime } from './createFakeModelRuntime';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createFakePhotoLibrary } from './createFakePhotoLibrary';
+import { createFakePrivacyPolicyRequests } from './createFakePrivacyPolicyRequests';
 import { createFakeRandomSource } from './createFakeRandomSource';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeSystemAppearance } from './createFakeSystemAppearance';
+import { createFakeSystemModel } from './createFakeSystemModel';
+import { createFakeViewCapture } from './createFakeViewCapture';
 import { createFakeWindowManager } from './createFakeWindowManager';
+import { FakeDatePicker } from './FakeDatePicker';
 
 export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 
@@ -30,22 +45,38 @@ export async function createFakeServices({
   disk = createFakeDisk(),
 }: FakeServicesOptions = {}) {
   const appLifecycle = createFakeAppLifecycle();
+  const camera = createFakeCamera(disk);
   const services = {
     appLifecycle,
+    archiver: createFakeArchiver(disk),
     cacheFiles: createFakeFileStore(disk, 'cache'),
+    cameraPermission: createFakeCameraPermission(),
+    CameraView: camera.CameraView,
     clock: createFakeClock(),
+    cuePlayer: createFakeCuePlayer(),
     databaseDriver: await createFakeDatabaseDriver(),
+    DatePicker: FakeDatePicker,
     deviceInfo: createFakeDeviceInfo(disk, platform),
     documentFiles: createFakeFileStore(disk, 'documents'),
     haptics: createFakeHaptics(),
+    healthStore: createFakeHealthStore(platform),
+    imageProcessor: createFakeImageProcessor(disk),
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: createFakeLinkOpener(),
+    localNotifications: createFakeLocalNotifications(),
+    modelFiles: createFakeModelFileStore(disk),
+    modelHub: createFakeModelHub(),
+    modelRuntime: createFakeModelRuntime(),
     networkMonitor: createFakeNetworkMonitor(),
+    photoLibrary: createFakePhotoLibrary(disk),
+    privacyPolicyRequests: createFakePrivacyPolicyRequests(),
     randomSource: createFakeRandomSource(),
     shareSheet: createFakeShareSheet(disk),
     systemAppearance: createFakeSystemAppearance(),
+    systemModel: createFakeSystemModel(platform),
+    viewCapture: createFakeViewCapture(disk),
     windowManager: createFakeWindowManager(appLifecycle),
   } satisfies Services;
-  return { ...services, disk };
+  return { ...services, disk, camera };
 }

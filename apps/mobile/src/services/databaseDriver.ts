@@ -1,5 +1,8 @@
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
+/** Where expo-sqlite keeps its files, relative to the documents directory. */
+export const DATABASE_DIRECTORY = 'SQLite';
+
 export type SqliteOrm = BaseSQLiteDatabase<'sync', unknown>;
 
 export interface DatabaseConnection {

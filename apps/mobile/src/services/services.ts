@@ -1,33 +1,64 @@
+import type { ComponentType } from 'react';
+
 import type { AppLifecycle } from './appLifecycle';
+import type { Archiver } from './archiver';
+import type { CameraPermission, CameraViewProps } from './camera';
 import type { Clock } from './clock';
+import type { CuePlayer } from './cuePlayer';
 import type { DatabaseDriver } from './databaseDriver';
+import type { DatePicker } from './datePicker';
 import type { DeviceInfo } from './deviceInfo';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
+import type { HealthStore } from './healthStore';
+import type { ImageProcessor } from './imageProcessor';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { LinkOpener } from './linkOpener';
+import type { LocalNotifications } from './localNotifications';
+import type { ModelFileStore } from './modelFileStore';
+import type { ModelHub } from './modelHub';
+import type { ModelRuntime } from './modelRuntime';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PhotoLibrary } from './photoLibrary';
+import type { PrivacyPolicyRequests } from './privacyPolicyRequests';
 import type { RandomSource } from './randomSource';
 import type { ShareSheet } from './shareSheet';
 import type { SystemAppearance } from './systemAppearance';
+import type { SystemModel } from './systemModel';
+import type { ViewCapture } from './viewCapture';
 import type { WindowManager } from './windowManager';
 
 /** Every device and network capability. The entry point supplies the implementations. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  archiver: Archiver;
   cacheFiles: FileStore;
+  cameraPermission: CameraPermission;
+  CameraView: ComponentType<CameraViewProps>;
   clock: Clock;
+  cuePlayer: CuePlayer;
   databaseDriver: DatabaseDriver;
+  DatePicker: DatePicker;
   deviceInfo: DeviceInfo;
   documentFiles: FileStore;
   haptics: Haptics;
+  healthStore: HealthStore;
+  imageProcessor: ImageProcessor;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   linkOpener: LinkOpener;
+  localNotifications: LocalNotifications;
+  modelFiles: ModelFileStore;
+  modelHub: ModelHub;
+  modelRuntime: ModelRuntime;
   networkMonitor: NetworkMonitor;
+  photoLibrary: PhotoLibrary;
+  privacyPolicyRequests: PrivacyPolicyRequests;
   randomSource: RandomSource;
   shareSheet: ShareSheet;
   systemAppearance: SystemAppearance;
+  systemModel: SystemModel;
+  viewCapture: ViewCapture;
   windowManager: WindowManager;
 }

@@ -1,0 +1,42 @@
+import { acceptDisclaimer } from '../../src/domain/settings/acceptDisclaimer';
+import type { Scenarios } from './scenario';
+
+export const appScenarios: Scenarios = {
+  empty: {
+    description: 'The disclaimer is accepted and there is no data',
+    apply: acceptDisclaimer,
+  },
+  offline: {
+    description: 'Airplane mode',
+    apply: ({ networkMonitor }) => networkMonitor.setConnectionType('offline'),
+  },
+  android: {
+    description: 'An Android phone',
+    apply({ deviceInfo }) {
+      deviceInfo.platform = 'android';
+    },
+  },
+  pro: {
+    description: 'Pro is active',
+    apply: ({ settings }) => settings.update({ proActive: true }),
+  },
+  diskFull: {
+    description: 'No storage is left',
+    apply({ disk }) {
+      disk.freeBytes = 0;
+    },
+  },
+  damagedDatabase: {
+    description: 'The database fails to open',
+    apply({ databaseDriver }) {
+      databaseDriver.openError = new Error('database disk image is malformed');
+    },
+  },
+  twoWindows: {
+    description: 'Two iPad windows on one store',
+    async apply({ windowManager }) {
+      windowManager.supportsMultipleWindows = true;
+      await windowManager.openWindow();
+    },
+  },
+};

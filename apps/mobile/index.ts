@@ -1,0 +1,77 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { CameraViewAdapter } from './src/adapters/CameraViewAdapter';
+import { createAndroidWindowManagerAdapter } from './src/adapters/createAndroidWindowManagerAdapter';
+import { createAppLifecycleAdapter } from './src/adapters/createAppLifecycleAdapter';
+import { createArchiverAdapter } from './src/adapters/createArchiverAdapter';
+import { createCameraPermissionAdapter } from './src/adapters/createCameraPermissionAdapter';
+import { createClockAdapter } from './src/adapters/createClockAdapter';
+import { createCuePlayerAdapter } from './src/adapters/createCuePlayerAdapter';
+import { createDatabaseDriverAdapter } from './src/adapters/createDatabaseDriverAdapter';
+import { createDeviceInfoAdapter } from './src/adapters/createDeviceInfoAdapter';
+import { createFileStoreAdapter } from './src/adapters/createFileStoreAdapter';
+import { createHapticsAdapter } from './src/adapters/createHapticsAdapter';
+import { createHealthConnectAdapter } from './src/adapters/createHealthConnectAdapter';
+import { createHealthKitAdapter } from './src/adapters/createHealthKitAdapter';
+import { createImageProcessorAdapter } from './src/adapters/createImageProcessorAdapter';
+import { createIosWindowManagerAdapter } from './src/adapters/createIosWindowManagerAdapter';
+import { createKeepAwakeAdapter } from './src/adapters/createKeepAwakeAdapter';
+import { createKeyValueStoreAdapter } from './src/adapters/createKeyValueStoreAdapter';
+import { createLinkOpenerAdapter } from './src/adapters/createLinkOpenerAdapter';
+import { createLocalNotificationsAdapter } from './src/adapters/createLocalNotificationsAdapter';
+import { createModelFileStoreAdapter } from './src/adapters/createModelFileStoreAdapter';
+import { createViewCaptureAdapter } from './src/adapters/createViewCaptureAdapter';
+import { createModelHubAdapter } from './src/adapters/http/createModelHubAdapter';
+import { createModelRuntimeAdapter } from './src/adapters/createModelRuntimeAdapter';
+import { createNetworkMonitorAdapter } from './src/adapters/createNetworkMonitorAdapter';
+import { createPhotoLibraryAdapter } from './src/adapters/createPhotoLibraryAdapter';
+import { createPrivacyPolicyRequestsAdapter } from './src/adapters/createPrivacyPolicyRequestsAdapter';
+import { createRandomSourceAdapter } from './src/adapters/createRandomSourceAdapter';
+import { createShareSheetAdapter } from './src/adapters/createShareSheetAdapter';
+import { createSystemAppearanceAdapter } from './src/adapters/createSystemAppearanceAdapter';
+import { createSystemModelAdapter } from './src/adapters/createSystemModelAdapter';
+import { DatePickerAdapter } from './src/adapters/DatePickerAdapter';
+import { createApp } from './src/createApp';
+import { MODEL_HUB_URL } from './src/domain/modelAssets/modelManifest';
+
+const isIos = Platform.OS === 'ios';
+const appLifecycle = createAppLifecycleAdapter();
+const documentFiles = createFileStoreAdapter('document');
+
+const { WindowRoot } = createApp({
+  appLifecycle,
+  archiver: createArchiverAdapter(),
+  cacheFiles: createFileStoreAdapter('cache'),
+  cameraPermission: createCameraPermissionAdapter(),
+  CameraView: CameraViewAdapter,
+  clock: createClockAdapter(),
+  cuePlayer: createCuePlayerAdapter(),
+  databaseDriver: createDatabaseDriverAdapter(documentFiles),
+  DatePicker: DatePickerAdapter,
+  deviceInfo: createDeviceInfoAdapter(),
+  documentFiles,
+  haptics: createHapticsAdapter(),
+  healthStore: isIos ? createHealthKitAdapter() : createHealthConnectAdapter(),
+  imageProcessor: createImageProcessorAdapter(),
+  keepAwake: createKeepAwakeAdapter(),
+  keyValueStore: createKeyValueStoreAdapter(),
+  linkOpener: createLinkOpenerAdapter(),
+  localNotifications: createLocalNotificationsAdapter(),
+  modelFiles: createModelFileStoreAdapter(),
+  modelHub: createModelHubAdapter(MODEL_HUB_URL),
+  modelRuntime: createModelRuntimeAdapter(),
+  networkMonitor: createNetworkMonitorAdapter(),
+  photoLibrary: createPhotoLibraryAdapter(),
+  privacyPolicyRequests: createPrivacyPolicyRequestsAdapter(),
+  randomSource: createRandomSourceAdapter(),
+  shareSheet: createShareSheetAdapter(),
+  systemAppearance: createSystemAppearanceAdapter(),
+  systemModel: createSystemModelAdapter(),
+  viewCapture: createViewCaptureAdapter(),
+  windowManager: isIos
+    ? createIosWindowManagerAdapter()
+    : createAndroidWindowManagerAdapter(appLifecycle),
+});
+
+registerRootComponent(WindowRoot);

@@ -1,0 +1,8 @@
+import type { Clock } from '../services/clock';
+
+export function createClockAdapter(): Clock {
+  return {
+    getCurrentTime: () => new Date(),
+    getMonotonicMs: () => performance.now(),
+  };
+}

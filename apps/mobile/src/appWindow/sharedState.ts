@@ -1,0 +1,26 @@
+import { createContext } from 'react';
+
+import type { CareTimerController } from '../domain/careSessions/careTimerController';
+import type { DomainContext } from '../domain/domainContext';
+import type { HealthSharingController } from '../domain/healthSharing/healthSharingController';
+import type { InferenceQueue } from '../domain/inference/inferenceQueue';
+import type { ModelAssetController } from '../domain/modelAssets/modelAsset';
+import type { PackSearch } from '../domain/packs/createPackSearch';
+import type { ReminderController } from '../domain/reminders/reminderController';
+import { useRequiredContext } from './useRequiredContext';
+
+/** What all windows share: the services, the stores and one controller per long-lived activity. */
+export interface SharedState extends DomainContext {
+  careTimer: CareTimerController;
+  healthSharing: HealthSharingController;
+  inferenceQueue: InferenceQueue;
+  modelAssets: ModelAssetController;
+  packSearch: PackSearch;
+  reminders: ReminderController;
+}
+
+export const SharedStateContext = createContext<SharedState | null>(null);
+
+export function useSharedState(): SharedState {
+  return useRequiredContext(SharedStateContext, 'SharedStateContext');
+}

@@ -1,0 +1,56 @@
+import type { SharedState } from './appWindow/sharedState';
+import { createSharedState } from './createSharedState';
+import { openDatabase } from './database/openDatabase';
+import { createDomainContext } from './domain/domainContext';
+import { createSnapshotStore, type SnapshotSource } from './domain/operations/snapshotStore';
+import { exportRawFiles } from './domain/recovery/exportRawFiles';
+import { runLaunchTasks } from './runLaunchTasks';
+import type { Services } from './services/services';
+
+export type LaunchState =
+  | { status: 'loading' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; sharedState: SharedState };
+
+export interface Launcher extends SnapshotSource<LaunchState> {
+  /** Opens the stored data. After a failure it can be called again. */
+  launch(): Promise<void>;
+  exportRawFiles(): Promise<void>;
+  /** Delete All for stored data that does not open. */
+  discardStoredData(): Promise<void>;
+}
+
+export function createLauncher(services: Services): Launcher {
+  const store = createSnapshotStore<LaunchState>({ status: 'loading' });
+
+  async function launch(): Promise<void> {
+    try {
+      store.setSnapshot({ status: 'ready', sharedState: await openSharedState(services) });
+    } catch (error) {
+      store.setSnapshot({ status: 'failed', error });
+    }
+  }
+
+  return {
+    getSnapshot: store.getSnapshot,
+    subscribe: store.subscribe,
+    launch,
+    exportRawFiles: () => exportRawFiles(services),
+    async discardStoredData() {
+      services.databaseDriver.deleteFiles();
+      await launch();
+    },
+  };
+}
+
+async function openSharedState(services: Services): Promise<SharedState> {
+  const { database, close } = await openDatabase(services.databaseDriver);
+  try {
+    const sharedState = createSharedState(createDomainContext(services, database));
+    await runLaunchTasks(sharedState);
+    return sharedState;
+  } catch (error) {
+    close();
+    throw error;
+  }
+}

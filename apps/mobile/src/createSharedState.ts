@@ -1,0 +1,24 @@
+import type { SharedState } from './appWindow/sharedState';
+import { createCareTimerController } from './domain/careSessions/careTimerController';
+import type { DomainContext } from './domain/domainContext';
+import { createHealthSharingController } from './domain/healthSharing/healthSharingController';
+import { createInferenceQueue } from './domain/inference/inferenceQueue';
+import { createModelAssetController } from './domain/modelAssets/createModelAssetController';
+import { createPackSearch } from './domain/packs/createPackSearch';
+import { createReminderController } from './domain/reminders/reminderController';
+
+/** Throws when a controller's stored state is invalid. */
+export function createSharedState(context: DomainContext): SharedState {
+  const healthSharing = createHealthSharingController(context);
+  const inferenceQueue = createInferenceQueue(context);
+  const packSearch = createPackSearch();
+  return {
+    ...context,
+    careTimer: createCareTimerController(context, healthSharing),
+    healthSharing,
+    inferenceQueue,
+    modelAssets: createModelAssetController(context),
+    packSearch,
+    reminders: createReminderController(context),
+  };
+}

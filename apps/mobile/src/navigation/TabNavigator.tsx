@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+
+import { useAppWindow } from '../appWindow/appWindow';
+import { useSharedState } from '../appWindow/sharedState';
+import { useSetting } from '../appWindow/useSetting';
+import type { TabName } from '../domain/settings/settings';
+import type { TabParamList } from '../routeTypes';
+import { AskScreen } from '../screens/ask/AskScreen';
+import { DoScreen } from '../screens/careSessions/DoScreen';
+import { YouScreen } from '../screens/photos/YouScreen';
+import { MoreScreen } from '../screens/settings/MoreScreen';
+import { RecordScreen } from '../screens/timeline/RecordScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const { settings } = useSharedState();
+  const { isWide } = useAppWindow();
+  const isAskVisible = useSetting('onDeviceAnswers');
+  const [launchTab] = useState(() => settings.getSnapshot().lastTab);
+
+  function rememberTab(tabName: TabName): void {
+    if (settings.getSnapshot().lastTab !== tabName) settings.update({ lastTab: tabName });
+  }
+
+  return (
+    <Tab.Navigator
+      initialRouteName={launchTab === 'Ask' && !isAskVisible ? 'You' : launchTab}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="You" component={YouScreen} />
+      <Tab.Screen name="Do" component={DoScreen} />
+      <Tab.Screen name="Record" component={RecordScreen} />
+      {isAskVisible && <Tab.Screen name="Ask" component={AskScreen} />}
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

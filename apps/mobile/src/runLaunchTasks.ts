@@ -1,0 +1,27 @@
+import type { SharedState } from './appWindow/sharedState';
+import { stopInterruptedAskItems } from './domain/ask/askRepository';
+import { failInterruptedReadings } from './domain/photoReadings/readingRepository';
+import { cleanUpPendingFiles } from './domain/photos/pendingFiles';
+import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
+
+/**
+ * Each task is repeated at the next launch, so one that fails (on a full disk, for example) must
+ * not keep the journal from opening.
+ */
+export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
+  const { database, cacheFiles, healthSharing, reminders } = sharedState;
+
+  // The first screen would show these interrupted states, so it waits for them.
+  await runIgnoringFailures([
+    () => cleanUpPendingFiles(sharedState),
+    () => failInterruptedReadings(database),
+    () => stopInterruptedAskItems(database),
+    () => cacheFiles.deletePath(SHARED_FILES_DIRECTORY),
+  ]);
+
+  void runIgnoringFailures([healthSharing.writePendingSessions, reminders.rescheduleReminders]);
+}
+
+async function runIgnoringFailures(tasks: (() => unknown)[]): Promise<void> {
+  await Promise.allSettled(tasks.map(async (task) => await task()));
+}

@@ -1,0 +1,21 @@
+import type { Page } from 'playwright-core';
+
+import type { TabName } from '../../apps/mobile/src/domain/settings/settings';
+
+export async function openTab(page: Page, name: TabName): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Presses the topmost visible button whose label contains `name`. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).last().click();
+}
+
+export async function openMoreEntry(page: Page, name: string): Promise<void> {
+  await openTab(page, 'More');
+  await pressButton(page, name);
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}

@@ -1,0 +1,17 @@
+import { execFileSync } from 'node:child_process';
+
+export const PREVIEW_PROJECT_DIRECTORY = 'apps/mobile/dev';
+
+/** Runs the Expo CLI to completion, with no network access and no telemetry. */
+export function runExpo(
+  projectDirectory: string,
+  expoArguments: string[],
+  environment: Record<string, string> = {},
+): void {
+  execFileSync('npx', ['expo', ...expoArguments], {
+    cwd: projectDirectory,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    maxBuffer: 64 * 1024 * 1024,
+  });
+}
