@@ -1,3 +1,4 @@
+import { setInterval, setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 import { migrateDatabase } from './database/migrateDatabase';
 import type { ServerConfig } from './parseConfig';
