@@ -5,7 +5,7 @@ import { ImageDecodeError, type ImageFile } from '../../services/imageProcessor'
 import type { PickedPhoto } from '../../services/photoLibrary';
 import { toLocalDate } from '../dates/localDate';
 import type { DomainContext } from '../domainContext';
-import { isAbortError } from '../operations/abortError';
+import { isAbortError, throwIfAborted } from '../operations/abortError';
 import { isStorageFullError } from '../storage/isStorageFullError';
 import { getCenteredSquare } from './cropRect';
 import { getDraft } from './draftRepository';
@@ -17,7 +17,7 @@ import { deleteTemporaryFile } from './temporaryFiles';
 export const MAX_IMPORT_COUNT = 30;
 export const MAX_IMPORT_MEGAPIXELS = 110;
 
-type DraftContext = PhotoFileContext & Pick<DomainContext, 'cacheFiles'>;
+export type DraftContext = PhotoFileContext & Pick<DomainContext, 'cacheFiles'>;
 
 /** The window that owns a new draft, and what the photo is of. */
 export type DraftTarget = Pick<PhotoDraft, 'windowId' | 'photoView'>;
@@ -99,19 +99,21 @@ export async function retakeDraft(
   }
 }
 
-/** Resolves with the reason for which `photo` was not imported, or with null. */
+/** Resolves with the reason for which `photo` failed. An aborted import is not a failure. */
 async function importPhoto(
   context: DraftContext,
   photo: PickedPhoto,
   target: DraftTarget,
+  signal: AbortSignal,
 ): Promise<ImportFailureReason | null> {
   try {
+    throwIfAborted(signal);
     if (photo.width * photo.height > MAX_IMPORT_MEGAPIXELS * 1e6) return 'tooLarge';
     const date = resolveImportDate(photo.exifDateTime, context.clock.getCurrentTime());
     await createDraft(context, photo.uri, {}, { ...target, ...date, source: 'library' });
     return null;
   } catch (error) {
-    if (isAbortError(error)) throw error;
+    if (isAbortError(error)) return null;
     if (isStorageFullError(error)) return 'storageFull';
     return error instanceof ImageDecodeError ? 'unreadable' : 'unknown';
   } finally {
@@ -124,13 +126,15 @@ export function importPhotos(
   context: DraftContext,
   photos: readonly PickedPhoto[],
   target: DraftTarget,
+  options: { signal?: AbortSignal; onProgress?: (completedCount: number) => void } = {},
 ): Promise<ImportFailure[]> {
-  return context.operations.runOperation(async () => {
+  return context.operations.runOperation(async (signal) => {
     const failures: ImportFailure[] = [];
     for (const [index, photo] of photos.entries()) {
-      const reason = await importPhoto(context, photo, target);
+      const reason = await importPhoto(context, photo, target, signal);
       if (reason) failures.push({ index, fileName: photo.fileName, reason });
+      options.onProgress?.(index + 1);
     }
     return failures;
-  });
+  }, options.signal);
 }

@@ -4,7 +4,7 @@ import { getNextUpdatedAt } from '../../database/columns';
 import { photoEntries } from '../../database/schema/photos';
 import type { DomainContext } from '../domainContext';
 import type { PhotoDetails, PhotoEntry } from './photo';
-import { getChangedColumns } from './photoDetails';
+import { assertNoteLength, getChangedColumns } from './photoDetails';
 import {
   commitAndDeleteFiles,
   writePhotoFiles,
@@ -19,6 +19,7 @@ export function updatePhotoDetails(
   photoId: string,
   changes: Partial<PhotoDetails>,
 ): void {
+  assertNoteLength(changes.note ?? '');
   database.write((transaction) => {
     const photo = getPhoto(transaction, photoId);
     if (!photo) throw new Error(`Photo not found: photoId=${photoId}`);

@@ -8,18 +8,25 @@ function moveToLocalDate(takenAt: Date, localDate: string, currentTime: Date): D
   return moved > currentTime ? currentTime : moved;
 }
 
-/** Validates `changes` to a photo or a draft, and returns the columns to write. */
+/** Counts code points, as the note field's counter does. */
+export function isNoteTooLong(note: string): boolean {
+  return Array.from(note).length > MAX_PHOTO_NOTE_LENGTH;
+}
+
+/** A draft keeps a longer note, so that nothing typed is lost, but the journal does not. */
+export function assertNoteLength(note: string): void {
+  if (isNoteTooLong(note)) {
+    throw new RangeError(`Photo note too long: maxLength=${MAX_PHOTO_NOTE_LENGTH}`);
+  }
+}
+
+/** The columns that `changes` writes to a photo or a draft. A future date is refused. */
 export function getChangedColumns(
   photo: Pick<PhotoEntry, 'takenAt'>,
   changes: Partial<PhotoDetails>,
   currentTime: Date,
 ): Partial<PhotoDetails & Pick<PhotoEntry, 'takenAt'>> {
-  const { note = '', localDate } = changes;
-  if (note.length > MAX_PHOTO_NOTE_LENGTH) {
-    throw new RangeError(
-      `Photo note too long: length=${note.length}, maxLength=${MAX_PHOTO_NOTE_LENGTH}`,
-    );
-  }
+  const { localDate } = changes;
   if (localDate === undefined) return changes;
   if (localDate > toLocalDate(currentTime)) {
     throw new RangeError(`Photo date is in the future: localDate=${localDate}`);

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { PHOTO_VIEWS, photoEntries } from '../../database/schema/photos';
@@ -8,6 +8,8 @@ import type { PhotoFilter } from './photoViews';
 export type PhotoOrder = 'newestFirst' | 'oldestFirst';
 
 const ORDER_COLUMNS = [photoEntries.takenAt, photoEntries.createdAt, photoEntries.id];
+
+const NO_LIMIT = -1;
 
 function matchFilter(filter: PhotoFilter): SQL | undefined {
   return filter === 'all' ? undefined : eq(photoEntries.photoView, filter);
@@ -55,6 +57,17 @@ export function listPhotos(
   return selectPhotos(database, matchFilter(filter), limit, order);
 }
 
+/** Oldest first. */
+export function listPhotoIds(database: DatabaseReader, filter: PhotoFilter): string[] {
+  return database
+    .select({ id: photoEntries.id })
+    .from(photoEntries)
+    .where(matchFilter(filter))
+    .orderBy(...ORDER_COLUMNS)
+    .all()
+    .map((row) => row.id);
+}
+
 export function getLatestPhoto(
   database: DatabaseReader,
   filter: PhotoFilter = 'all',
@@ -77,4 +90,25 @@ export function listViewsInUse(database: DatabaseReader): PhotoView[] {
   return PHOTO_VIEWS.filter((photoView) =>
     database.select({ id: photoEntries.id }).from(photoEntries).where(matchFilter(photoView)).get(),
   );
+}
+
+/** The months (YYYY-MM) that have a photo under `filter`, oldest first. */
+export function listPhotoMonths(database: DatabaseReader, filter: PhotoFilter): string[] {
+  const month = sql<string>`substr(${photoEntries.localDate}, 1, 7)`;
+  return database
+    .selectDistinct({ month })
+    .from(photoEntries)
+    .where(matchFilter(filter))
+    .orderBy(month)
+    .all()
+    .map((row) => row.month);
+}
+
+export function listPhotosInMonth(
+  database: DatabaseReader,
+  filter: PhotoFilter,
+  month: string,
+): PhotoEntry[] {
+  const isInMonth = between(photoEntries.localDate, `${month}-01`, `${month}-31`);
+  return selectPhotos(database, and(matchFilter(filter), isInMonth), NO_LIMIT, 'oldestFirst');
 }

@@ -5,6 +5,7 @@ import { photoDrafts, photoEntries } from '../../database/schema/photos';
 import { toPixelRect } from './cropRect';
 import { listDrafts } from './draftRepository';
 import type { PhotoDraft, PhotoFiles } from './photo';
+import { assertNoteLength } from './photoDetails';
 import { writePhotoFiles, type PhotoFileContext } from './photoFiles';
 
 function moveDraftToJournal(
@@ -23,6 +24,7 @@ function moveDraftToJournal(
 
 /** An uncropped draft keeps its files, so saving it needs no room for another image. */
 async function saveDraft(context: PhotoFileContext, draft: PhotoDraft): Promise<void> {
+  assertNoteLength(draft.note);
   if (!draft.crop) {
     context.database.write((transaction) => moveDraftToJournal(transaction, draft, draft));
     return;

@@ -1,0 +1,14 @@
+import type { DomainContext } from '../domainContext';
+import { importPhotos, type DraftContext, type ImportFailure } from './createDrafts';
+import { adoptOrphanedDrafts } from './draftRepository';
+
+/** Gives `windowId` what a closed window, or an activity that Android destroyed, left unsaved. */
+export async function recoverDrafts(
+  context: DraftContext & Pick<DomainContext, 'photoLibrary' | 'windowManager'>,
+  windowId: string,
+): Promise<ImportFailure[]> {
+  adoptOrphanedDrafts(context, windowId);
+  const photos = await context.photoLibrary.takeInterruptedSelection();
+  if (photos.length === 0) return [];
+  return importPhotos(context, photos, { windowId, photoView: 'front' });
+}
