@@ -5,6 +5,7 @@ const applicationId = process.env.APPLICATION_ID ?? 'com.example.dentalphotojour
 const LIGHT_BACKGROUND = '#F4F6F4';
 const DARK_BACKGROUND = '#0D1413';
 const ACCENT = '#0B6660';
+const THEMED_ACCENT = { light: ACCENT, dark: '#6FD3C4' };
 
 const CAMERA_USAGE = 'Take photos of your mouth for your journal. The app never uploads them.';
 
@@ -14,6 +15,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   icon: './assets/icon.png',
+  primaryColor: ACCENT,
   userInterfaceStyle: 'automatic',
   updates: { enabled: false },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
@@ -64,7 +66,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
-        imageWidth: 160,
+        imageWidth: 200,
         backgroundColor: LIGHT_BACKGROUND,
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
@@ -106,7 +108,15 @@ const config: ExpoConfig = {
     'expo-iap',
     'expo-localization',
     'expo-sqlite',
-    '@react-native-community/datetimepicker',
+    [
+      '@react-native-community/datetimepicker',
+      {
+        android: {
+          datePicker: { colorAccent: THEMED_ACCENT },
+          timePicker: { numbersSelectorColor: THEMED_ACCENT },
+        },
+      },
+    ],
     ['llama.rn', { enableEntitlements: false, enableOpenCLAndHexagon: false }],
   ],
 };
