@@ -4,7 +4,7 @@ import { checkAndroidProject } from './nativeChecks/checkAndroidProject';
 import { checkAutolinking } from './nativeChecks/checkAutolinking';
 import { checkBundles } from './nativeChecks/checkBundles';
 import { checkIosProject } from './nativeChecks/checkIosProject';
-import { generateNativeProjects, OUTPUT_DIRECTORY } from './nativeChecks/runExpo';
+import { generateNativeProjects, OUTPUT_DIRECTORY } from './nativeChecks/generateNativeProjects';
 
 async function checkNative(): Promise<void> {
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 
-import { APP_DIRECTORY, runExpoCommand } from './runExpo';
+import { APP_DIRECTORY } from './generateNativeProjects';
 
 type Platform = 'ios' | 'android';
 
 function runAutolinking(subcommand: string, platform: Platform): unknown {
   const command = ['expo-modules-autolinking', subcommand, '--platform', platform, '--json'];
-  return JSON.parse(runExpoCommand(command, APP_DIRECTORY));
+  return JSON.parse(execFileSync('npx', command, { cwd: APP_DIRECTORY, encoding: 'utf8' }));
 }
 
 /** The Expo modules and React Native libraries that a native build compiles. */

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { APP_DIRECTORY, OUTPUT_DIRECTORY, runExpoCommand } from './runExpo';
+import { runExpo } from '../runExpo';
+import { APP_DIRECTORY, OUTPUT_DIRECTORY } from './generateNativeProjects';
 
 const MAX_BUNDLE_BYTES = 8_000_000;
 const ENTRY_SOURCE = /apps\/mobile\/index\.ts$/;
@@ -37,20 +38,16 @@ function checkBundle(exportDirectory: string, platform: string): void {
 
 export function checkBundles(): void {
   const exportDirectory = path.join(OUTPUT_DIRECTORY, 'export');
-  runExpoCommand(
-    [
-      'expo',
-      'export',
-      '--platform',
-      'ios',
-      '--platform',
-      'android',
-      '--source-maps',
-      '--output-dir',
-      exportDirectory,
-    ],
-    APP_DIRECTORY,
-  );
+  runExpo(APP_DIRECTORY, [
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    exportDirectory,
+  ]);
   checkBundle(exportDirectory, 'ios');
   checkBundle(exportDirectory, 'android');
 }

@@ -1,3 +1,6 @@
 import type { ReactElement } from 'react';
 
-export const modelAssetRoutes: ReactElement[] = [];
+import { ModelsScreen } from '../../screens/modelAssets/ModelsScreen';
+import { defineRoute } from './defineRoute';
+
+export const modelAssetRoutes: ReactElement[] = [defineRoute('Models', ModelsScreen)];
