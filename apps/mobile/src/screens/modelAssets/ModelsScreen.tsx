@@ -4,7 +4,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
-import { useSnapshot } from '../../appWindow/useSnapshot';
 import { HUB_NOTICE, STAY_IN_APP_NOTICE } from '../../components/modelAssets/downloadText';
 import { MODEL_MANIFEST } from '../../domain/modelAssets/modelManifest';
 import type { ScreenProps } from '../../routeTypes';
@@ -22,8 +21,7 @@ const LICENSES = [...new Set(Object.values(MODEL_MANIFEST).map((model) => model.
 );
 
 export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactElement {
-  const { modelAssets, systemModelAvailability } = useSharedState();
-  const hasSystemModel = useSnapshot(systemModelAvailability);
+  const { modelAssets } = useSharedState();
 
   return (
     <Screen header={<ScreenHeader title="Models" onBack={navigation.goBack} />}>
@@ -42,11 +40,7 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactElemen
       <ModelCard kind="vision" purpose="Lists what it sees in a photo. Every reading needs it." />
       <ModelCard
         kind="text"
-        purpose={
-          hasSystemModel
-            ? 'You can skip this one. Your device’s built-in model writes the description, and this takes over if that one declines.'
-            : 'Writes the description and picks questions for your dentist. Readings on this device need it too.'
-        }
+        purpose="Writes the description, unless your device has a built-in model."
       />
 
       <SectionHeader title="About downloads" />
