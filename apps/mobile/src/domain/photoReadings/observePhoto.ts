@@ -45,7 +45,7 @@ export function parseObservation(modelOutput: string): Observation {
 
 /** The first step of a reading: the vision model lists what it sees. */
 export async function observePhoto(
-  visionModel: LoadedModel,
+  visionModel: Pick<LoadedModel, 'generateJson'>,
   imageUri: string,
   signal: AbortSignal,
 ): Promise<Observation> {
