@@ -13,6 +13,11 @@ import { createAskRequest } from './createAskRequest';
 export const MAX_QUESTION_LENGTH = 1000;
 const MAX_PASSAGE_COUNT = 3;
 
+/** Counts code points, as the text field does. */
+export function isQuestionTooLong(question: string): boolean {
+  return Array.from(question).length > MAX_QUESTION_LENGTH;
+}
+
 /** The one conversation of all windows. Its snapshot is the id of the item being answered. */
 export interface AskController extends SnapshotSource<string | null> {
   /** Kept apart from the snapshot and the database, so that a new sentence renders only itself. */
@@ -89,7 +94,7 @@ export function createAskController(context: AskContext): AskController {
     streamingAnswer,
     askQuestion(text) {
       const question = text.trim();
-      if (question === '' || question.length > MAX_QUESTION_LENGTH) {
+      if (question === '' || isQuestionTooLong(question)) {
         throw new RangeError(
           `Invalid question: length=${question.length}, maxLength=${MAX_QUESTION_LENGTH}`,
         );

@@ -30,17 +30,22 @@ export function skipWords(maxWordCount: number): string {
   return `(?:[a-z0-9%]+ ){0,${maxWordCount}}`;
 }
 
-/** Ends the text that precedes a phrase which is supposed or doubted: "even if your gums …". */
+/** Ends the text before a phrase that is supposed or doubted: "even if your gums". */
 const SUPPOSITION_PREFIX = new RegExp(
   '\\b(?:if|whether|unless|when|once|until|not (?:always |necessarily )?(?:mean|assume|prove)|' +
     'not (?:tell|say|confirm|know|show)(?: you)?|(?:make|be) sure|ensure)(?: that)? ' +
     '(?:(?:you|they) (?:think|suspect) (?:that )?)?' +
-    '(?:(?:your|the|an?) [a-z]+ (?:and [a-z]+ )?|(?:it|they|this|that|you|there|everything) )?$',
+    '(?:(?:your|the|an?) [a-z]+ (?:and [a-z]+ )?|(?:it|they|this|that|you|there|everything) )?' +
+    '(?:(?:is|are|looks?|seems?|feels?) )?$',
 );
 
-/** Whether `text` states a phrase of `pattern` as a fact, not as a supposition. */
+/** Ends the text before a phrase that is denied: "will not", "is never". */
+const DENIAL_PREFIX = /\b(?:not|never) (?:(?:always|usually|necessarily|simply|be|an?) ){0,2}$/;
+
+/** Whether `text` states a phrase of `pattern` as a fact: neither supposed nor denied. */
 export function assertsPhrase(text: string, pattern: RegExp): boolean {
-  return [...text.matchAll(new RegExp(pattern, 'g'))].some(
-    (match) => !SUPPOSITION_PREFIX.test(text.slice(0, match.index)),
-  );
+  return [...text.matchAll(new RegExp(pattern.source, 'g'))].some((match) => {
+    const precedingText = text.slice(0, match.index);
+    return !SUPPOSITION_PREFIX.test(precedingText) && !DENIAL_PREFIX.test(precedingText);
+  });
 }
