@@ -1,5 +1,4 @@
 import type { Reading, VisionLabel } from '../../database/schema/photoReadings';
-import type { photoEntries } from '../../database/schema/photos';
 import { ImageDecodeError } from '../../services/imageProcessor';
 import type { DomainContext } from '../domainContext';
 import { InferenceInterruptedError, type InferenceQueue } from '../inference/inferenceQueue';
@@ -7,23 +6,31 @@ import type { SystemModelAvailability } from '../inference/systemModelAvailabili
 import { withLoadedModel } from '../inference/withLoadedModel';
 import type { ModelAssetController, ReadyModel } from '../modelAssets/modelAsset';
 import { throwIfAborted } from '../operations/abortError';
-import { withDownsizedJpeg } from '../photos/withDownsizedJpeg';
+import type { PhotoEntry } from '../photos/photo';
+import { withDownsizedJpeg } from '../photos/temporaryFiles';
 import { interpretEmptyObservation, interpretLabels } from './interpretLabels';
 import { listRequiredModelKinds } from './listRequiredModelKinds';
 import { INFERENCE_IMAGE_SIZE, observePhoto } from './observePhoto';
 import { deleteReading, insertRunningReading, updateReading } from './readingRepository';
 
-type PhotoEntry = typeof photoEntries.$inferSelect;
+type ReadingPhoto = Pick<PhotoEntry, 'id' | 'localUri'>;
 
-type ReadingContext = Parameters<typeof withDownsizedJpeg>[0] &
-  Pick<
-    DomainContext,
-    'database' | 'clock' | 'randomSource' | 'operations' | 'modelRuntime' | 'systemModel'
-  > & {
-    inferenceQueue: InferenceQueue;
-    systemModelAvailability: SystemModelAvailability;
-    modelAssets: Pick<ModelAssetController, 'getReadyModel'>;
-  };
+type ReadingContext = Pick<
+  DomainContext,
+  | 'cacheFiles'
+  | 'documentFiles'
+  | 'imageProcessor'
+  | 'database'
+  | 'clock'
+  | 'randomSource'
+  | 'operations'
+  | 'modelRuntime'
+  | 'systemModel'
+> & {
+  inferenceQueue: InferenceQueue;
+  systemModelAvailability: SystemModelAvailability;
+  modelAssets: Pick<ModelAssetController, 'getReadyModel'>;
+};
 
 export type ReadingStage =
   { name: 'queued' | 'observing' } | { name: 'describing'; visionLabels: VisionLabel[] };
@@ -77,11 +84,12 @@ async function readPhoto(
     readingId,
     photo,
     visionModel,
-  }: { readingId: string; photo: PhotoEntry; visionModel: ReadyModel },
+  }: { readingId: string; photo: ReadingPhoto; visionModel: ReadyModel },
   options: ReadingOptions,
 ): Promise<Partial<Reading>> {
   options.onStageChange({ name: 'observing' });
-  const observation = await withDownsizedJpeg(context, photo, INFERENCE_IMAGE_SIZE, (image) =>
+  const photoUri = context.documentFiles.getUri(photo.localUri);
+  const observation = await withDownsizedJpeg(context, photoUri, INFERENCE_IMAGE_SIZE, (image) =>
     withLoadedModel(context.modelRuntime, visionModel, (model) =>
       observePhoto(model, image.uri, options.signal),
     ),
@@ -100,7 +108,7 @@ async function readPhoto(
  */
 export function runReading(
   context: ReadingContext,
-  photo: PhotoEntry,
+  photo: ReadingPhoto,
   options: ReadingOptions,
 ): Promise<string | null> {
   return context.operations.runOperation(async (operationSignal) => {
