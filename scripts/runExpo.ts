@@ -2,7 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 export const PREVIEW_PROJECT_DIRECTORY = 'apps/mobile/dev';
 
-/** Runs the Expo CLI to completion, with no network access and no telemetry. */
+/** No network access and no telemetry. */
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs the Expo CLI to completion. */
 export function runExpo(
   projectDirectory: string,
   expoArguments: string[],
@@ -10,7 +13,7 @@ export function runExpo(
 ): void {
   execFileSync('npx', ['expo', ...expoArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
     maxBuffer: 64 * 1024 * 1024,
   });

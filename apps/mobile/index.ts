@@ -17,10 +17,13 @@ import { createHealthKitAdapter } from './src/adapters/createHealthKitAdapter';
 import { createImageProcessorAdapter } from './src/adapters/createImageProcessorAdapter';
 import { createIosWindowManagerAdapter } from './src/adapters/createIosWindowManagerAdapter';
 import { createKeepAwakeAdapter } from './src/adapters/createKeepAwakeAdapter';
+import { createKeychainAdapter } from './src/adapters/createKeychainAdapter';
 import { createKeyValueStoreAdapter } from './src/adapters/createKeyValueStoreAdapter';
 import { createLinkOpenerAdapter } from './src/adapters/createLinkOpenerAdapter';
 import { createLocalNotificationsAdapter } from './src/adapters/createLocalNotificationsAdapter';
 import { createModelFileStoreAdapter } from './src/adapters/createModelFileStoreAdapter';
+import { createSignInAdapter } from './src/adapters/createSignInAdapter';
+import { createSyncBackendAdapter } from './src/adapters/http/createSyncBackendAdapter';
 import { createViewCaptureAdapter } from './src/adapters/createViewCaptureAdapter';
 import { createModelHubAdapter } from './src/adapters/http/createModelHubAdapter';
 import { createModelRuntimeAdapter } from './src/adapters/createModelRuntimeAdapter';
@@ -32,14 +35,18 @@ import { createShareSheetAdapter } from './src/adapters/createShareSheetAdapter'
 import { createSystemAppearanceAdapter } from './src/adapters/createSystemAppearanceAdapter';
 import { createSystemModelAdapter } from './src/adapters/createSystemModelAdapter';
 import { DatePickerAdapter } from './src/adapters/DatePickerAdapter';
+import { SignInButtonAdapter } from './src/adapters/SignInButtonAdapter';
 import { createApp } from './src/createApp';
 import { MODEL_HUB_URL } from './src/domain/modelAssets/modelManifest';
 
 const isIos = Platform.OS === 'ios';
+const syncUrl = process.env.EXPO_PUBLIC_SYNC_URL;
 const appLifecycle = createAppLifecycleAdapter();
 const documentFiles = createFileStoreAdapter('document');
 
 const { WindowRoot } = createApp({
+    : createAndroidWindowManagerAdapter(appLifecycle),
+    ? createIosWindowManagerAdapter()
   appLifecycle,
   archiver: createArchiverAdapter(),
   cacheFiles: createFileStoreAdapter('cache'),
@@ -55,6 +62,7 @@ const { WindowRoot } = createApp({
   healthStore: isIos ? createHealthKitAdapter() : createHealthConnectAdapter(),
   imageProcessor: createImageProcessorAdapter(),
   keepAwake: createKeepAwakeAdapter(),
+  keychain: createKeychainAdapter(),
   keyValueStore: createKeyValueStoreAdapter(),
   linkOpener: createLinkOpenerAdapter(),
   localNotifications: createLocalNotificationsAdapter(),
@@ -66,12 +74,13 @@ const { WindowRoot } = createApp({
   privacyPolicyRequests: createPrivacyPolicyRequestsAdapter(),
   randomSource: createRandomSourceAdapter(),
   shareSheet: createShareSheetAdapter(),
+  SignInButton: SignInButtonAdapter,
+  signInProvider: createSignInAdapter(process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID),
+  syncBackend: syncUrl ? createSyncBackendAdapter(syncUrl) : null,
   systemAppearance: createSystemAppearanceAdapter(),
   systemModel: createSystemModelAdapter(),
   viewCapture: createViewCaptureAdapter(),
   windowManager: isIos
-    ? createIosWindowManagerAdapter()
-    : createAndroidWindowManagerAdapter(appLifecycle),
 });
 
 registerRootComponent(WindowRoot);

@@ -22,6 +22,7 @@ export interface PageOptions {
   scenario?: string;
   /** Local time at launch, in ISO 8601. */
   time?: string;
+  platform?: 'ios' | 'android';
   device?: Device;
   colorScheme?: 'light' | 'dark';
 }
@@ -42,7 +43,14 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
   const { port } = server.address() as AddressInfo;
 
   return {
-    async openPage({ scenario, time = DEFAULT_TIME, device = PHONE, colorScheme = 'light' } = {}) {
+    async openPage(options = {}) {
+      const {
+        scenario,
+        time = DEFAULT_TIME,
+        platform = 'ios',
+        device = PHONE,
+        colorScheme = 'light',
+      } = options;
       const page = await browser.newPage({
         viewport: { width: device.width, height: device.height },
         deviceScaleFactor: 1.5,
@@ -52,7 +60,7 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
       });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
-      const query = new URLSearchParams(scenario ? { scenario, time } : { time });
+      const query = new URLSearchParams({ time, platform, ...(scenario && { scenario }) });
       await page.goto(`http://127.0.0.1:${port}/?${query.toString()}`);
       return page;
     },

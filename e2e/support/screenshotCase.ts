@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { PageOptions } from './previewBrowser';
 
 /** One state of one screen. Each file in e2e/screenshots exports a `screenshotCases` array. */
-export interface ScreenshotCase extends Pick<PageOptions, 'scenario' | 'time'> {
+export interface ScreenshotCase extends Pick<PageOptions, 'scenario' | 'time' | 'platform'> {
   name: string;
   /** Set on one case per screen, which is also captured on other sizes and with large text. */
   isMainState?: boolean;

@@ -3,9 +3,11 @@ import type { ComponentType } from 'react';
 import { createApp, type WindowProps } from '../src/createApp';
 import { createCanvasImageProcessor } from './browser/createCanvasImageProcessor';
 import { promptForPhotoFiles } from './browser/promptForPhotoFiles';
+import { connectToSyncServer } from './connectToSyncServer';
 import { createFakeContext, type FakeContext } from './fakes/createFakeContext';
 import { createFakeDisk } from './fakes/createFakeDisk';
 import { createFakeServices } from './fakes/createFakeServices';
+import { createFakeSignInButton } from './fakes/createFakeSignInButton';
 import { getSamplePhoto } from './samplePhotos/getSamplePhoto';
 import { applyScenarios } from './scenarios/applyScenarios';
 
@@ -23,18 +25,32 @@ function createObjectUrl(bytes: Uint8Array): string {
   return URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
 }
 
-/** Reads `scenario` (comma-separated names) and `time` (ISO 8601) from the page's query. */
+/** Reads `scenario` (comma-separated names), `platform` and `time` (ISO 8601) from the query. */
 export async function createPreview(query: URLSearchParams): Promise<Preview> {
-  const services = await createFakeServices({ disk: createFakeDisk(createObjectUrl) });
-  services.imageProcessor.renderJpeg = createCanvasImageProcessor(services.disk).renderJpeg;
+  const scenarioNames = query.get('scenario')?.split(',') ?? [];
+  const platform = query.get('platform') === 'android' ? 'android' : 'ios';
+  const time = query.get('time');
+
+  const disk = createFakeDisk(createObjectUrl);
+  const services = await createFakeServices({
+    platform,
+    disk,
+    SignInButton: createFakeSignInButton(platform),
+  });
+  services.imageProcessor.renderJpeg = createCanvasImageProcessor(disk).renderJpeg;
   services.photoLibrary.promptUser = promptForPhotoFiles;
   services.camera.scene = getSamplePhoto('front');
-  const time = query.get('time');
   if (time) services.clock.setCurrentTime(new Date(time));
 
   const context = await createFakeContext(services);
-  await applyScenarios(context, query.get('scenario')?.split(',') ?? []);
+  await applyScenarios(context, scenarioNames);
   globalThis.previewContext = context;
 
-  return { WindowRoot: createApp(services).WindowRoot, context };
+  // Scenarios configure the fake backend, so only a fresh install uses the real server.
+  const syncUrl = scenarioNames.length === 0 && process.env.EXPO_PUBLIC_SYNC_URL;
+  const syncBackend = syncUrl
+    ? connectToSyncServer(syncUrl, context.signInProvider)
+    : context.syncBackend;
+
+  return { WindowRoot: createApp({ ...context, syncBackend }).WindowRoot, context };
 }

@@ -6,6 +6,7 @@ import { createInferenceQueue } from './domain/inference/inferenceQueue';
 import { createModelAssetController } from './domain/modelAssets/createModelAssetController';
 import { createPackSearch } from './domain/packs/createPackSearch';
 import { createReminderController } from './domain/reminders/reminderController';
+import { createSyncController } from './domain/sync/syncController';
 
 /** Throws when a controller's stored state is invalid. */
 export function createSharedState(context: DomainContext): SharedState {
@@ -20,5 +21,6 @@ export function createSharedState(context: DomainContext): SharedState {
     modelAssets: createModelAssetController(context),
     packSearch,
     reminders: createReminderController(context),
+    syncController: createSyncController(context),
   };
 }

@@ -44,7 +44,7 @@ export type RootStackParamList = {
   Reading: { photoId: string; readingId?: string };
   Models: undefined;
 
-  SyncDetails: undefined;
+  SyncedValues: undefined;
   Privacy: undefined;
   Backup: undefined;
   Pro: undefined;

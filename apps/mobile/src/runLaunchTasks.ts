@@ -9,7 +9,7 @@ import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
  * not keep the journal from opening.
  */
 export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
-  const { database, cacheFiles, healthSharing, reminders } = sharedState;
+  const { database, cacheFiles, healthSharing, reminders, syncController } = sharedState;
 
   // The first screen would show these interrupted states, so it waits for them.
   await runIgnoringFailures([
@@ -19,7 +19,11 @@ export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
     () => cacheFiles.deletePath(SHARED_FILES_DIRECTORY),
   ]);
 
-  void runIgnoringFailures([healthSharing.writePendingSessions, reminders.rescheduleReminders]);
+  void runIgnoringFailures([
+    healthSharing.writePendingSessions,
+    reminders.rescheduleReminders,
+    syncController.start,
+  ]);
 }
 
 async function runIgnoringFailures(tasks: (() => unknown)[]): Promise<void> {

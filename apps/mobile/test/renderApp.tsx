@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createFakeContext, type FakeContext } from '../dev/fakes/createFakeContext';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
+import { createFakeSignInButton } from '../dev/fakes/createFakeSignInButton';
 import { applyScenarios } from '../dev/scenarios/applyScenarios';
 import { createApp } from '../src/createApp';
 import type { TabName } from '../src/domain/settings/settings';
@@ -24,7 +25,11 @@ interface RenderOptions {
 /** Launches the whole app on fakes, under Jest's fake timers. */
 export async function renderApp(options: RenderOptions = {}) {
   const { scenarios = ['empty'], initialTab, currentTime = TEST_START_TIME, prepare } = options;
-  const services = await createFakeServices({ platform: Platform.OS as 'ios' | 'android' });
+  const platform = Platform.OS as 'ios' | 'android';
+  const services = await createFakeServices({
+    platform,
+    SignInButton: createFakeSignInButton(platform),
+  });
   jest.useFakeTimers({ now: currentTime });
 
   const context = await createFakeContext(services);

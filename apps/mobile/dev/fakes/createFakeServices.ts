@@ -14,6 +14,7 @@ import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeHealthStore } from './createFakeHealthStore';
 import { createFakeImageProcessor } from './createFakeImageProcessor';
 import { createFakeKeepAwake } from './createFakeKeepAwake';
+import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeLinkOpener } from './createFakeLinkOpener';
 import { createFakeLocalNotifications } from './createFakeLocalNotifications';
@@ -25,6 +26,8 @@ import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePrivacyPolicyRequests } from './createFakePrivacyPolicyRequests';
 import { createFakeRandomSource } from './createFakeRandomSource';
 import { createFakeShareSheet } from './createFakeShareSheet';
+import { createFakeSignInProvider } from './createFakeSignInProvider';
+import { createFakeSyncBackend } from './createFakeSyncBackend';
 import { createFakeSystemAppearance } from './createFakeSystemAppearance';
 import { createFakeSystemModel } from './createFakeSystemModel';
 import { createFakeViewCapture } from './createFakeViewCapture';
@@ -36,6 +39,8 @@ export type FakeServices = Awaited<ReturnType<typeof createFakeServices>>;
 interface FakeServicesOptions {
   platform?: DeviceInfo['platform'];
   disk?: FakeDisk;
+  /** Handed in because its fake imports React Native, which tests on Node cannot load. */
+  SignInButton?: Services['SignInButton'];
 }
 
 /** A fresh install. The return type is inferred so that it keeps each fake's own controls. */
@@ -43,6 +48,7 @@ interface FakeServicesOptions {
 export async function createFakeServices({
   platform = 'ios',
   disk = createFakeDisk(),
+  SignInButton = () => null,
 }: FakeServicesOptions = {}) {
   const appLifecycle = createFakeAppLifecycle();
   const camera = createFakeCamera(disk);
@@ -62,6 +68,7 @@ export async function createFakeServices({
     healthStore: createFakeHealthStore(platform),
     imageProcessor: createFakeImageProcessor(disk),
     keepAwake: createFakeKeepAwake(),
+    keychain: createFakeKeychain(),
     keyValueStore: createFakeKeyValueStore(),
     linkOpener: createFakeLinkOpener(),
     localNotifications: createFakeLocalNotifications(),
@@ -73,6 +80,9 @@ export async function createFakeServices({
     privacyPolicyRequests: createFakePrivacyPolicyRequests(),
     randomSource: createFakeRandomSource(),
     shareSheet: createFakeShareSheet(disk),
+    SignInButton,
+    signInProvider: createFakeSignInProvider(platform),
+    syncBackend: createFakeSyncBackend(),
     systemAppearance: createFakeSystemAppearance(),
     systemModel: createFakeSystemModel(platform),
     viewCapture: createFakeViewCapture(disk),

@@ -10,12 +10,6 @@ export const appScenarios: Scenarios = {
     description: 'Airplane mode',
     apply: ({ networkMonitor }) => networkMonitor.setConnectionType('offline'),
   },
-  android: {
-    description: 'An Android phone',
-    apply({ deviceInfo }) {
-      deviceInfo.platform = 'android';
-    },
-  },
   pro: {
     description: 'Pro is active',
     apply: ({ settings }) => settings.update({ proActive: true }),

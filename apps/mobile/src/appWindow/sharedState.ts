@@ -7,6 +7,7 @@ import type { InferenceQueue } from '../domain/inference/inferenceQueue';
 import type { ModelAssetController } from '../domain/modelAssets/modelAsset';
 import type { PackSearch } from '../domain/packs/createPackSearch';
 import type { ReminderController } from '../domain/reminders/reminderController';
+import type { SyncController } from '../domain/sync/syncController';
 import { useRequiredContext } from './useRequiredContext';
 
 /** What all windows share: the services, the stores and one controller per long-lived activity. */
@@ -17,6 +18,7 @@ export interface SharedState extends DomainContext {
   modelAssets: ModelAssetController;
   packSearch: PackSearch;
   reminders: ReminderController;
+  syncController: SyncController;
 }
 
 export const SharedStateContext = createContext<SharedState | null>(null);

@@ -13,6 +13,7 @@ import type { Haptics } from './haptics';
 import type { HealthStore } from './healthStore';
 import type { ImageProcessor } from './imageProcessor';
 import type { KeepAwake } from './keepAwake';
+import type { Keychain } from './keychain';
 import type { KeyValueStore } from './keyValueStore';
 import type { LinkOpener } from './linkOpener';
 import type { LocalNotifications } from './localNotifications';
@@ -24,6 +25,8 @@ import type { PhotoLibrary } from './photoLibrary';
 import type { PrivacyPolicyRequests } from './privacyPolicyRequests';
 import type { RandomSource } from './randomSource';
 import type { ShareSheet } from './shareSheet';
+import type { SignInButtonProps, SignInProvider } from './signInProvider';
+import type { SyncBackend } from './syncBackend';
 import type { SystemAppearance } from './systemAppearance';
 import type { SystemModel } from './systemModel';
 import type { ViewCapture } from './viewCapture';
@@ -46,6 +49,7 @@ export interface Services {
   healthStore: HealthStore;
   imageProcessor: ImageProcessor;
   keepAwake: KeepAwake;
+  keychain: Keychain;
   keyValueStore: KeyValueStore;
   linkOpener: LinkOpener;
   localNotifications: LocalNotifications;
@@ -57,6 +61,10 @@ export interface Services {
   privacyPolicyRequests: PrivacyPolicyRequests;
   randomSource: RandomSource;
   shareSheet: ShareSheet;
+  SignInButton: ComponentType<SignInButtonProps>;
+  signInProvider: SignInProvider;
+  /** Null when the build has no sync server. */
+  syncBackend: SyncBackend | null;
   systemAppearance: SystemAppearance;
   systemModel: SystemModel;
   viewCapture: ViewCapture;

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal/es6';
 import * as z from 'zod/mini';
 
 import type { KeyValueStore } from '../../services/keyValueStore';
@@ -9,6 +10,8 @@ export const SETTINGS_KEY = 'settings';
 
 export interface SettingsStore extends SnapshotSource<Settings> {
   update(changes: Partial<Settings>): void;
+  /** Returns every setting to its default, apart from `keptSettings`. */
+  reset(keptSettings: Partial<Settings>): void;
 }
 
 /** Throws when the stored settings are invalid. */
@@ -17,13 +20,25 @@ export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore
   const readSettings = (): Settings => ({ ...DEFAULT_SETTINGS, ...storedSettings.read() });
   const { getSnapshot, setSnapshot, subscribe } = createSnapshotStore(readSettings());
 
+  function refreshSnapshot(): void {
+    const settings = readSettings();
+    if (!isDeepEqual(settings, getSnapshot())) setSnapshot(settings);
+  }
+
+  // MMKV can deliver its change event later, and callers read the snapshot right after a write.
+  function writeSettings(settings: Partial<Settings>): void {
+    storedSettings.write(settings);
+    refreshSnapshot();
+  }
+
   keyValueStore.subscribe((key) => {
-    if (key === SETTINGS_KEY) setSnapshot(readSettings());
+    if (key === SETTINGS_KEY) refreshSnapshot();
   });
 
   return {
     getSnapshot,
     subscribe,
-    update: (changes) => storedSettings.write({ ...storedSettings.read(), ...changes }),
+    update: (changes) => writeSettings({ ...storedSettings.read(), ...changes }),
+    reset: writeSettings,
   };
 }
