@@ -45,8 +45,6 @@ const appLifecycle = createAppLifecycleAdapter();
 const documentFiles = createFileStoreAdapter('document');
 
 const { WindowRoot } = createApp({
-    : createAndroidWindowManagerAdapter(appLifecycle),
-    ? createIosWindowManagerAdapter()
   appLifecycle,
   archiver: createArchiverAdapter(),
   cacheFiles: createFileStoreAdapter('cache'),
@@ -81,6 +79,8 @@ const { WindowRoot } = createApp({
   systemModel: createSystemModelAdapter(),
   viewCapture: createViewCaptureAdapter(),
   windowManager: isIos
+    ? createIosWindowManagerAdapter()
+    : createAndroidWindowManagerAdapter(appLifecycle),
 });
 
 registerRootComponent(WindowRoot);

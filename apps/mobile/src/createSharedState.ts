@@ -1,8 +1,10 @@
 import type { SharedState } from './appWindow/sharedState';
+import { createAskController } from './domain/ask/askController';
 import { createCareTimerController } from './domain/careSessions/careTimerController';
 import type { DomainContext } from './domain/domainContext';
 import { createHealthSharingController } from './domain/healthSharing/healthSharingController';
 import { createInferenceQueue } from './domain/inference/inferenceQueue';
+import { createSystemModelAvailability } from './domain/inference/systemModelAvailability';
 import { createModelAssetController } from './domain/modelAssets/createModelAssetController';
 import { createPackSearch } from './domain/packs/createPackSearch';
 import { createReminderController } from './domain/reminders/reminderController';
@@ -13,8 +15,10 @@ export function createSharedState(context: DomainContext): SharedState {
   const healthSharing = createHealthSharingController(context);
   const inferenceQueue = createInferenceQueue(context);
   const packSearch = createPackSearch();
+  const systemModelAvailability = createSystemModelAvailability(context);
   return {
     ...context,
+    ask: createAskController({ ...context, inferenceQueue, packSearch, systemModelAvailability }),
     careTimer: createCareTimerController(context, healthSharing),
     healthSharing,
     inferenceQueue,
@@ -22,5 +26,6 @@ export function createSharedState(context: DomainContext): SharedState {
     packSearch,
     reminders: createReminderController(context),
     syncController: createSyncController(context),
+    systemModelAvailability,
   };
 }

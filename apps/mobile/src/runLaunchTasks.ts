@@ -9,14 +9,17 @@ import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
  * not keep the journal from opening.
  */
 export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
-  const { database, cacheFiles, healthSharing, reminders, syncController } = sharedState;
+  const { cacheFiles, database, settings, systemModelAvailability } = sharedState;
+  const { healthSharing, reminders, syncController } = sharedState;
 
-  // The first screen would show these interrupted states, so it waits for them.
+  // The first screen depends on these, so it waits for them.
   await runIgnoringFailures([
     () => cleanUpPendingFiles(sharedState),
     () => failInterruptedReadings(database),
     () => stopInterruptedAskItems(database),
     () => cacheFiles.deletePath(SHARED_FILES_DIRECTORY),
+    // Decides whether the app can reopen on Ask.
+    () => settings.getSnapshot().onDeviceAnswers && systemModelAvailability.refreshAvailability(),
   ]);
 
   void runIgnoringFailures([

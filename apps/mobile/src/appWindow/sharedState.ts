@@ -1,9 +1,11 @@
 import { createContext } from 'react';
 
+import type { AskController } from '../domain/ask/askController';
 import type { CareTimerController } from '../domain/careSessions/careTimerController';
 import type { DomainContext } from '../domain/domainContext';
 import type { HealthSharingController } from '../domain/healthSharing/healthSharingController';
 import type { InferenceQueue } from '../domain/inference/inferenceQueue';
+import type { SystemModelAvailability } from '../domain/inference/systemModelAvailability';
 import type { ModelAssetController } from '../domain/modelAssets/modelAsset';
 import type { PackSearch } from '../domain/packs/createPackSearch';
 import type { ReminderController } from '../domain/reminders/reminderController';
@@ -12,6 +14,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 /** What all windows share: the services, the stores and one controller per long-lived activity. */
 export interface SharedState extends DomainContext {
+  ask: AskController;
   careTimer: CareTimerController;
   healthSharing: HealthSharingController;
   inferenceQueue: InferenceQueue;
@@ -19,6 +22,7 @@ export interface SharedState extends DomainContext {
   packSearch: PackSearch;
   reminders: ReminderController;
   syncController: SyncController;
+  systemModelAvailability: SystemModelAvailability;
 }
 
 export const SharedStateContext = createContext<SharedState | null>(null);

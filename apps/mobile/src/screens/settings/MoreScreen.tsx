@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Cpu from 'lucide-react-native/icons/cpu';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
+import { ModelsRow } from '../../components/modelAssets/ModelsRow';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
@@ -37,7 +37,7 @@ export function MoreScreen(): ReactElement {
       </Card>
       <SectionHeader title="On this phone" />
       <Card>
-        <ListRow icon={Cpu} title="Models" onPress={() => navigate('Models')} />
+        <ModelsRow />
         <ListRow
           icon={HeartPulse}
           title="Health sharing"
