@@ -1,0 +1,18 @@
+export const STARTER_QUESTION_GROUPS: readonly { title: string; questions: readonly string[] }[] = [
+  {
+    title: 'About symptoms',
+    questions: [
+      'What could be causing the change I’ve noticed?',
+      'Are there spots I miss when I clean?',
+      'What should make me come back sooner?',
+    ],
+  },
+  {
+    title: 'About cost',
+    questions: [
+      'Can I have a written estimate before we start?',
+      'Is there a lower-cost option, and what’s the trade-off?',
+      'What needs doing now, and what can wait?',
+    ],
+  },
+];
