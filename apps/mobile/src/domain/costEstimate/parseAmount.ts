@@ -35,12 +35,13 @@ export function parseAmount(
   if (text.trim().length > MAX_TEXT_LENGTH)
     return { errorCode: /^\d+$/.test(text) ? 'tooLarge' : 'notANumber' };
 
-  const separators = getLocaleSeparators(locale);
+  const separators = listLocaleSeparators(currency, locale);
+  const [{ decimal }] = separators;
   const normalizedText = normalizeNumericText(text)
-    .replaceAll('٫', separators.decimal)
+    .replaceAll('٫', decimal)
     .replaceAll('٬', "'")
     .replace(EMPTY_FRACTION, '$1')
-    .replace(INFIX_SYMBOL, `$1${separators.decimal}$3$2`);
+    .replace(INFIX_SYMBOL, `$1${decimal}$3$2`);
   if (normalizedText === '') return { errorCode: 'empty' };
 
   const [, prefix = '', numeral, suffix = ''] = AMOUNT_PARTS.exec(normalizedText) ?? [];
@@ -66,10 +67,27 @@ interface Separators {
   group: string;
 }
 
+/** Some locales punctuate money differently from other numbers: fr-CH has "1.50 CHF" but "1,5". */
+function listLocaleSeparators(
+  currency: string,
+  locale: string,
+): [money: Separators, plain: Separators] {
+  const moneyOptions = {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  } as const;
+  return [
+    readSeparators(new Intl.NumberFormat(locale, moneyOptions)),
+    readSeparators(new Intl.NumberFormat(locale)),
+  ];
+}
+
 /** Reads a formatted sample, because Hermes on iOS has no `formatToParts`. */
-function getLocaleSeparators(locale: string): Separators {
-  const sample = normalizeNumericText(new Intl.NumberFormat(locale).format(1234567.5));
-  const [, group = '', decimal = '.'] = /4(\D?)567(\D)5/.exec(sample) ?? [];
+function readSeparators(format: Intl.NumberFormat): Separators {
+  const sample = normalizeNumericText(format.format(1234567.5));
+  const [, group = '', decimal = '.'] = /4(\D?)567([.,٫])5/.exec(sample) ?? [];
   // Arabic-script locales write "." and "," with Latin digits.
   return decimal === '٫' ? { decimal: '.', group: ',' } : { decimal, group };
 }
@@ -92,17 +110,17 @@ function findAffixError(
 
 function splitNumeral(
   numeral: string,
-  separators: Separators,
+  separators: readonly Separators[],
   exponent: number,
 ): { integer: string; fraction: string } | AmountError {
   const [, integer = numeral, lastSeparator, fraction = ''] =
     /^(.*)([.,])(\d+)$/.exec(numeral) ?? [];
+  const isLocaleGroup = separators.some(({ group }) => group === lastSeparator);
+  const isLocaleDecimal = separators.some(({ decimal }) => decimal === lastSeparator);
 
   if (lastSeparator && GROUPED_INTEGER.test(numeral)) {
     // "1.250" is valid both as a grouped integer and as a decimal, so the locale decides.
-    const isDecimalCandidate =
-      !integer.includes(lastSeparator) && lastSeparator !== separators.group;
-    const isLocaleDecimal = lastSeparator === separators.decimal;
+    const isDecimalCandidate = !integer.includes(lastSeparator) && !isLocaleGroup;
     const hasThreeDecimals = exponent === 3;
     if (!isDecimalCandidate || (!isLocaleDecimal && !hasThreeDecimals))
       return { integer: numeral.replace(/\D/g, ''), fraction: '' };
@@ -116,7 +134,7 @@ function splitNumeral(
     (GROUPED_INTEGER.test(integer) && !(lastSeparator && integer.includes(lastSeparator)));
   if (!isValidInteger) return { errorCode: 'invalidSeparators' };
   // "1200,000" could be a misplaced group separator as well as three decimal zeros.
-  if (fraction.length === 3 && /^[1-9]\d*$/.test(integer) && lastSeparator === separators.group)
+  if (fraction.length === 3 && /^[1-9]\d*$/.test(integer) && isLocaleGroup)
     return { errorCode: 'ambiguousSeparator' };
   return { integer: integer.replace(/\D/g, ''), fraction };
 }

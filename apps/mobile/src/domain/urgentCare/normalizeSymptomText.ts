@@ -49,7 +49,7 @@ export function normalizeSymptomText(text: string): string {
     .map((clause) => (DISTANT_PAST.test(clause) && !ONGOING.test(clause) ? 'other' : clause))
     .join('')
     .replace(HYPOTHETICAL_SPAN, '')
-    .replace(NEGATED_SPAN, 'NOT')
+    .replace(NEGATED_SPAN, 'NOT other')
     .replace(RESOLVED_SPAN, 'RESOLVED');
 }
 

@@ -53,7 +53,7 @@ const PATTERN_BY_FINDING = {
   ),
   lockedJaw: compilePattern(
     matchNear('JAW', 'locked|stuck (?:shut|open|closed)', 2),
-    'lockjaw|trismus',
+    'lockjaw|trismus|(?:JAW|MOUTH) DIFFICULTY open',
     'DIFFICULTY (?:even )?open (?:my|his|her) (?:MOUTH|JAW)(?! wide| enough)',
   ),
 
@@ -64,12 +64,14 @@ const PATTERN_BY_FINDING = {
     'EYE (?:is )?(?:closing|shut)',
   ),
   faceSwelling: compilePattern(
-    matchSwellingAt('FACE|JAW'),
+    matchSwellingAt('FACE'),
+    `(?<!GUM (?:[a-z]+ ){0,4})(?:${matchSwellingAt('JAW')})`,
+    'JAW (?:is )?SWELLING',
     'FACE (?:is|looks|has gone) (?:\\w+ )?(?:LARGE|lopsided)',
   ),
   majorMouthSwelling: compilePattern(
     matchSwellingAt('TONGUE|floor of (?:my |the )?MOUTH'),
-    matchNear('(?:LARGE|SEVERE|lots? of|very|really) SWELLING(?! GUM)', 'MOUTH', 4, 'GUM'),
+    matchNear('(?:LARGE|SEVERE|lots? of|very|really) SWELLING(?! GUM)', 'MOUTH', 5, 'GUM'),
   ),
   eyeSymptom: compilePattern('VISION_CHANGE', matchNear('EYE', 'PAIN', 3, 'and')),
 
@@ -110,7 +112,7 @@ const PATTERN_BY_FINDING = {
   heavyBleeding: compilePattern(
     matchNear('BLEEDING', 'UNSTOPPABLE', 7),
     matchNear('BLEEDING', 'HEAVY', 4, 'smoker|brush\\w*'),
-    'BLEEDING (?:\\w+ ){0,8}(?:[.,]|but) (?:and |it |its |i |just |still |that )*UNSTOPPABLE',
+    'BLEEDING (?:\\w+ ){0,8}(?:[.,]|but) (?:[a-z]+ ){0,4}UNSTOPPABLE(?! [a-z]+ing)',
     'SEVERE BLEEDING|BLEEDING (?:is )?(?:SEVERE|everywhere)',
     matchSequence(
       'BLEEDING',

@@ -24,13 +24,13 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['BABY_TOOTH', '(?:baby|milk|primary) (?:tooth|teeth|molars?)|tooth fairy'],
   [
     'RESTORATION',
-    '(?:tooth )?(?:fillings?|crowns?|veneers?|brackets?|retainers?|dentures?|aligners?|caps?|floss)',
+    '(?:tooth )?(?:fillings?(?! (?:up )?with blood)|crowns?|veneers?|brackets?|retainers?|dentures?|aligners?|caps?|floss)',
   ],
 
   // Idioms in which a negation states a symptom.
   [
     'UNSTOPPABLE',
-    `${NEGATION} ${ADVERB}(?:(?:get|make) (?:\\w+ ){1,3}?(?:to )?)?(?:stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
+    `${NEGATION} ${ADVERB}(?:(?:get|make)(?= (?:\\w+ ){1,3}stop)|stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
     'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping',
   ],
   [
