@@ -30,6 +30,26 @@ CREATE TABLE `care_sessions` (
 CREATE INDEX `care_sessions_date` ON `care_sessions` (`local_date`,`started_at`);--> statement-breakpoint
 CREATE INDEX `care_sessions_status_date` ON `care_sessions` (`status`,`local_date`);--> statement-breakpoint
 CREATE INDEX `care_sessions_health_write_pending` ON `care_sessions` (`is_health_write_pending`);--> statement-breakpoint
+CREATE TABLE `cost_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`cost_minor` integer NOT NULL,
+	`currency` text NOT NULL,
+	`coverage_pct` integer NOT NULL,
+	`is_included` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cost_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`currency` text NOT NULL,
+	`deductible_left_minor` integer,
+	`benefit_left_minor` integer,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photo_alignments` (
 	`first_local_uri` text NOT NULL,
 	`second_local_uri` text NOT NULL,
@@ -109,4 +129,26 @@ CREATE TABLE `photo_entries` (
 --> statement-breakpoint
 CREATE INDEX `photo_entries_order` ON `photo_entries` (`taken_at`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `photo_entries_view` ON `photo_entries` (`photo_view`,`taken_at`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `photo_entries_date` ON `photo_entries` (`local_date`);
+CREATE INDEX `photo_entries_date` ON `photo_entries` (`local_date`);--> statement-breakpoint
+CREATE TABLE `visit_plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`next_visit_date` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `visit_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`answer` text NOT NULL,
+	`source_reading_id` text,
+	`asked` integer NOT NULL,
+	`sort_order` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`source_reading_id`) REFERENCES `readings`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `visit_questions_order` ON `visit_questions` (`asked`,`sort_order`,`created_at`);--> statement-breakpoint
+CREATE INDEX `visit_questions_recency` ON `visit_questions` (`asked`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `visit_questions_reading` ON `visit_questions` (`source_reading_id`);

@@ -7,9 +7,8 @@ const CORRECTABLE_WORDS = `abscess abscessed accident acetaminophen agonizing an
   vision vomited vomiting wisdom`.split(/\s+/);
 
 /** Correctly spelled words that are within one edit of a correctable word. */
-const SIMILAR_WORDS =
-  `bearable blending blessing breath breather breaths broke broker infect painfully
-  severely sweating sweeping threat troubled`.split(/\s+/);
+const SIMILAR_WORDS = `abuses breadth breath broke conclusion confusion contusion grooming
+  grooving injected injection server snagged snipped swilling throwing unwearable`.split(/\s+/);
 
 const KNOWN_WORDS = new Set([...CORRECTABLE_WORDS, ...SIMILAR_WORDS]);
 const MIN_WORD_LENGTH = 5;

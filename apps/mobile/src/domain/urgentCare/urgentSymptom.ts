@@ -1,13 +1,12 @@
-const EMERGENCY_SYMPTOMS = [
+export const URGENT_SYMPTOMS = [
+  // Emergency care now.
   'airwayDifficulty',
   'eyeOrNeckSwelling',
   'spreadingInfection',
   'heavyBleeding',
   'faceOrJawInjury',
   'headInjury',
-] as const;
-
-const SAME_DAY_SYMPTOMS = [
+  // A dentist today.
   'knockedOutTooth',
   'badlyBrokenTooth',
   'deepCut',
@@ -18,11 +17,4 @@ const SAME_DAY_SYMPTOMS = [
   'growingOrPersistentLesion',
 ] as const;
 
-/** Ordered by urgency, emergencies first. */
-export const URGENT_SYMPTOMS = [...EMERGENCY_SYMPTOMS, ...SAME_DAY_SYMPTOMS] as const;
-
 export type UrgentSymptom = (typeof URGENT_SYMPTOMS)[number];
-
-export function isEmergencySymptom(symptom: UrgentSymptom): boolean {
-  return EMERGENCY_SYMPTOMS.some((emergencySymptom) => emergencySymptom === symptom);
-}
