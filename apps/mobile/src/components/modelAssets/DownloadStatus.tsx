@@ -35,7 +35,7 @@ function DownloadNotice({ summary }: { summary: DownloadSummary }): ReactElement
         tone="warning"
         icon={Signal}
         title="You’re on cellular data"
-        message={`${formatSize(missingBytes)} is left to download. It continues by itself on Wi-Fi, or you can use your data plan.`}
+        message={`${formatSize(missingBytes)} is left to download. Wait for Wi-Fi, or use your data plan.`}
       />
     );
   }

@@ -4,7 +4,9 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
+import { useSnapshot } from '../../appWindow/useSnapshot';
 import { HUB_NOTICE, STAY_IN_APP_NOTICE } from '../../components/modelAssets/downloadText';
+import { isTransferring } from '../../domain/modelAssets/modelAsset';
 import { MODEL_MANIFEST } from '../../domain/modelAssets/modelManifest';
 import type { ScreenProps } from '../../routeTypes';
 import { AppText } from '../../ui/AppText';
@@ -21,13 +23,19 @@ const LICENSES = [...new Set(Object.values(MODEL_MANIFEST).map((model) => model.
 );
 
 export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactElement {
-  const { modelAssets } = useSharedState();
+  const { modelAssets, systemModelAvailability } = useSharedState();
+  const hasSystemModel = useSnapshot(systemModelAvailability);
+  const isDownloading = useSnapshot(modelAssets, (assets) =>
+    Object.values(assets).some(isTransferring),
+  );
 
   return (
     <Screen header={<ScreenHeader title="Models" onBack={navigation.goBack} />}>
       {modelAssets.hasEnoughMemory() ? (
         <AppText color="textSecondary">
-          These optional models describe your photos on this device. No photo is uploaded.
+          {isDownloading
+            ? 'Keep the app open while this downloads. It pauses when you leave.'
+            : 'These optional models describe your photos on this device. No photo is uploaded.'}
         </AppText>
       ) : (
         <Banner
@@ -37,10 +45,17 @@ export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactElemen
         />
       )}
 
-      <ModelCard kind="vision" purpose="Lists what it sees in a photo. Every reading needs it." />
+      <ModelCard
+        kind="vision"
+        purpose="Lists what it sees in a photo, as the first step of every reading."
+      />
       <ModelCard
         kind="text"
-        purpose="Writes the description, unless your device has a built-in model."
+        purpose={
+          hasSystemModel
+            ? 'You can skip this one. It only steps in if your device’s built-in model declines to describe a photo.'
+            : 'Writes the description. Without a built-in model on this device, readings need this one too.'
+        }
       />
 
       <SectionHeader title="About downloads" />
