@@ -158,6 +158,14 @@ describe('elapsed time', () => {
     expect(careTimer.getSnapshot().elapsedSec).toBe(1);
   });
 
+  test('does not start while no window shows the timer', () => {
+    context.hideTimer();
+
+    careTimer.startSession();
+
+    expect(careTimer.getSnapshot().phase).toBe('idle');
+  });
+
   test('keeps running while another window shows the timer', () => {
     careTimer.registerVisibleTimer();
     startSessionFor(10);

@@ -14,16 +14,16 @@ import { createCheckpointStore, type SessionCheckpoint } from './sessionCheckpoi
 
 /** The one care session that all windows share. */
 export interface CareTimerController extends SnapshotSource<CareTimerSnapshot> {
-  startSession(): void;
-  pauseSession(): void;
-  resumeSession(): void;
+  startSession: () => void;
+  pauseSession: () => void;
+  resumeSession: () => void;
   toggleStep(step: CareStep): void;
   /**
    * Returns the saved session, or null when there is none or it is too short to save. When the
    * write fails it throws and the session stays paused.
    */
   finishSession(): CareSession | null;
-  discardSession(): void;
+  discardSession: () => void;
   /** Call while a foreground window shows the timer. The session pauses when none is left. */
   registerVisibleTimer(): () => void;
   reset(): void;
@@ -92,6 +92,8 @@ export function createCareTimerController(
     getSnapshot: store.getSnapshot,
     subscribe: store.subscribe,
     startSession() {
+      // The second tap of a double tap on Finish can land on Start while the screen is leaving.
+      if (visibleTimerCount === 0) return;
       const currentTime = clock.getCurrentTime();
       const start = {
         id: randomSource.generateUuid(),

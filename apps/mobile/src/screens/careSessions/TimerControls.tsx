@@ -1,0 +1,74 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+
+import { useDialogs } from '../../appWindow/dialogs';
+import { useSharedState } from '../../appWindow/useSharedState';
+import { useSnapshot } from '../../appWindow/useSnapshot';
+import { MIN_DURATION_SEC, TARGET_DURATION_SEC } from '../../domain/careSessions/careRules';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { useFinishSession } from './useFinishSession';
+
+export function TimerControls(): ReactElement {
+  const { careTimer } = useSharedState();
+  const { confirm } = useDialogs();
+  const phase = useSnapshot(careTimer, (snapshot) => snapshot.phase);
+  const isTimeUp = useSnapshot(careTimer, (snapshot) => snapshot.elapsedSec >= TARGET_DURATION_SEC);
+  const finishSession = useFinishSession();
+
+  async function discardSession(): Promise<void> {
+    const isConfirmed =
+      careTimer.getSnapshot().elapsedSec < MIN_DURATION_SEC ||
+      (await confirm({
+        title: 'Discard this session?',
+        message: 'It won’t be added to your record.',
+        confirmLabel: 'Discard session',
+        cancelLabel: 'Keep it',
+        isDestructive: true,
+      }));
+    if (isConfirmed) careTimer.discardSession();
+  }
+
+  if (phase === 'idle') {
+    return <Button label="Start" icon={Play} onPress={careTimer.startSession} />;
+  }
+
+  const isFinishPrimary = isTimeUp || phase === 'expired';
+  const timerVariant = isFinishPrimary ? 'secondary' : 'primary';
+
+  return (
+    <>
+      {phase === 'expired' && (
+        <Banner message="This session has been paused for over 30 minutes. Finish it to keep it, or discard it and start again." />
+      )}
+      <ButtonRow>
+        {phase === 'running' && (
+          <Button
+            label="Pause"
+            icon={Pause}
+            variant={timerVariant}
+            onPress={careTimer.pauseSession}
+          />
+        )}
+        {phase === 'paused' && (
+          <Button
+            label="Resume"
+            icon={Play}
+            variant={timerVariant}
+            onPress={careTimer.resumeSession}
+          />
+        )}
+        <Button
+          label="Finish"
+          variant={isFinishPrimary ? 'primary' : 'secondary'}
+          onPress={finishSession}
+        />
+      </ButtonRow>
+      {phase !== 'running' && (
+        <Button label="Discard" variant="text" onPress={() => void discardSession()} />
+      )}
+    </>
+  );
+}

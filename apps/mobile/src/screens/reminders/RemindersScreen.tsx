@@ -1,0 +1,89 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Camera from 'lucide-react-native/icons/camera';
+import Moon from 'lucide-react-native/icons/moon';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useCallback, type ReactElement } from 'react';
+
+import { useAction } from '../../appWindow/useAction';
+import { useAsyncRead } from '../../appWindow/useAsyncRead';
+import { useSharedState } from '../../appWindow/useSharedState';
+import { useSnapshot } from '../../appWindow/useSnapshot';
+import { TimeField } from '../../components/forms/TimeField';
+import {
+  REMINDER_IDS,
+  type ReminderId,
+  type ReminderSettings,
+} from '../../domain/reminders/reminderSettings';
+import type { ScreenProps } from '../../routeTypes';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import { Card } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { PhotoDayRows } from './PhotoDayRows';
+
+const REMINDER_ROWS = {
+  morning: { icon: Sunrise, title: 'Morning', subtitle: 'Every day, opens the timer' },
+  evening: { icon: Moon, title: 'Evening', subtitle: 'Every day, opens the timer' },
+  photoDay: { icon: Camera, title: 'Photo day', subtitle: 'Weekly or monthly, opens your photos' },
+};
+
+export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
+  const { linkOpener, localNotifications, reminders } = useSharedState();
+  const reminderSettings = useSnapshot(reminders);
+  const permission = useAsyncRead(
+    useCallback(() => localNotifications.getPermission(), [localNotifications]),
+  );
+
+  const updateReminder = useAction(
+    async (id: ReminderId, changes: Partial<ReminderSettings['photoDay']>) => {
+      await reminders.updateReminder(id, changes);
+      permission.reload();
+    },
+    'The reminder wasn’t changed',
+  );
+  const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings didn’t open');
+
+  return (
+    <Screen header={<ScreenHeader title="Reminders" onBack={() => navigation.goBack()} />}>
+      {permission.value === 'denied' && (
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          title="Notifications are off"
+          message="Reminders can’t appear until you allow notifications for this app."
+          action={{ label: 'Open Settings', onPress: openSettings.run }}
+        />
+      )}
+      {REMINDER_IDS.map((id) => {
+        const { isOn, hour, minute } = reminderSettings[id];
+        return (
+          <Card key={id}>
+            <SwitchRow
+              {...REMINDER_ROWS[id]}
+              isOn={isOn}
+              onChange={(value) => updateReminder.run(id, { isOn: value })}
+            />
+            {isOn && id === 'photoDay' && (
+              <PhotoDayRows
+                reminder={reminderSettings.photoDay}
+                onChange={(changes) => updateReminder.run(id, changes)}
+              />
+            )}
+            {isOn && (
+              <TimeField
+                label={`${REMINDER_ROWS[id].title} time`}
+                value={{ hour, minute }}
+                onChange={(time) => updateReminder.run(id, time)}
+              />
+            )}
+          </Card>
+        );
+      })}
+      <AppText variant="secondary" color="textSecondary" align="center">
+        Reminders are scheduled on this device. Their wording says nothing about your journal.
+      </AppText>
+    </Screen>
+  );
+}
