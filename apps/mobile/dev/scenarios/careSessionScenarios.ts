@@ -1,3 +1,76 @@
+import { createCheckpointStore } from '../../src/domain/careSessions/sessionCheckpoint';
+import {
+  getStartOfLocalDate,
+  listLocalDates,
+  shiftLocalDate,
+  toLocalDate,
+} from '../../src/domain/dates/localDate';
+import { createFakeHealthStore } from '../fakes/createFakeHealthStore';
 import type { Scenarios } from './scenario';
+import { seedCareSessions } from './seedCareSessions';
 
-export const careSessionScenarios: Scenarios = {};
+export const careSessionScenarios: Scenarios = {
+  careStreak: {
+    description: 'Two months of care sessions, ending in a streak of 8 days',
+    apply: (context) => seedCareSessions(context, { dayCount: 60, hasGaps: true }),
+  },
+  careInterrupted: {
+    description: 'The app was killed 43 seconds into a care session',
+    apply({ clock, keyValueStore }) {
+      const currentTime = clock.getCurrentTime();
+      const lastRunAtMs = currentTime.getTime() - 60_000;
+      createCheckpointStore(keyValueStore).write({
+        start: {
+          id: 'interrupted',
+          startedAtMs: lastRunAtMs - 43_000,
+          localDate: toLocalDate(currentTime),
+        },
+        steps: { brushed: true, interdental: false, rinsed: false },
+        elapsedMs: 43_000,
+        lastRunAtMs,
+      });
+    },
+  },
+  notificationsDenied: {
+    description: 'The notification prompt is refused',
+    apply({ localNotifications }) {
+      localNotifications.promptResult = 'denied';
+    },
+  },
+  healthSharingOn: {
+    description: 'Both health types are shared, with sugar on most of the last 60 days',
+    apply({ clock, healthStore, settings }) {
+      const currentDate = toLocalDate(clock.getCurrentTime());
+      healthStore.access = { ...healthStore.promptResults };
+      healthStore.sugarTotals = listLocalDates(
+        shiftLocalDate(currentDate, -60),
+        shiftLocalDate(currentDate, -1),
+      )
+        .map((date, index) => ({
+          startTime: getStartOfLocalDate(date),
+          grams: 22 + ((index * 13) % 41),
+        }))
+        .filter((_, index) => index % 5 !== 2);
+      settings.update({ healthBrushing: true, healthSugar: true });
+    },
+  },
+  healthDenied: {
+    description: 'The toothbrushing prompt is refused',
+    apply({ healthStore }) {
+      healthStore.promptResults.toothbrushing = 'denied';
+    },
+  },
+  healthConnect: {
+    description: 'The health store is Health Connect, and its prompt is refused',
+    apply({ deviceInfo, healthStore }) {
+      const { displayName, supportedDataTypes, access } = createFakeHealthStore('android');
+      deviceInfo.platform = 'android';
+      Object.assign(healthStore, {
+        displayName,
+        supportedDataTypes,
+        access,
+        promptResults: access,
+      });
+    },
+  },
+};

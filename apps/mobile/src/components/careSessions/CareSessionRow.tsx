@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import type { CareSession } from '../../database/schema/careSessions';
 import { isEditableDate } from '../../domain/careSessions/careSessionForm';
 import { getSessionDetails, getSessionTitle } from '../../domain/careSessions/careSessionText';

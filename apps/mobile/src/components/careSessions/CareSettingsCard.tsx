@@ -5,7 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactElement } from 'react';
 
 import { useSetting } from '../../appWindow/useSetting';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { convertTimeOfDayToDate } from '../../domain/dates/timeOfDay';
 import { REMINDER_IDS } from '../../domain/reminders/reminderSettings';

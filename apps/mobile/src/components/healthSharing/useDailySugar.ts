@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useAsyncRead } from '../../appWindow/useAsyncRead';
 import { useSetting } from '../../appWindow/useSetting';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 
 const NO_TOTALS: ReadonlyMap<string, number> = new Map();
 

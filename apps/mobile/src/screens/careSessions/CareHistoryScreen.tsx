@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement } from 'react';
 
 import { useQuery } from '../../appWindow/useQuery';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { CareSessionRow } from '../../components/careSessions/CareSessionRow';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { getStreaks } from '../../domain/careSessions/getStreaks';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useDialogs } from '../../appWindow/dialogs';
 import { useAction } from '../../appWindow/useAction';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { DateField } from '../../components/forms/DateField';

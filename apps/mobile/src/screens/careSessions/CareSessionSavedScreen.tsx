@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../appWindow/useAction';
 import { useQuery } from '../../appWindow/useQuery';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import type { CareSession } from '../../database/schema/careSessions';
 import type { CareStep } from '../../domain/careSessions/careRules';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import type { CareStep, CareSteps } from '../../domain/careSessions/careRules';
 import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/CheckRow';

@@ -3,10 +3,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 
-import { useCurrentTime } from '../../appWindow/useCurrentTime';
+import { useClockValue } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import { useSetting } from '../../appWindow/useSetting';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { getStreaks } from '../../domain/careSessions/getStreaks';
 import { formatCount } from '../../domain/text/formatCount';
@@ -23,7 +23,7 @@ export function DoHeader({ onOpenHistory }: { onOpenHistory: () => void }): Reac
   return (
     <TabHeader
       title="Do"
-      eyebrow={getSessionName(useCurrentTime())}
+      eyebrow={useClockValue(getSessionName)}
       trailing={
         <>
           {currentDayCount > 0 && (

@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppWindow } from '../../appWindow/useAppWindow';
+import { useAppWindow } from '../../appWindow/appWindow';
 import { useQuery } from '../../appWindow/useQuery';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useWindowState } from '../../appWindow/useWindowState';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { listRecentCareDays } from '../../domain/careSessions/listRecentCareDays';

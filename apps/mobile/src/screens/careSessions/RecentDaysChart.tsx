@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import type { CareDay } from '../../domain/careSessions/listRecentCareDays';
 import { createStyles, useTheme } from '../../ui/theme';
 import { fontFamilies, space } from '../../ui/tokens';

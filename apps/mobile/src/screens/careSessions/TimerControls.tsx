@@ -3,7 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 
 import { useDialogs } from '../../appWindow/dialogs';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { MIN_DURATION_SEC, TARGET_DURATION_SEC } from '../../domain/careSessions/careRules';
 import { Banner } from '../../ui/Banner';

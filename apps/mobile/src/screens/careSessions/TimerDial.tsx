@@ -8,7 +8,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { countFinishedQuadrants, TARGET_DURATION_SEC } from '../../domain/careSessions/careRules';
 import { formatDuration } from '../../domain/careSessions/careSessionText';

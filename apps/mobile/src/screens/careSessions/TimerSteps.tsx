@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSetting } from '../../appWindow/useSetting';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { AppText } from '../../ui/AppText';
 import { CareStepsCard } from './CareStepsCard';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDialogs } from '../../appWindow/dialogs';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import {
   hasTickedStep,
   MIN_DURATION_SEC,

@@ -5,7 +5,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useAction } from '../../appWindow/useAction';
 import { useAsyncRead } from '../../appWindow/useAsyncRead';
 import { useSetting } from '../../appWindow/useSetting';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { SETTING_BY_DATA_TYPE } from '../../domain/healthSharing/healthSharingController';
 import type { HealthDataType } from '../../services/healthStore';

@@ -2,7 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import type { ScreenProps } from '../../routeTypes';
 import { AppText } from '../../ui/AppText';
 import { IconTile } from '../../ui/IconTile';

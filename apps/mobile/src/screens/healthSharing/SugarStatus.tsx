@@ -1,8 +1,8 @@
 import { useCallback, type ReactElement } from 'react';
 
 import { useAsyncRead } from '../../appWindow/useAsyncRead';
-import { useCurrentDate } from '../../appWindow/useCurrentDate';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useCurrentDate } from '../../appWindow/useClockValue';
+import { useSharedState } from '../../appWindow/sharedState';
 import { RECENT_DAY_COUNT } from '../../domain/careSessions/careRules';
 import { getFirstRecentDate } from '../../domain/careSessions/listRecentCareDays';
 import { Banner } from '../../ui/Banner';

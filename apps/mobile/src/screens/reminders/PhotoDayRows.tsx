@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { StepperRow } from '../../components/forms/StepperRow';
 import { listLocalDates } from '../../domain/dates/localDate';
 import {

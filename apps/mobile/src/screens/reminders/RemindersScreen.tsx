@@ -6,7 +6,7 @@ import { useCallback, type ReactElement } from 'react';
 
 import { useAction } from '../../appWindow/useAction';
 import { useAsyncRead } from '../../appWindow/useAsyncRead';
-import { useSharedState } from '../../appWindow/useSharedState';
+import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { TimeField } from '../../components/forms/TimeField';
 import {
