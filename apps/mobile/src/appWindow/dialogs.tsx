@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppText } from '../ui/AppText';
@@ -9,6 +9,7 @@ import type { IconComponent } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { PortalHost } from '../ui/Portal';
 import { Sheet } from '../ui/Sheet';
+import { useRequiredContext } from './useRequiredContext';
 
 interface MessageOptions {
   title: string;
@@ -70,11 +71,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
 }
 
 export function useDialogs(): Dialogs {
-  const dialogs = use(DialogsContext);
-  if (!dialogs) {
-    throw new Error('useDialogs requires a DialogProvider ancestor');
-  }
-  return dialogs;
+  return useRequiredContext(DialogsContext, 'DialogsContext');
 }
 
 function createDialogs(openDialog: OpenDialog): Dialogs {

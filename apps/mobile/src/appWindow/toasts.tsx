@@ -1,6 +1,5 @@
 import {
   createContext,
-  use,
   useCallback,
   useEffect,
   useState,
@@ -15,6 +14,7 @@ import type { LabeledAction } from '../ui/labeledAction';
 import { Toast } from '../ui/Toast';
 import { ToastClearanceContext } from '../ui/toastClearance';
 import { layout, space } from '../ui/tokens';
+import { useRequiredContext } from './useRequiredContext';
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
@@ -90,11 +90,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useToast(): Toasts {
-  const toasts = use(ToastsContext);
-  if (!toasts) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return toasts;
+  return useRequiredContext(ToastsContext, 'ToastsContext');
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '../../ui/theme';
+import { radius } from '../../ui/tokens';
 import { PhotoViewIllustration } from './PhotoViewIllustration';
 
 /** The line drawing of a smile on a tinted panel, for screens that have no photo to show yet. */
-export function SmileIllustration(): ReactElement {
+export function SmileIllustration({ height = 200 }: { height?: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { height, borderRadius: Math.max(radius.card, height * 0.18) }]}>
       <PhotoViewIllustration
         photoView="front"
-        width={256}
+        width={height * 1.28}
         lineColor={colors.accent}
         toothColor={colors.surface}
         lineWidth={1.8}
@@ -24,10 +25,8 @@ export function SmileIllustration(): ReactElement {
 const useStyles = createStyles((colors) => ({
   panel: {
     width: '100%',
-    height: 200,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 36,
     backgroundColor: colors.accentContainer,
   },
 }));

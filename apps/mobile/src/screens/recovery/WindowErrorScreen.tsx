@@ -1,8 +1,11 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { ErrorDetails } from './ErrorDetails';
 
 interface WindowErrorScreenProps {
   error: unknown;
@@ -12,9 +15,15 @@ interface WindowErrorScreenProps {
 export function WindowErrorScreen({ error, onRetry }: WindowErrorScreenProps): ReactElement {
   return (
     <Screen>
-      <EmptyState title="Something went wrong" message={String(error)}>
-        <Button label="Try again" onPress={onRetry} />
+      <EmptyState
+        icon={CircleAlert}
+        tone="warning"
+        title="Something went wrong"
+        message="This screen stopped working. Everything you saved is still in your journal."
+      >
+        <Button label="Try again" icon={RotateCw} onPress={onRetry} />
       </EmptyState>
+      <ErrorDetails error={error} />
     </Screen>
   );
 }

@@ -1,12 +1,95 @@
-import type { ReactElement } from 'react';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAppWindow } from '../../appWindow/appWindow';
+import { useSharedState } from '../../appWindow/sharedState';
+import { useCurrentDate } from '../../appWindow/useClockValue';
+import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
 import { TabHeader } from '../../ui/TabHeader';
+import { layout, space } from '../../ui/tokens';
+import { LearnEntry } from './LearnEntry';
+import { MonthCalendar } from './MonthCalendar';
+import { TimelineList } from './TimelineList';
+import { useTimeline } from './useTimeline';
 
 export function RecordScreen(): ReactElement {
+  const { isWide } = useAppWindow();
+  const { dateFormatter } = useSharedState();
+  const currentDate = useCurrentDate();
+  const timeline = useTimeline();
+  const [scrolledDate, setScrolledDate] = useState<string>();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  // The list reports its top date a moment after a jump or a change of filter.
+  const topDate = timeline.dates.find((date) => date === scrolledDate) ?? timeline.dates[0];
+  const headerDate = topDate ?? currentDate;
+  const isCurrentYear = headerDate.slice(0, 4) === currentDate.slice(0, 4);
+
+  const calendar = (
+    <MonthCalendar
+      filter={timeline.filter}
+      selectedDate={topDate}
+      onSelectDate={(date) => {
+        timeline.jumpToDate(date);
+        setScrolledDate(date);
+        setIsCalendarOpen(false);
+      }}
+    />
+  );
+  const header = (
+    <View style={styles.header}>
+      <TabHeader
+        title="Record"
+        eyebrow={dateFormatter.formatDate(headerDate, isCurrentYear ? 'month' : 'monthYear')}
+        trailing={
+          !isWide && (
+            <IconButton
+              icon={CalendarDays}
+              label="Jump to a day"
+              onPress={() => setIsCalendarOpen(true)}
+            />
+          )
+        }
+      />
+    </View>
+  );
+
   return (
-    <Screen>
-      <TabHeader title="Record" />
+    <Screen header={header} isScrollable={false} isFullWidth contentStyle={styles.panes}>
+      {isWide && (
+        <ScrollView style={styles.sidePane} contentContainerStyle={styles.sidePaneContent}>
+          <LearnEntry />
+          {calendar}
+        </ScrollView>
+      )}
+      <View style={styles.timelinePane}>
+        <TimelineList
+          timeline={timeline}
+          leadingContent={!isWide && <LearnEntry />}
+          onTopDateChange={setScrolledDate}
+        />
+      </View>
+      {isCalendarOpen && !isWide && (
+        <Sheet title="Jump to a day" onClose={() => setIsCalendarOpen(false)}>
+          {calendar}
+        </Sheet>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 6, paddingBottom: space.sm },
+  panes: { flexDirection: 'row' },
+  sidePane: { flex: 1, maxWidth: 400 },
+  sidePaneContent: {
+    gap: space.sm,
+    paddingHorizontal: layout.screenMargin,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  timelinePane: { flex: 1, maxWidth: layout.maxContentWidth },
+});

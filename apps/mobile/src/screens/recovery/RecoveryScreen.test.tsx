@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+
+const getButton = (name) => screen.getByRole('button', { name });
+const renderDamagedApp = () => renderApp({ scenarios: ['damagedDatabase'] });
+
+test('Retry opens the journal once the fault is gone', async () => {
+  const { user, databaseDriver } = await renderDamagedApp();
+  databaseDriver.openError = null;
+
+  await user.press(getButton('Retry'));
+
+  expect(await screen.findByRole('tab', { name: 'You' })).toBeOnTheScreen();
+});
+
+test('a failed Retry says so', async () => {
+  const { user } = await renderDamagedApp();
+
+  await user.press(getButton('Retry'));
+
+  expect(await screen.findByText(/still does not open/)).toBeOnTheScreen();
+});
+
+test('a failed export is shown', async () => {
+  const { user, shareSheet } = await renderDamagedApp();
+  jest.spyOn(shareSheet, 'shareFile').mockRejectedValue(new Error('Share sheet unavailable'));
+
+  await user.press(getButton('Export raw files'));
+
+  expect(await screen.findByText('Could not export the files')).toBeOnTheScreen();
+});
+
+test.each([
+  ['delet', 0],
+  ['delete ', 1],
+])('Delete All after typing "%s" deletes the database %i times', async (text, expectedCount) => {
+  const { user, databaseDriver } = await renderDamagedApp();
+  const deleteFiles = jest.spyOn(databaseDriver, 'deleteFiles');
+  await user.press(getButton('Delete All'));
+
+  await user.type(screen.getByLabelText('Type DELETE to confirm'), text);
+  await user.press(getButton('Delete All'));
+
+  expect(deleteFiles).toHaveBeenCalledTimes(expectedCount);
+});

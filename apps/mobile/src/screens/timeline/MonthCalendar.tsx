@@ -1,0 +1,136 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { useCurrentDate } from '../../appWindow/useClockValue';
+import { useQuery } from '../../appWindow/useQuery';
+import {
+  clampMonth,
+  getMonth,
+  listCalendarWeeks,
+  shiftMonth,
+} from '../../domain/timeline/calendarMonth';
+import { getOldestTimelineDate, listKindsByDate } from '../../domain/timeline/timelineRepository';
+import type { TimelineFilter } from '../../domain/timeline/timelineSources';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { IconButton } from '../../ui/IconButton';
+import { space } from '../../ui/tokens';
+import { CalendarDay } from './CalendarDay';
+
+interface MonthCalendarProps {
+  filter: TimelineFilter;
+  selectedDate: string | undefined;
+  onSelectDate: (localDate: string) => void;
+}
+
+export function MonthCalendar({
+  filter,
+  selectedDate,
+  onSelectDate,
+}: MonthCalendarProps): ReactElement {
+  const { dateFormatter, deviceInfo } = useSharedState();
+  const currentDate = useCurrentDate();
+  const firstMonth = getMonth(useQuery(getOldestTimelineDate, filter) ?? currentDate);
+  const lastMonth = getMonth(currentDate);
+  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedDate ?? currentDate));
+  const month = clampMonth(requestedMonth, firstMonth, lastMonth);
+  const kindsByDate = useQuery(listKindsByDate, filter, month);
+  const weeks = listCalendarWeeks(month, deviceInfo.getLocale().firstWeekdayIndex);
+  const years = listYearsNewestFirst(firstMonth, lastMonth);
+
+  return (
+    <View style={styles.calendar}>
+      {years.length > 1 && (
+        <ChipRow>
+          {years.map((year) => (
+            <Chip
+              key={year}
+              label={year}
+              isSelected={month.startsWith(year)}
+              onPress={() => {
+                setRequestedMonth(year + month.slice(4));
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <Card isPadded style={styles.card}>
+        <View style={styles.row}>
+          <IconButton
+            icon={ChevronLeft}
+            label="Previous month"
+            isDisabled={month <= firstMonth}
+            onPress={() => {
+              setRequestedMonth(shiftMonth(month, -1));
+            }}
+          />
+          <AppText
+            role="heading"
+            aria-live="polite"
+            variant="headline"
+            align="center"
+            style={styles.cell}
+          >
+            {dateFormatter.formatDate(`${month}-01`, 'monthYear')}
+          </AppText>
+          <IconButton
+            icon={ChevronRight}
+            label="Next month"
+            isDisabled={month >= lastMonth}
+            onPress={() => {
+              setRequestedMonth(shiftMonth(month, 1));
+            }}
+          />
+        </View>
+        <View aria-hidden style={styles.row}>
+          {weeks[0]?.map((date) => (
+            <AppText
+              key={date}
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              style={styles.cell}
+            >
+              {dateFormatter.formatDate(date, 'weekdayInitial')}
+            </AppText>
+          ))}
+        </View>
+        {weeks.map((week) => (
+          <View key={week[0]} style={[styles.row, styles.week]}>
+            {week.map((date) => (
+              <View key={date} style={styles.cell}>
+                {getMonth(date) === month && (
+                  <CalendarDay
+                    localDate={date}
+                    kinds={kindsByDate.get(date) ?? []}
+                    isSelected={date === selectedDate}
+                    onSelect={onSelectDate}
+                  />
+                )}
+              </View>
+            ))}
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+function listYearsNewestFirst(firstMonth: string, lastMonth: string): string[] {
+  const lastYear = Number(lastMonth.slice(0, 4));
+  const length = lastYear - Number(firstMonth.slice(0, 4)) + 1;
+  return Array.from({ length }, (_, index) => String(lastYear - index));
+}
+
+const styles = StyleSheet.create({
+  calendar: { gap: space.sm },
+  card: { padding: space.sm, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  week: { minHeight: 46 },
+  cell: { flex: 1 },
+});
