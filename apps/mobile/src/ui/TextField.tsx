@@ -13,6 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   value: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;
+  /** Starts a multiline field one line high. */
+  isCompact?: boolean;
   hint?: string;
   error?: string | null;
   /** In code points. Longer text is kept and flagged, never cut: the caller refuses to save it. */
@@ -26,6 +28,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
 export function TextField({
   label,
   isLabelHidden = false,
+  isCompact = false,
   hint,
   error,
   characterLimit = Infinity,
@@ -72,7 +75,10 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && (isCompact ? styles.compactInput : styles.multilineInput),
+          ]}
         />
         {suffix ? (
           <AppText color="textSecondary" style={styles.suffix}>
@@ -134,6 +140,7 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
   multilineInput: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
+  compactInput: { maxHeight: 130 },
   suffix: { paddingEnd: space.lg },
   footer: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
   message: { flex: 1 },
