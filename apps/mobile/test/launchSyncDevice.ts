@@ -1,7 +1,5 @@
 import { createFakeContext } from '../dev/fakes/createFakeContext';
-import { createFakeKeychain } from '../dev/fakes/createFakeKeychain';
 import { createFakeServices } from '../dev/fakes/createFakeServices';
-import { createFakeSignInProvider } from '../dev/fakes/createFakeSignInProvider';
 import { createFakeSyncBackend } from '../dev/fakes/createFakeSyncBackend';
 import { createFakeAppLifecycle } from '../dev/fakes/createFakeAppLifecycle';
 import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
@@ -57,9 +55,6 @@ async function launch(services, settings) {
 export async function launchSyncDevice({ settings, ...serviceOverrides } = {}) {
   const services = {
     ...(await createFakeServices()),
-    keychain: createFakeKeychain(),
-    signInProvider: createFakeSignInProvider('ios'),
-    syncBackend: createFakeSyncBackend(),
     ...serviceOverrides,
   };
   return launch(services, { disclaimerAcceptedAt: '2026-01-01T00:00:00.000Z', ...settings });

@@ -1,7 +1,7 @@
 import { deviceTokenSchema } from '@dental-photo-journal/sync-protocol';
 import * as z from 'zod/mini';
 
-import { KEYCHAIN_ITEM_NAMES, type Keychain, type KeychainItemName } from '../../services/keychain';
+import { KEYCHAIN_ITEM_NAMES, type KeychainItemName } from '../../services/keychain';
 import type { Identity } from '../../services/signInProvider';
 import type { DomainContext } from '../domainContext';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
@@ -44,7 +44,7 @@ export interface CredentialStore extends SnapshotSource<Credentials | null> {
 export function createCredentialStore({
   keychain,
   documentFiles,
-}: Pick<DomainContext, 'documentFiles'> & { keychain: Keychain }): CredentialStore {
+}: Pick<DomainContext, 'keychain' | 'documentFiles'>): CredentialStore {
   const { getSnapshot, setSnapshot, subscribe } = createSnapshotStore<Credentials | null>(null);
 
   /** iOS keeps keychain items when the app is uninstalled; the marker file goes with the app. */

@@ -1,8 +1,7 @@
 import { getRawNonce, type ContinueNote } from '@dental-photo-journal/sync-protocol';
 
-import type { Keychain } from '../../services/keychain';
-import type { Identity, SignInProvider } from '../../services/signInProvider';
-import type { SyncBackend } from '../../services/syncBackend';
+import type { Identity } from '../../services/signInProvider';
+import { SyncError } from '../../services/syncBackend';
 import type { DomainContext } from '../domainContext';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createContinueNote } from './continueNote';
@@ -29,16 +28,18 @@ export interface SyncSnapshot {
   sentValues: SyncState['sentValues'];
 }
 
+type SignInResult = 'linked' | 'notLinked' | 'cancelled';
+
 export interface SyncController extends SnapshotSource<SyncSnapshot> {
   /** Call once at launch. It returns at once and syncs in the background. */
   start(): void;
   syncNow(): Promise<void>;
   /** Also links a signed-in device again. Rejects only if the provider or the keychain fails. */
-  signIn(): Promise<void>;
+  signIn(): Promise<SignInResult>;
   signOut(): Promise<void>;
   dismissContinueOffer(): void;
-  /** Removes both values from the server, and resolves with whether that succeeded. */
-  removeSyncedValues(): Promise<boolean>;
+  /** Removes both values from the server. Rejects if the server was not reached. */
+  removeSyncedValues(): Promise<void>;
   /**
    * For Delete All, before settings are reset. Aborts and awaits pending writes, removes Identity
    * and the token, and queues the account's deletion in the keychain, where it outlives the reset.
@@ -52,11 +53,14 @@ type SyncControllerContext = Pick<
   | 'clock'
   | 'database'
   | 'documentFiles'
+  | 'keychain'
   | 'keyValueStore'
   | 'networkMonitor'
   | 'randomSource'
   | 'settings'
-> & { keychain: Keychain; signInProvider: SignInProvider; syncBackend: SyncBackend | null };
+  | 'signInProvider'
+  | 'syncBackend'
+>;
 
 type ServerTask = (syncContext: SyncContext, signal: AbortSignal) => Promise<void>;
 
@@ -190,19 +194,19 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     publishSnapshot();
   }
 
-  async function signIn(): Promise<void> {
+  async function signIn(): Promise<SignInResult> {
     const initialResetCount = resetCount;
     const { device } = credentials.getSnapshot() ?? (await queue.run(credentials.load));
     const deviceToken = device.token ?? generateDeviceToken(randomSource);
     const credential = await signInProvider.signIn(getRawNonce(deviceToken));
-    if (credential === null || resetCount !== initialResetCount) return;
+    if (credential === null || resetCount !== initialResetCount) return 'cancelled';
 
     abortExchanges();
     await queue.run(async () => {
       const { identity } = await credentials.load();
       await credentials.setIdentity(mergeIdentity(identity, credential.identity));
     });
-    if (resetCount !== initialResetCount) return;
+    if (resetCount !== initialResetCount) return 'cancelled';
 
     settings.update({ syncOn: true });
     const link = { provider: signInProvider.name, idToken: credential.idToken };
@@ -210,6 +214,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
       await linkDevice(taskContext, link, { deviceToken, signal });
       await exchangeAllValues(taskContext, signal);
     });
+    return credentials.getSnapshot()?.device.isLinked ? 'linked' : 'notLinked';
   }
 
   async function leaveAccount(method: 'unlinkDevice' | 'deleteAccount'): Promise<void> {
@@ -263,7 +268,9 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     signIn,
     signOut: () => leaveAccount('unlinkDevice'),
     dismissContinueOffer,
-    removeSyncedValues: () => runExchange(removeValues),
+    async removeSyncedValues() {
+      if (!(await runExchange(removeValues))) throw new SyncError('unreachable');
+    },
     reset() {
       resetCount += 1;
       return leaveAccount('deleteAccount');

@@ -1,3 +1,10 @@
 import type { ReactElement } from 'react';
 
-export const syncRoutes: ReactElement[] = [];
+import { PrivacyScreen } from '../../screens/sync/PrivacyScreen';
+import { SyncedValuesScreen } from '../../screens/sync/SyncedValuesScreen';
+import { defineRoute } from './defineRoute';
+
+export const syncRoutes: ReactElement[] = [
+  defineRoute('SyncedValues', SyncedValuesScreen),
+  defineRoute('Privacy', PrivacyScreen),
+];
