@@ -1,3 +1,6 @@
 import type { ReactElement } from 'react';
 
-export const readingRoutes: ReactElement[] = [];
+import { ReadingScreen } from '../../screens/photoReadings/ReadingScreen';
+import { defineRoute } from './defineRoute';
+
+export const readingRoutes: ReactElement[] = [defineRoute('Reading', ReadingScreen)];
