@@ -59,5 +59,6 @@ export const screenshotCases: ScreenshotCase[] = [
     arrange: (page) => typeQuestion(page, 'Why do gums bleed? '.repeat(54)),
   },
   { name: 'settings', scenario: 'askHistory', arrange: openAskSettings },
+  { name: 'settings-android', scenario: 'empty', platform: 'android', arrange: openAskSettings },
   { name: 'settings-unavailable', scenario: 'systemModelUnavailable', arrange: openAskSettings },
 ];

@@ -24,6 +24,10 @@ export const readingScenarios: Scenarios = {
     description: 'Only the vision model is downloaded',
     apply: ({ modelFiles }) => modelFiles.installModels(['vision']),
   },
+  lowMemory: {
+    description: 'A phone with 4 GB of memory',
+    apply: ({ deviceInfo }) => void (deviceInfo.totalMemoryBytes = 4e9),
+  },
   pastReadings: {
     description: 'A photo with a finished reading and one that the process did not survive',
     apply(context) {
