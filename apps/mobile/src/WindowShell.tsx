@@ -14,6 +14,8 @@ import { useSnapshot } from './appWindow/useSnapshot';
 import { WindowThemeProvider } from './appWindow/WindowThemeProvider';
 import type { Launcher } from './createLauncher';
 import { RootNavigator } from './navigation/RootNavigator';
+import { AppLockGate } from './screens/appLock/AppLockGate';
+import { DataDeletionGate } from './screens/dataDeletion/DataDeletionGate';
 import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { WindowErrorScreen } from './screens/recovery/WindowErrorScreen';
 import type { Services } from './services/services';
@@ -74,9 +76,13 @@ function JournalWindow({ services }: { services: Services }): ReactElement {
       <ErrorBoundary
         renderFallback={(error, retry) => <WindowErrorScreen error={error} onRetry={retry} />}
       >
-        <OverlayProviders>
-          <RootNavigator />
-        </OverlayProviders>
+        <DataDeletionGate>
+          <AppLockGate>
+            <OverlayProviders>
+              <RootNavigator />
+            </OverlayProviders>
+          </AppLockGate>
+        </DataDeletionGate>
       </ErrorBoundary>
     </WindowThemeProvider>
   );

@@ -1,6 +1,8 @@
 import type { SharedState } from './appWindow/sharedState';
 import { createSharedState } from './createSharedState';
 import { openDatabase } from './database/openDatabase';
+import { confirmDeviceOwner } from './domain/appLock/confirmDeviceOwner';
+import { discardUnreadableData } from './domain/dataDeletion/discardUnreadableData';
 import { createDomainContext } from './domain/domainContext';
 import { createSnapshotStore, type SnapshotSource } from './domain/operations/snapshotStore';
 import { exportRawFiles } from './domain/recovery/exportRawFiles';
@@ -35,9 +37,12 @@ export function createLauncher(services: Services): Launcher {
     getSnapshot: store.getSnapshot,
     subscribe: store.subscribe,
     launch,
-    exportRawFiles: () => exportRawFiles(services),
+    async exportRawFiles() {
+      if (await confirmDeviceOwner(services)) await exportRawFiles(services);
+    },
     async discardStoredData() {
-      services.databaseDriver.deleteFiles();
+      if (!(await confirmDeviceOwner(services))) return;
+      discardUnreadableData(services);
       await launch();
     },
   };

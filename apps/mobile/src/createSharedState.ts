@@ -1,6 +1,8 @@
 import type { SharedState } from './appWindow/sharedState';
+import { createAppLockController } from './domain/appLock/appLockController';
 import { createAskController } from './domain/ask/askController';
 import { createCareTimerController } from './domain/careSessions/careTimerController';
+import { createDataDeletionController } from './domain/dataDeletion/dataDeletionController';
 import type { DomainContext } from './domain/domainContext';
 import { createHealthSharingController } from './domain/healthSharing/healthSharingController';
 import { createInferenceQueue } from './domain/inference/inferenceQueue';
@@ -16,8 +18,9 @@ export function createSharedState(context: DomainContext): SharedState {
   const inferenceQueue = createInferenceQueue(context);
   const packSearch = createPackSearch();
   const systemModelAvailability = createSystemModelAvailability(context);
-  return {
+  const sharedState = {
     ...context,
+    appLock: createAppLockController(context),
     ask: createAskController({ ...context, inferenceQueue, packSearch, systemModelAvailability }),
     careTimer: createCareTimerController(context, healthSharing),
     healthSharing,
@@ -28,4 +31,5 @@ export function createSharedState(context: DomainContext): SharedState {
     syncController: createSyncController(context),
     systemModelAvailability,
   };
+  return { ...sharedState, dataDeletion: createDataDeletionController(sharedState) };
 }

@@ -10,7 +10,10 @@ import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
  */
 export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
   const { cacheFiles, database, settings, systemModelAvailability } = sharedState;
-  const { healthSharing, reminders, syncController } = sharedState;
+  const { appLock, dataDeletion, healthSharing, reminders, syncController } = sharedState;
+
+  await dataDeletion.finishPendingDeletion();
+  appLock.start();
 
   // The first screen depends on these, so it waits for them.
   await runIgnoringFailures([

@@ -1,7 +1,9 @@
 import { createContext } from 'react';
 
+import type { AppLockController } from '../domain/appLock/appLockController';
 import type { AskController } from '../domain/ask/askController';
 import type { CareTimerController } from '../domain/careSessions/careTimerController';
+import type { DataDeletionController } from '../domain/dataDeletion/dataDeletionController';
 import type { DomainContext } from '../domain/domainContext';
 import type { HealthSharingController } from '../domain/healthSharing/healthSharingController';
 import type { InferenceQueue } from '../domain/inference/inferenceQueue';
@@ -14,8 +16,10 @@ import { useRequiredContext } from './useRequiredContext';
 
 /** What all windows share: the services, the stores and one controller per long-lived activity. */
 export interface SharedState extends DomainContext {
+  appLock: AppLockController;
   ask: AskController;
   careTimer: CareTimerController;
+  dataDeletion: DataDeletionController;
   healthSharing: HealthSharingController;
   inferenceQueue: InferenceQueue;
   modelAssets: ModelAssetController;

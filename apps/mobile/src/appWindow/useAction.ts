@@ -26,7 +26,7 @@ export function useAction<Args extends unknown[]>(
   failureTitle: string,
   describeFailure?: (error: unknown) => string | null,
 ): Action<Args> {
-  const { windowManager } = useSharedState();
+  const { appLock, windowManager } = useSharedState();
   const { windowId } = useAppWindow();
   const { showMessage } = useDialogs();
   const [isRunning, setIsRunning] = useState(false);
@@ -40,7 +40,7 @@ export function useAction<Args extends unknown[]>(
     try {
       // Share sheets, pickers and prompts open in the focused window.
       if (windowManager.canOpenWindows()) await windowManager.focusWindow(windowId);
-      await perform(...args);
+      await appLock.runWithGracePeriod(() => perform(...args));
     } catch (error) {
       if (isAbortError(error)) return;
       const message = describeFailure?.(error) ?? describeCommonFailure(error);

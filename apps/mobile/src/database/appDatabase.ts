@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { DatabaseConnection, SqliteOrm } from '../services/databaseDriver';
 import { createEmitter, type Unsubscribe } from '../services/subscription';
 
@@ -15,6 +17,8 @@ export interface AppDatabase extends DatabaseReader {
   /** Increases with each committed write. */
   getRevision(): number;
   subscribe: (listener: () => void) => Unsubscribe;
+  /** Empties every table in one transaction. */
+  deleteAllRows(): void;
   /** Rewrites the file and empties the write-ahead log, so that no deleted text remains. */
   purgeDeletedContent(): void;
 }
@@ -40,23 +44,40 @@ export function createAppDatabase(connection: DatabaseConnection): AppDatabase {
     }
   }
 
+  function write<Result>(change: (transaction: Transaction) => Result): Result {
+    if (isInTransaction) return change(orm);
+    const result = runTransaction(change);
+    revision += 1;
+    changes.emit();
+    return result;
+  }
+
   return {
     select: orm.select.bind(orm),
     selectDistinct: orm.selectDistinct.bind(orm),
-    write(change) {
-      if (isInTransaction) return change(orm);
-      const result = runTransaction(change);
-      revision += 1;
-      changes.emit();
-      return result;
-    },
+    write,
     getRevision: () => revision,
     subscribe: changes.subscribe,
+    deleteAllRows: () =>
+      write(() => {
+        connection.execute('PRAGMA defer_foreign_keys=ON');
+        for (const name of listTableNames(orm)) orm.run(sql`DELETE FROM ${sql.identifier(name)}`);
+      }),
     purgeDeletedContent() {
       connection.execute('VACUUM');
       connection.execute('PRAGMA wal_checkpoint(TRUNCATE)');
     },
   };
+}
+
+/** The app's tables, without those of SQLite and the migrator. */
+export function listTableNames(database: DatabaseReader): string[] {
+  return database
+    .select({ name: sql<string>`name` })
+    .from(sql`sqlite_master`)
+    .where(sql`type = 'table' AND name NOT GLOB 'sqlite_*' AND name NOT GLOB '__drizzle*'`)
+    .all()
+    .map(({ name }) => name);
 }
 
 function rollBack(connection: DatabaseConnection): void {

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 
 import type { KeyValueStore } from '../../services/keyValueStore';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
-import { createStoredValue } from '../storage/storedValue';
+import { createStoredValue, type StoredValue } from '../storage/storedValue';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './settings';
 
 export const SETTINGS_KEY = 'settings';
@@ -14,14 +14,31 @@ export interface SettingsStore extends SnapshotSource<Settings> {
   reset(keptSettings: Partial<Settings>): void;
 }
 
+/** Holds only the settings that were changed. */
+function createStoredSettings(keyValueStore: KeyValueStore): StoredValue<Partial<Settings>> {
+  return createStoredValue(keyValueStore, SETTINGS_KEY, z.partial(settingsSchema));
+}
+
+function readSettings(keyValueStore: KeyValueStore): Settings {
+  return { ...DEFAULT_SETTINGS, ...createStoredSettings(keyValueStore).read() };
+}
+
+/** For recovery, which has to work with invalid settings too. */
+export function readSettingsIfValid(keyValueStore: KeyValueStore): Settings | null {
+  try {
+    return readSettings(keyValueStore);
+  } catch {
+    return null;
+  }
+}
+
 /** Throws when the stored settings are invalid. */
 export function createSettingsStore(keyValueStore: KeyValueStore): SettingsStore {
-  const storedSettings = createStoredValue(keyValueStore, SETTINGS_KEY, z.partial(settingsSchema));
-  const readSettings = (): Settings => ({ ...DEFAULT_SETTINGS, ...storedSettings.read() });
-  const { getSnapshot, setSnapshot, subscribe } = createSnapshotStore(readSettings());
+  const storedSettings = createStoredSettings(keyValueStore);
+  const { getSnapshot, setSnapshot, subscribe } = createSnapshotStore(readSettings(keyValueStore));
 
   function refreshSnapshot(): void {
-    const settings = readSettings();
+    const settings = readSettings(keyValueStore);
     if (!isDeepEqual(settings, getSnapshot())) setSnapshot(settings);
   }
 

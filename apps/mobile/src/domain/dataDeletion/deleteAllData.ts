@@ -1,0 +1,48 @@
+import type { CareTimerController } from '../careSessions/careTimerController';
+import type { DomainContext } from '../domainContext';
+import type { HealthSharingController } from '../healthSharing/healthSharingController';
+import { MODEL_KINDS } from '../modelAssets/modelManifest';
+import type { ModelAssetController } from '../modelAssets/modelAsset';
+import { PHOTO_DIRECTORY } from '../photos/photo';
+import type { ReminderController } from '../reminders/reminderController';
+import type { SyncController } from '../sync/syncController';
+import { clearPendingDeletion, removeFeatureKeys, type DeletionOptions } from './pendingDeletion';
+
+export interface DeletionContext extends DomainContext {
+  careTimer: CareTimerController;
+  healthSharing: HealthSharingController;
+  modelAssets: ModelAssetController;
+  reminders: ReminderController;
+  syncController: SyncController;
+}
+
+/**
+ * Expects the pending flag to be set, and clears it last. Every step can be repeated, so after an
+ * interruption the whole sequence simply runs again. Nothing is closed or recreated.
+ */
+export async function deleteAllData(
+  context: DeletionContext,
+  options: DeletionOptions,
+): Promise<void> {
+  const { database, keyValueStore, modelAssets, settings } = context;
+
+  context.careTimer.reset();
+  modelAssets.reset();
+  await context.operations.runExclusively(async () => {
+    await context.syncController.reset();
+
+    database.deleteAllRows();
+    database.purgeDeletedContent();
+
+    context.documentFiles.deletePath(PHOTO_DIRECTORY);
+    if (options.shouldRemoveModels) for (const kind of MODEL_KINDS) modelAssets.deleteModel(kind);
+    await context.cacheCleaner.clearCaches();
+    await context.reminders.reset();
+    context.healthSharing.reset();
+
+    // Whoever turned sync off must not find it on again.
+    settings.reset(settings.getSnapshot().syncOn ? {} : { syncOn: false });
+    removeFeatureKeys(keyValueStore);
+    clearPendingDeletion(keyValueStore);
+  });
+}

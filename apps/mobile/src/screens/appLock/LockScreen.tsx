@@ -1,0 +1,38 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, type ReactElement } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { useSnapshot } from '../../appWindow/useSnapshot';
+import { describeAuthenticationFailure } from '../../domain/appLock/describeAuthenticationFailure';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+
+export function LockScreen(): ReactElement {
+  const { appLock } = useSharedState();
+  const lastResult = useSnapshot(appLock, (snapshot) => snapshot.lastResult);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    // Android's back button would otherwise reach the screens under the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Screen footer={<Button label="Unlock" onPress={() => void appLock.unlock()} />}>
+      <EmptyState
+        icon={Lock}
+        title="Your journal is locked"
+        message={
+          describeAuthenticationFailure(lastResult) ??
+          'Use your face, fingerprint or passcode to open it.'
+        }
+      />
+    </Screen>
+  );
+}
