@@ -5,6 +5,8 @@ import { CameraViewAdapter } from './src/adapters/CameraViewAdapter';
 import { createAndroidWindowManagerAdapter } from './src/adapters/createAndroidWindowManagerAdapter';
 import { createAppLifecycleAdapter } from './src/adapters/createAppLifecycleAdapter';
 import { createArchiverAdapter } from './src/adapters/createArchiverAdapter';
+import { createAuthenticatorAdapter } from './src/adapters/createAuthenticatorAdapter';
+import { createCacheCleanerAdapter } from './src/adapters/createCacheCleanerAdapter';
 import { createCameraPermissionAdapter } from './src/adapters/createCameraPermissionAdapter';
 import { createClockAdapter } from './src/adapters/createClockAdapter';
 import { createCuePlayerAdapter } from './src/adapters/createCuePlayerAdapter';
@@ -47,6 +49,8 @@ const documentFiles = createFileStoreAdapter('document');
 const { WindowRoot } = createApp({
   appLifecycle,
   archiver: createArchiverAdapter(),
+  authenticator: createAuthenticatorAdapter(),
+  cacheCleaner: createCacheCleanerAdapter(),
   cacheFiles: createFileStoreAdapter('cache'),
   cameraPermission: createCameraPermissionAdapter(),
   CameraView: CameraViewAdapter,

@@ -9,6 +9,7 @@ import { DialogProvider } from './appWindow/dialogs';
 import { ErrorBoundary } from './appWindow/ErrorBoundary';
 import { SharedStateContext } from './appWindow/sharedState';
 import { ToastProvider } from './appWindow/toasts';
+import { UndoStackProvider } from './appWindow/UndoStackProvider';
 import { useSetting } from './appWindow/useSetting';
 import { useSnapshot } from './appWindow/useSnapshot';
 import { WindowThemeProvider } from './appWindow/WindowThemeProvider';
@@ -79,7 +80,9 @@ function JournalWindow({ services }: { services: Services }): ReactElement {
         <DataDeletionGate>
           <AppLockGate>
             <OverlayProviders>
-              <RootNavigator />
+              <UndoStackProvider>
+                <RootNavigator />
+              </UndoStackProvider>
             </OverlayProviders>
           </AppLockGate>
         </DataDeletionGate>

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   EditPhoto: { photoId: string };
   PhotoViewer: { photoId: string };
   Compare: { olderPhotoId: string; newerPhotoId: string; isWatchedSpot?: boolean };
+  AdjustAlignment: { olderPhotoId: string; newerPhotoId: string; isWatchedSpot?: boolean };
   TimeLapse: { photoView: PhotoView };
 
   CareHistory: undefined;

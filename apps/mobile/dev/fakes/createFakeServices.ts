@@ -2,6 +2,8 @@ import type { DeviceInfo } from '../../src/services/deviceInfo';
 import type { Services } from '../../src/services/services';
 import { createFakeAppLifecycle } from './createFakeAppLifecycle';
 import { createFakeArchiver } from './createFakeArchiver';
+import { createFakeAuthenticator } from './createFakeAuthenticator';
+import { createFakeCacheCleaner } from './createFakeCacheCleaner';
 import { createFakeCamera } from './createFakeCamera';
 import { createFakeCameraPermission } from './createFakeCameraPermission';
 import { createFakeClock } from './createFakeClock';
@@ -55,6 +57,8 @@ export async function createFakeServices({
   const services = {
     appLifecycle,
     archiver: createFakeArchiver(disk),
+    authenticator: createFakeAuthenticator(),
+    cacheCleaner: createFakeCacheCleaner(disk),
     cacheFiles: createFakeFileStore(disk, 'cache'),
     cameraPermission: createFakeCameraPermission(),
     CameraView: camera.CameraView,

@@ -26,6 +26,13 @@ export const appScenarios: Scenarios = {
       databaseDriver.openError = new Error('database disk image is malformed');
     },
   },
+  locked: {
+    description: 'App lock is on and the prompt was cancelled',
+    apply({ settings, authenticator }) {
+      settings.update({ isAppLockOn: true });
+      authenticator.result = 'cancelled';
+    },
+  },
   twoWindows: {
     description: 'Two iPad windows on one store',
     async apply({ windowManager }) {

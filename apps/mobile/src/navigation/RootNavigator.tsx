@@ -13,7 +13,6 @@ import { photoRoutes } from './routes/photoRoutes';
 import { readingRoutes } from './routes/readingRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { syncRoutes } from './routes/syncRoutes';
-import { timelineRoutes } from './routes/timelineRoutes';
 import { visitPlanningRoutes } from './routes/visitPlanningRoutes';
 import { TabNavigator } from './TabNavigator';
 
@@ -32,7 +31,6 @@ export function RootNavigator(): ReactElement {
             {photoRoutes}
             {photoComparisonRoutes}
             {careSessionRoutes}
-            {timelineRoutes}
             {packRoutes}
             {visitPlanningRoutes}
             {modelAssetRoutes}

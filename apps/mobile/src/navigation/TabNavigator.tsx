@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppWindow } from '../appWindow/appWindow';
 import { useSharedState } from '../appWindow/sharedState';
 import { useSetting } from '../appWindow/useSetting';
+import { ContinueOffer } from '../components/sync/ContinueOffer';
 import type { TabName } from '../domain/settings/settings';
 import type { TabParamList } from '../routeTypes';
 import { AskScreen } from '../screens/ask/AskScreen';
@@ -12,6 +13,8 @@ import { YouScreen } from '../screens/photos/YouScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { RecordScreen } from '../screens/timeline/RecordScreen';
 import { TabBar } from './TabBar';
+import { useNotificationTaps } from './useNotificationTaps';
+import { usePrivacyPolicyRequests } from './usePrivacyPolicyRequests';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -20,6 +23,8 @@ export function TabNavigator(): ReactElement {
   const { isWide } = useAppWindow();
   const isAskVisible = useSetting('onDeviceAnswers');
   const [launchTab] = useState(() => settings.getSnapshot().lastTab);
+  useNotificationTaps();
+  usePrivacyPolicyRequests();
 
   function rememberTab(tabName: TabName): void {
     if (settings.getSnapshot().lastTab !== tabName) settings.update({ lastTab: tabName });
@@ -30,6 +35,12 @@ export function TabNavigator(): ReactElement {
       initialRouteName={launchTab === 'Ask' && !isAskVisible ? 'You' : launchTab}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
+      screenLayout={({ children }) => (
+        <>
+          {children}
+          <ContinueOffer isAskVisible={isAskVisible} />
+        </>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="You" component={YouScreen} />

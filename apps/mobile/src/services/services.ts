@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 
 import type { AppLifecycle } from './appLifecycle';
 import type { Archiver } from './archiver';
+import type { Authenticator } from './authenticator';
+import type { CacheCleaner } from './cacheCleaner';
 import type { CameraPermission, CameraViewProps } from './camera';
 import type { Clock } from './clock';
 import type { CuePlayer } from './cuePlayer';
@@ -34,8 +36,12 @@ import type { WindowManager } from './windowManager';
 
 /** Every device and network capability. The entry point supplies the implementations. */
 export interface Services {
+  /** Null when the build has no sync server. */
+  syncBackend: SyncBackend | null;
   appLifecycle: AppLifecycle;
   archiver: Archiver;
+  authenticator: Authenticator;
+  cacheCleaner: CacheCleaner;
   cacheFiles: FileStore;
   cameraPermission: CameraPermission;
   CameraView: ComponentType<CameraViewProps>;
@@ -63,8 +69,6 @@ export interface Services {
   shareSheet: ShareSheet;
   SignInButton: ComponentType<SignInButtonProps>;
   signInProvider: SignInProvider;
-  /** Null when the build has no sync server. */
-  syncBackend: SyncBackend | null;
   systemAppearance: SystemAppearance;
   systemModel: SystemModel;
   viewCapture: ViewCapture;

@@ -1,35 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
-import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
+import { useSharedState } from '../../appWindow/sharedState';
 import { ModelsRow } from '../../components/modelAssets/ModelsRow';
+import { UrgentHelpRow } from '../../components/urgentCare/UrgentHelpRow';
+import { VisitQuestionsRow } from '../../components/visitQuestions/VisitQuestionsRow';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { TabHeader } from '../../ui/TabHeader';
+import { NewWindowRow } from './NewWindowRow';
 
 export function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();
+  const { windowManager } = useSharedState();
   return (
     <Screen>
       <TabHeader title="More" />
       <SectionHeader title="Seeing a dentist" />
       <Card>
-        <ListRow
-          icon={ListChecks}
-          title="Visit questions"
-          onPress={() => navigate('VisitQuestions')}
-        />
-        <ListRow
-          icon={Siren}
-          title="When to get urgent help"
-          onPress={() => navigate('UrgentHelp')}
-        />
+        <VisitQuestionsRow />
+        <UrgentHelpRow />
       </Card>
       <SectionHeader title="Planning" />
       <Card>
@@ -44,6 +39,7 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigate('HealthSharing')}
         />
         <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
+        {windowManager.canOpenWindows() && <NewWindowRow />}
       </Card>
     </Screen>
   );
