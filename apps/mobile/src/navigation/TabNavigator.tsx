@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useAppWindow } from '../appWindow/appWindow';
 import { useSharedState } from '../appWindow/sharedState';
-import { useSetting } from '../appWindow/useSetting';
+import { useIsAskVisible } from '../components/ask/useIsAskVisible';
 import { ContinueOffer } from '../components/sync/ContinueOffer';
 import type { TabName } from '../domain/settings/settings';
 import type { TabParamList } from '../routeTypes';
@@ -21,7 +21,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const { settings } = useSharedState();
   const { isWide } = useAppWindow();
-  const isAskVisible = useSetting('onDeviceAnswers');
+  const isAskVisible = useIsAskVisible();
   const [launchTab] = useState(() => settings.getSnapshot().lastTab);
   useNotificationTaps();
   usePrivacyPolicyRequests();

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSetting } from '../../appWindow/useSetting';
+import { AskSettingsSection } from '../../components/ask/AskSettingsSection';
 import { CareSettingsCard } from '../../components/careSessions/CareSettingsCard';
 import { SyncSettingsSection } from '../../components/sync/SyncSettingsSection';
 import type { ScreenProps } from '../../routeTypes';
@@ -33,6 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       />
       <SectionHeader title="Daily care" />
       <CareSettingsCard />
+      <AskSettingsSection />
       <SyncSettingsSection />
       <SectionHeader title="Your journal" />
       <Card>
