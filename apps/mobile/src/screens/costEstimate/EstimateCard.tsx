@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type {
+  CostEstimate,
+  InsuranceLimits,
+} from '../../domain/costEstimate/calculateCostEstimate';
+import type { AmountFormatter } from '../../domain/costEstimate/createAmountFormatter';
+import { listBreakdownLines } from '../../domain/costEstimate/formatCostEstimate';
+import { AppPressable } from '../../ui/AppPressable';
+import { AppText } from '../../ui/AppText';
+import { Card, Divider } from '../../ui/Card';
+import { createStyles } from '../../ui/theme';
+import { layout, radius, space } from '../../ui/tokens';
+
+/** A longer amount would not fit on one line of a small phone in the display size. */
+const MAX_DISPLAY_LENGTH = 11;
+
+interface EstimateCardProps {
+  estimate: CostEstimate;
+  limits: InsuranceLimits;
+  formatter: AmountFormatter;
+  onEditLimits: () => void;
+}
+
+export function EstimateCard({
+  estimate,
+  limits,
+  formatter: { formatAmount },
+  onEditLimits,
+}: EstimateCardProps): ReactElement {
+  const styles = useStyles();
+  const { totalMinor, outOfPocketMinor, insurerMinor } = estimate;
+  const outOfPocket = formatAmount(outOfPocketMinor);
+  const breakdownLines = listBreakdownLines(estimate, limits);
+
+  return (
+    <Card isPadded style={styles.card}>
+      <View accessible aria-live="polite" aria-label={`Estimated out-of-pocket: ${outOfPocket}`}>
+        <AppText variant="secondary" color="textSecondary">
+          Estimated out-of-pocket
+        </AppText>
+        <AppText
+          variant={outOfPocket.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {outOfPocket}
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.splitBar}>
+        {outOfPocketMinor > 0 && (
+          <View
+            style={[
+              styles.segment,
+              styles.userSegment,
+              { flexGrow: outOfPocketMinor / totalMinor },
+            ]}
+          />
+        )}
+        {(insurerMinor > 0 || totalMinor === 0) && (
+          <View
+            style={[styles.segment, { flexGrow: totalMinor > 0 ? insurerMinor / totalMinor : 1 }]}
+          />
+        )}
+      </View>
+      <View style={styles.line}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.lineText}
+        >{`Total ${formatAmount(totalMinor)}`}</AppText>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.lineText}
+        >{`Insurance pays ${formatAmount(insurerMinor)}`}</AppText>
+      </View>
+      {breakdownLines.length > 0 && <Divider />}
+      {breakdownLines.map(({ label, amountMinor }) => (
+        <View key={label} accessible style={styles.line}>
+          <AppText variant="secondary" style={styles.lineText}>
+            {label}
+          </AppText>
+          <AppText variant="label" isTabular style={styles.lineText}>
+            {formatAmount(amountMinor)}
+          </AppText>
+        </View>
+      ))}
+      {limits.benefitLeftMinor === null && (
+        <AppPressable onPress={onEditLimits} style={styles.limitLink}>
+          <AppText variant="label" color="accent">
+            Assumes no yearly limit. Add yours
+          </AppText>
+        </AppPressable>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { padding: space.xl, gap: 10 },
+  splitBar: { flexDirection: 'row', gap: 3 },
+  segment: {
+    minWidth: 12,
+    height: 12,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentContainer,
+  },
+  userSegment: { backgroundColor: colors.accent },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  lineText: { flexShrink: 1 },
+  limitLink: {
+    minHeight: layout.minTargetSize,
+    justifyContent: 'center',
+    marginVertical: -space.md,
+  },
+}));
