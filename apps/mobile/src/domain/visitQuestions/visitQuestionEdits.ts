@@ -146,6 +146,6 @@ function assertValidQuestion(fields: Pick<VisitQuestionFields, 'text' | 'answer'
   }
 }
 
-function createEdit(description: string, changes: RecordChange[]): UndoableEdit {
+function createEdit(description: string, changes: readonly RecordChange[]): UndoableEdit {
   return { scope: 'visitQuestions', description, changes };
 }
