@@ -1,0 +1,107 @@
+import Move from 'lucide-react-native/icons/move';
+import Scan from 'lucide-react-native/icons/scan';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { useCurrentDate } from '../../appWindow/useClockValue';
+import { formatDayCount } from '../../domain/dates/formatDayCount';
+import { countDaysBetween } from '../../domain/dates/localDate';
+import type { AlignmentStatus } from '../../domain/photoAlignment/alignmentRepository';
+import type { ComparedPair } from '../../domain/photoComparison/comparedPair';
+import type { PairSide } from '../../domain/photos/photoPair';
+import { AppPressable } from '../../ui/AppPressable';
+import { AppText } from '../../ui/AppText';
+import { Chip } from '../../ui/Chip';
+import { createStyles } from '../../ui/theme';
+import { layout, space } from '../../ui/tokens';
+import type { PairAlignmentState } from './usePairAlignment';
+
+interface PairCaptionsProps {
+  pair: ComparedPair;
+  alignment: PairAlignmentState;
+  /** The side that the filmstrip replaces. */
+  selectedSide: PairSide;
+  onSelectSide: (side: PairSide) => void;
+  onAdjust: () => void;
+}
+
+const STATUS_LABELS: Record<AlignmentStatus, string> = {
+  unanalyzed: 'Lining up…',
+  automatic: 'Lined up',
+  manual: 'Adjusted',
+  suggested: 'As taken',
+  asTaken: 'As taken',
+};
+
+export function PairCaptions({
+  pair,
+  alignment,
+  selectedSide,
+  onSelectSide,
+  onAdjust,
+}: PairCaptionsProps): ReactElement {
+  const styles = useStyles();
+  const { dateFormatter } = useSharedState();
+  const currentDate = useCurrentDate();
+  const dayCount = countDaysBetween(pair.older.localDate, pair.newer.localDate);
+  const isAligned = alignment.status === 'automatic' || alignment.status === 'manual';
+  const isStopped = alignment.status === 'unanalyzed' && alignment.hasAnalysisFailed;
+  const statusLabel = STATUS_LABELS[isStopped ? 'asTaken' : alignment.status];
+
+  function renderCaption(side: PairSide): ReactElement {
+    const photo = pair[side];
+    const date = dateFormatter.formatRelativeDate(photo.localDate, currentDate);
+    const detail =
+      side === 'older' && dayCount > 0
+        ? `${formatDayCount(dayCount)} earlier`
+        : dateFormatter.formatTime(photo.takenAt);
+    const isSelected = side === selectedSide;
+    return (
+      <AppPressable
+        aria-label={`Change the ${side} photo: ${date}, ${detail}`}
+        aria-selected={isSelected}
+        onPress={() => onSelectSide(side)}
+        style={[styles.caption, side === 'newer' && styles.newerCaption]}
+      >
+        <View style={[styles.date, isSelected && styles.selectedDate]}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
+            {date}
+          </AppText>
+        </View>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align={side === 'newer' ? 'right' : 'left'}
+        >
+          {detail}
+        </AppText>
+      </AppPressable>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      {renderCaption('older')}
+      <View style={styles.status}>
+        <Chip
+          label={statusLabel}
+          aria-label={`${statusLabel}. Adjust`}
+          icon={isAligned ? Scan : Move}
+          isSelected={isAligned}
+          onPress={onAdjust}
+        />
+      </View>
+      {renderCaption('newer')}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  caption: { flex: 1, minHeight: layout.minTargetSize, alignItems: 'flex-start', gap: 2 },
+  newerCaption: { alignItems: 'flex-end' },
+  date: { maxWidth: '100%', borderBottomWidth: 2, borderBottomColor: colors.background },
+  selectedDate: { borderBottomColor: colors.accent },
+  status: { maxWidth: '40%' },
+}));
