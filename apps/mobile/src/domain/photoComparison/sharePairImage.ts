@@ -1,8 +1,7 @@
 import type { DomainContext } from '../domainContext';
 import { throwIfAborted } from '../operations/abortError';
+import { SHARED_FILES_DIRECTORY } from '../storage/sharedFiles';
 import type { ComparedPair } from './comparedPair';
-
-const SHARED_IMAGE_DIRECTORY = 'comparisons';
 
 /** Shares the temporary JPEG that `captureImage` writes, under a name that holds both dates. */
 export async function sharePairImage(
@@ -11,11 +10,9 @@ export async function sharePairImage(
   captureImage: () => Promise<string>,
 ): Promise<void> {
   const { cacheFiles } = context;
-  const path = `${SHARED_IMAGE_DIRECTORY}/photos-${older.localDate}-and-${newer.localDate}.jpg`;
+  const path = `${SHARED_FILES_DIRECTORY}/photos-${older.localDate}-and-${newer.localDate}.jpg`;
 
   await context.operations.runOperation(async (signal) => {
-    // The receiving app can still be reading after the sheet closes, so the last image stays.
-    cacheFiles.deletePath(SHARED_IMAGE_DIRECTORY);
     await cacheFiles.moveFile(await captureImage(), path);
     throwIfAborted(signal);
   });

@@ -13,6 +13,7 @@ interface AlignedPhotoProps {
   photo: PhotoEntry;
   frame: ImageSize;
   transform?: SimilarityTransform;
+  isFullResolution?: boolean;
   onLoad?: () => void;
 }
 
@@ -36,14 +37,14 @@ export function AlignedPhoto({
   photo,
   frame,
   transform = IDENTITY_TRANSFORM,
-  onLoad,
+  ...imageProps
 }: AlignedPhotoProps): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, frame]}>
       <View style={toTransformStyle(transform, frame.width)}>
         <PhotoImage
           photo={photo}
-          onLoad={onLoad}
+          {...imageProps}
           style={{ width: frame.width, height: (frame.width * photo.height) / photo.width }}
         />
       </View>

@@ -110,6 +110,7 @@ function PairComparison({ pair, navigation, route }: PairComparisonProps): React
       <ComparisonNotes
         pair={pair}
         alignment={alignment}
+        hasBothFiles={hasBothFiles}
         onAdjust={openEditor}
         onOpenTimeLapse={openTimeLapse}
       />

@@ -1,6 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Film from 'lucide-react-native/icons/film';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scan from 'lucide-react-native/icons/scan';
 import Sun from 'lucide-react-native/icons/sun';
@@ -17,6 +18,7 @@ import type { PairAlignmentState } from './usePairAlignment';
 interface ComparisonNotesProps {
   pair: ComparedPair;
   alignment: PairAlignmentState;
+  hasBothFiles: boolean;
   onAdjust: () => void;
   /** Without it the time-lapse is not offered. */
   onOpenTimeLapse?: () => void;
@@ -25,6 +27,7 @@ interface ComparisonNotesProps {
 export function ComparisonNotes({
   pair,
   alignment,
+  hasBothFiles,
   onAdjust,
   onOpenTimeLapse,
 }: ComparisonNotesProps): ReactElement {
@@ -41,7 +44,15 @@ export function ComparisonNotes({
           subtitle="A closer camera makes a spot look bigger"
         />
       )}
-      {alignment.hasAnalysisFailed && (
+      {!hasBothFiles && (
+        <ListRow
+          icon={ImageOff}
+          tone="warning"
+          title="A photo is not on this device"
+          subtitle="Choose another, or restore it from a backup"
+        />
+      )}
+      {hasBothFiles && alignment.hasAnalysisFailed && (
         <ListRow
           icon={CircleAlert}
           tone="warning"

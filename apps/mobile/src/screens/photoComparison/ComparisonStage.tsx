@@ -58,6 +58,7 @@ export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps)
           <AlignedPhoto
             photo={pair[side]}
             frame={frame}
+            isFullResolution
             transform={side === 'older' ? transform : undefined}
           />
         </View>

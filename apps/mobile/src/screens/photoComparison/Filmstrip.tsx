@@ -6,6 +6,7 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { usePhotoLabel } from '../../components/photos/usePhotoLabel';
 import type { ComparedPair } from '../../domain/photoComparison/comparedPair';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { getPhoto } from '../../domain/photos/photoRepository';
@@ -40,12 +41,13 @@ function FilmstripItem({
 }: FilmstripItemProps): ReactElement | null {
   const styles = useStyles();
   const { dateFormatter } = useSharedState();
+  const getPhotoLabel = usePhotoLabel();
   const photo = useQuery(getPhoto, photoId);
   if (!photo) return null;
 
   return (
     <AppPressable
-      aria-label={`Photo of ${dateFormatter.formatDate(photo.localDate, 'full')}`}
+      aria-label={getPhotoLabel(photo)}
       aria-selected={isSelected}
       onPress={() => onSelect(photo)}
       style={styles.item}
