@@ -25,9 +25,9 @@ test('the day of the older photo counts, and the day of the newer one does not',
 test('partial sessions are not called full care', async () => {
   const sessions = [buildCareSession('2027-01-03', { durationSec: 30, status: 'partial' })];
 
-  expect(await describeFirstWeek(sessions)).toBe('Some care on 1 of 7 days');
+  expect(await describeFirstWeek(sessions)).toBe('Brushed on 1 of 7 days');
 });
 
 test('an empty log is described as such', async () => {
-  expect(await describeFirstWeek([])).toBe('No care was logged');
+  expect(await describeFirstWeek([])).toBe('No brushing was logged');
 });

@@ -72,7 +72,7 @@ export function PairCaptions({
         <AppText
           variant="caption"
           color="textSecondary"
-          align={side === 'newer' ? 'right' : 'left'}
+          align={side === 'newer' ? 'right' : undefined}
         >
           {detail}
         </AppText>
