@@ -1,3 +1,18 @@
 import type { ReactElement } from 'react';
 
-export const photoRoutes: ReactElement[] = [];
+import { CameraScreen } from '../../screens/photos/CameraScreen';
+import { ConfirmPhotosScreen } from '../../screens/photos/ConfirmPhotosScreen';
+import { CropPhotoScreen } from '../../screens/photos/CropPhotoScreen';
+import { EditPhotoScreen } from '../../screens/photos/EditPhotoScreen';
+import { PhotoDetailScreen } from '../../screens/photos/PhotoDetailScreen';
+import { PhotoViewerScreen } from '../../screens/photos/PhotoViewerScreen';
+import { defineRoute, TASK_OPTIONS } from './defineRoute';
+
+export const photoRoutes: ReactElement[] = [
+  defineRoute('Camera', CameraScreen, TASK_OPTIONS),
+  defineRoute('ConfirmPhotos', ConfirmPhotosScreen),
+  defineRoute('CropPhoto', CropPhotoScreen, TASK_OPTIONS),
+  defineRoute('PhotoDetail', PhotoDetailScreen),
+  defineRoute('EditPhoto', EditPhotoScreen, TASK_OPTIONS),
+  defineRoute('PhotoViewer', PhotoViewerScreen, { animation: 'fade' }),
+];

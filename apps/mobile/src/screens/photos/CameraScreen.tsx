@@ -1,0 +1,153 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useState, type ReactElement } from 'react';
+
+import { useAppWindow } from '../../appWindow/appWindow';
+import { useSharedState } from '../../appWindow/sharedState';
+import { useQuery } from '../../appWindow/useQuery';
+import { createCameraDraft, retakeDraft } from '../../domain/photos/createDrafts';
+import { listDrafts } from '../../domain/photos/draftRepository';
+import type { PhotoView } from '../../domain/photos/photo';
+import { getLatestPhoto } from '../../domain/photos/photoRepository';
+import { PHOTO_SET_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import type { ScreenProps } from '../../routeTypes';
+import type { ImageFile } from '../../services/imageProcessor';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ThemeProvider } from '../../ui/theme';
+import { CapturePanel } from './camera/CapturePanel';
+import { SetProgress } from './camera/SetProgress';
+import { ImportProgressDialog } from './ImportProgressDialog';
+import { PhotoViewChips } from './PhotoViewChips';
+import { usePhotoImport } from './usePhotoImport';
+
+/** Takes one photo, a guided set of five, or a new image for an existing draft. */
+export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): ReactElement {
+  const { photoView = 'front', isSet = false, retakeDraftId } = route.params ?? {};
+  const context = useSharedState();
+  const { windowId } = useAppWindow();
+  const previousPhoto = useQuery(getLatestPhoto, photoView);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [cameraError, setCameraError] = useState<Error | null>(null);
+  const { openLibrary, progress } = usePhotoImport((importFailures) =>
+    navigation.popTo('ConfirmPhotos', { importFailures }),
+  );
+
+  const viewIndex = PHOTO_SET_VIEWS.findIndex((setView) => setView === photoView);
+  const selectView = (view: PhotoView): void => navigation.setParams({ photoView: view });
+
+  /** Goes on to whatever this window has photographed, or back if there is nothing. */
+  function finishCapture(): void {
+    // The user may have left while the picture was being stored. You then offers the draft.
+    if (!navigation.isFocused()) return;
+    // `popTo` returns to the confirm screen after a retake, and otherwise replaces this screen.
+    if (listDrafts(context.database, windowId).length > 0) navigation.popTo('ConfirmPhotos');
+    else navigation.goBack();
+  }
+
+  function advanceCapture(): void {
+    const nextView = isSet ? PHOTO_SET_VIEWS[viewIndex + 1] : undefined;
+    if (nextView) selectView(nextView);
+    else finishCapture();
+  }
+
+  async function storePicture(picture: ImageFile): Promise<void> {
+    if (retakeDraftId) await retakeDraft(context, picture, retakeDraftId);
+    else await createCameraDraft(context, picture, { windowId, photoView });
+    advanceCapture();
+  }
+
+  function renderSecondaryControl(isBusy: boolean): ReactElement | null {
+    if (isSet) {
+      return (
+        <Button
+          label="Skip"
+          variant="text"
+          isCompact
+          isDisabled={isBusy}
+          onPress={advanceCapture}
+        />
+      );
+    }
+    if (retakeDraftId) return null;
+    return (
+      <IconButton
+        icon={Images}
+        label="Choose from library"
+        isDisabled={isBusy}
+        onPress={() => openLibrary(photoView)}
+      />
+    );
+  }
+
+  const singleTitle = retakeDraftId ? `Retake · ${PHOTO_VIEW_LABELS[photoView]}` : 'Add photo';
+  const setTitle = `${PHOTO_VIEW_LABELS[photoView]} · ${viewIndex + 1} of ${PHOTO_SET_VIEWS.length}`;
+  const header = (
+    <>
+      <ScreenHeader
+        title={isSet ? setTitle : singleTitle}
+        backKind="close"
+        onBack={isSet ? finishCapture : () => navigation.goBack()}
+        trailing={
+          !cameraError && (
+            <IconButton
+              icon={isFlashOn ? Zap : ZapOff}
+              label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
+              variant={isFlashOn ? 'primary' : 'surface'}
+              onPress={() => setIsFlashOn(!isFlashOn)}
+            />
+          )
+        }
+      />
+      {isSet && <SetProgress viewIndex={viewIndex} />}
+      {!isSet && !retakeDraftId && !cameraError && (
+        <PhotoViewChips value={photoView} onChange={selectView}>
+          <Chip
+            label="Full set"
+            icon={LayoutGrid}
+            onPress={() => navigation.setParams({ photoView: 'front', isSet: true })}
+          />
+        </PhotoViewChips>
+      )}
+    </>
+  );
+
+  return (
+    <ThemeProvider themeName="viewer">
+      <Screen header={header} isScrollable={cameraError !== null}>
+        {cameraError ? (
+          <EmptyState
+            icon={CameraOff}
+            tone="warning"
+            title="The camera didn’t start"
+            message="Another app or window may be using it. Your photos and notes are safe."
+          >
+            <Button label="Try again" onPress={() => setCameraError(null)} />
+            <Button
+              label="Choose from library"
+              variant="text"
+              onPress={() => openLibrary(photoView)}
+            />
+          </EmptyState>
+        ) : (
+          <CapturePanel
+            photoView={photoView}
+            previousPhoto={previousPhoto}
+            isFlashOn={isFlashOn}
+            onPicture={storePicture}
+            onCameraError={setCameraError}
+            renderSecondaryControl={renderSecondaryControl}
+          />
+        )}
+        {progress && <ImportProgressDialog {...progress} />}
+      </Screen>
+    </ThemeProvider>
+  );
+}

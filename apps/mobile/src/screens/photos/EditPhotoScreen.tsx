@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { useAction } from '../../appWindow/useAction';
+import { useQuery } from '../../appWindow/useQuery';
+import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
+import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { updatePhotoDetails } from '../../domain/photos/editPhoto';
+import type { PhotoDetails } from '../../domain/photos/photo';
+import { isNoteTooLong } from '../../domain/photos/photoDetails';
+import { getPhoto } from '../../domain/photos/photoRepository';
+import type { ScreenProps } from '../../routeTypes';
+import { Button } from '../../ui/Button';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { radius } from '../../ui/tokens';
+import { PhotoDetailsFields } from './PhotoDetailsFields';
+import { useCloseWhenGone } from './useCloseWhenGone';
+
+const EDITABLE_FIELDS = ['photoView', 'localDate', 'note'] as const;
+
+export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>): ReactElement {
+  const { photoId } = route.params;
+  const context = useSharedState();
+  const photo = useQuery(getPhoto, photoId);
+  // Only touched fields are held here, so the others follow edits made in another window.
+  const [changes, setChanges] = useState<Partial<PhotoDetails>>({});
+  const details = photo && { ...photo, ...changes };
+  const { allowLeaving } = useUnsavedChangesGuard(
+    EDITABLE_FIELDS.some((field) => details?.[field] !== photo?.[field]),
+  );
+  useCloseWhenGone(!photo);
+
+  const save = useAction(() => {
+    updatePhotoDetails(context, photoId, changes);
+    allowLeaving();
+    navigation.goBack();
+  }, 'Your changes couldn’t be saved');
+
+  if (!details) return <Screen>{null}</Screen>;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Edit photo" backKind="close" onBack={() => navigation.goBack()} />
+      }
+      footer={
+        <Button label="Save changes" isDisabled={isNoteTooLong(details.note)} onPress={save.run} />
+      }
+    >
+      <PhotoThumbnail photo={details} style={styles.thumbnail} />
+      <PhotoDetailsFields
+        details={details}
+        onChange={(fields) => setChanges((current) => ({ ...current, ...fields }))}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 176, height: 132, alignSelf: 'center', borderRadius: radius.photo },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PhotoViewIllustration } from '../../../components/photos/PhotoViewIllustration';
+import type { PhotoView } from '../../../domain/photos/photo';
+import { AppText } from '../../../ui/AppText';
+import { useTheme } from '../../../ui/theme';
+import { space } from '../../../ui/tokens';
+import { VIEW_GUIDES } from './viewGuides';
+
+interface ViewInstructionProps {
+  photoView: PhotoView;
+  isPreviewMirrored: boolean;
+}
+
+export function ViewInstruction({
+  photoView,
+  isPreviewMirrored,
+}: ViewInstructionProps): ReactElement {
+  const { colors } = useTheme();
+  const { instruction, detail } = VIEW_GUIDES[photoView];
+  return (
+    <View accessible aria-live="polite" style={styles.row}>
+      <PhotoViewIllustration
+        photoView={photoView}
+        width={72}
+        lineColor={colors.accent}
+        lineWidth={1}
+        isMirrored={isPreviewMirrored}
+      />
+      <View style={styles.texts}>
+        <AppText variant="heading">{instruction}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {detail}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md },
+  texts: { flexShrink: 1 },
+});

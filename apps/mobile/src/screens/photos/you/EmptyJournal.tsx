@@ -1,0 +1,41 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SmileIllustration } from '../../../components/photos/SmileIllustration';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Icon } from '../../../ui/Icon';
+
+interface EmptyJournalProps {
+  onAddPhoto: () => void;
+  onOpenLibrary: () => void;
+}
+
+export function EmptyJournal({ onAddPhoto, onOpenLibrary }: EmptyJournalProps): ReactElement {
+  return (
+    <>
+      <EmptyState
+        illustration={<SmileIllustration />}
+        title="No photos yet"
+        message="Take one today and another in a few weeks. You will see them side by side."
+      >
+        <Button label="Add photo" icon={Camera} onPress={onAddPhoto} />
+        <Button label="Choose from library" variant="text" onPress={onOpenLibrary} />
+      </EmptyState>
+      <View style={styles.promise}>
+        <Icon icon={Lock} size={15} color="textSecondary" />
+        <AppText variant="secondary" color="textSecondary" style={styles.promiseText}>
+          We never upload your photos
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  promise: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  promiseText: { flexShrink: 1 },
+});
