@@ -75,7 +75,9 @@ export function TabBar({
             onPress={selectTab}
             style={[
               styles.tab,
-              isRail ? styles.railTab : styles.barTab,
+              isRail
+                ? styles.railTab
+                : [styles.barTab, { minWidth: `${90 / state.routes.length}%` }],
               isRail && isSelected && styles.selectedRailTab,
             ]}
           >
@@ -100,6 +102,7 @@ export function TabBar({
 const useStyles = createStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'space-around',
     paddingHorizontal: space.sm,
     borderTopWidth: 1,
     borderColor: colors.divider,
@@ -113,7 +116,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
-  barTab: { flexGrow: 1, minWidth: 48, minHeight: 53, paddingTop: space.xs },
+  barTab: { minHeight: 53, paddingTop: space.xs },
   railTab: { minWidth: 72, minHeight: 64, borderRadius: radius.button },
   selectedRailTab: { backgroundColor: colors.accentContainer },
   label: { fontSize: 11.5, lineHeight: 15 },

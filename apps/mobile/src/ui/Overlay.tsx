@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -30,6 +30,9 @@ export function Overlay({ label, position, onDismiss, children }: OverlayProps):
       subscription.remove();
     };
   }, []);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   return (
     <Portal>

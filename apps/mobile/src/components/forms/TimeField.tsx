@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
+import { convertTimeOfDayToDate, type TimeOfDay } from '../../domain/dates/timeOfDay';
 import { PickerRow, type PickerRowAppearance } from './PickerRow';
-
-interface TimeOfDay {
-  hour: number;
-  minute: number;
-}
 
 interface TimeFieldProps extends PickerRowAppearance {
   label: string;
@@ -16,8 +12,7 @@ interface TimeFieldProps extends PickerRowAppearance {
 
 export function TimeField({ value, onChange, ...rowProps }: TimeFieldProps): ReactElement {
   const { dateFormatter } = useSharedState();
-  // A fixed day without a daylight saving change, so that every time of day exists.
-  const time = new Date(2001, 0, 15, value.hour, value.minute);
+  const time = convertTimeOfDayToDate(value);
   return (
     <PickerRow
       {...rowProps}

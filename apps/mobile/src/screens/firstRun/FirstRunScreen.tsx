@@ -33,7 +33,7 @@ export function FirstRunScreen(): ReactElement {
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.introduction}>
-        <SmileIllustration height={108} />
+        <SmileIllustration height={160} />
         <AppText role="heading" variant="title" align="center">
           A journal for your mouth
         </AppText>
@@ -47,7 +47,7 @@ export function FirstRunScreen(): ReactElement {
         <ListRow
           icon={Timer}
           title="Keep up daily care"
-          subtitle="Two minutes, logged for your dentist"
+          subtitle="A two-minute timer and a simple log"
         />
         <ListRow
           icon={Lock}
@@ -59,7 +59,7 @@ export function FirstRunScreen(): ReactElement {
         <SwitchRow
           icon={RefreshCw}
           title="Sync"
-          subtitle="Only preferences, your last tab and your last photo’s ID"
+          subtitle="Sends only your preferences, last tab and last photo’s ID"
           isOn={isSyncOn}
           onChange={setSyncOn.run}
         />

@@ -73,7 +73,7 @@ export function RecoveryScreen({
       <EmptyState
         icon={BookAlert}
         tone="warning"
-        title="Your journal could not be opened"
+        title="Your journal did not open"
         message={`Nothing has been erased. ${getAdvice(error)}`}
       >
         <Button

@@ -38,13 +38,16 @@ export function CalendarDay({
       onPress={() => {
         onSelect(localDate);
       }}
-      style={[styles.day, isSelected && styles.selectedDay]}
+      style={[
+        styles.day,
+        kinds.includes('photos') && styles.photoDay,
+        isSelected && styles.selectedDay,
+      ]}
     >
       <AppText
-        variant={hasEntries ? 'bodyStrong' : 'body'}
+        variant={hasEntries ? 'label' : 'secondary'}
         color={isSelected ? 'onAccent' : 'text'}
         maxFontSizeMultiplier={1.5}
-        style={styles.number}
       >
         {Number(localDate.slice(8))}
       </AppText>
@@ -70,7 +73,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.photo,
   },
+  photoDay: { backgroundColor: colors.accentContainer },
   selectedDay: { backgroundColor: colors.accent },
-  number: { lineHeight: 21 },
   markers: { height: MARKER_SIZE, flexDirection: 'row', gap: 2 },
 }));

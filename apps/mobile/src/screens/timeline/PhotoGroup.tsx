@@ -46,15 +46,6 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
           </AppPressable>
         ))}
       </View>
-      {hiddenCount > 0 && (
-        <Button
-          label={`Show ${Math.min(hiddenCount, PHOTO_COUNT_STEP)} more`}
-          variant="text"
-          onPress={() => {
-            setVisibleCount(visibleCount + PHOTO_COUNT_STEP);
-          }}
-        />
-      )}
       <View accessible style={styles.caption}>
         <View style={styles.titles}>
           <AppText variant="bodyStrong">{formatCount(photos.length, 'photo')}</AppText>
@@ -66,6 +57,17 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
           {dateFormatter.formatTime(time)}
         </AppText>
       </View>
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${Math.min(hiddenCount, PHOTO_COUNT_STEP)} more`}
+          variant="text"
+          isCompact
+          style={styles.showMore}
+          onPress={() => {
+            setVisibleCount(visibleCount + PHOTO_COUNT_STEP);
+          }}
+        />
+      )}
     </View>
   );
 }
@@ -83,5 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
   },
+  showMore: { marginHorizontal: space.lg, marginBottom: -space.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '58%', gap: 1 },
 });

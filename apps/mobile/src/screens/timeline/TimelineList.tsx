@@ -22,6 +22,8 @@ export function TimelineList({
   onTopDateChange,
 }: TimelineListProps): ReactElement {
   const { dates, filter, jumpCount, loadOlderDates } = timeline;
+  const isJournalEmpty =
+    filter === 'all' && dates.length === 0 && timeline.newerAnchorDate === null;
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -38,10 +40,14 @@ export function TimelineList({
       ListHeaderComponent={
         <View style={styles.header}>
           {leadingContent}
-          <TimelineControls timeline={timeline} />
+          {!isJournalEmpty && <TimelineControls timeline={timeline} />}
         </View>
       }
-      ListEmptyComponent={<EmptyTimeline filter={filter} />}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <EmptyTimeline filter={filter} />
+        </View>
+      }
       // A new day must appear at the top of the list instead of above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadOlderDates}
@@ -53,5 +59,6 @@ export function TimelineList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: layout.screenMargin, paddingBottom: space.md },
+  empty: { paddingTop: 2 * space.xxxl },
   header: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
 });
