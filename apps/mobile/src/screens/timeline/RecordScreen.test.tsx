@@ -55,7 +55,7 @@ test('the Photos filter hides care sessions', async () => {
 test('a photo saved while Record is open appears', async () => {
   const app = await renderRecord();
 
-  act(() => void seedPhoto(app));
+  await act(async () => seedPhoto(app));
 
   expect(screen.getByText('1 photo')).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('a jump to the latest day does not hide entries added later', async () => {
   await app.user.press(getButton('Jump to a day'));
   await app.user.press(getButton('January 11, 2027: Care'));
 
-  act(() => void seedPhoto(app));
+  await act(async () => seedPhoto(app));
 
   expect(queryDay('Today')).toBeOnTheScreen();
 });
