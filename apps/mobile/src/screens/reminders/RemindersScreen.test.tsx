@@ -1,0 +1,75 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { pickValue } from '../../../test/pickValue';
+import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
+
+let app;
+
+const pressControl = (role, name) => app.user.press(screen.getByRole(role, { name }));
+const getTrigger = (id) => app.localNotifications.scheduledNotifications.get(id).trigger;
+
+async function openSettings(options) {
+  app = await renderApp({ initialTab: 'More', ...options });
+  await pressControl('button', 'Settings');
+}
+
+async function openReminders(options) {
+  await openSettings(options);
+  await pressControl('button', /^Reminders/);
+}
+
+test('schedules a reminder at the chosen time', async () => {
+  await openReminders();
+
+  await pressControl('switch', /^Evening/);
+  await pressControl('button', /^Evening time/);
+  pickValue('Evening time', '22:15');
+  await advanceTimeBySeconds(0);
+
+  expect(getTrigger('evening')).toEqual({ type: 'daily', hour: 22, minute: 15 });
+});
+
+test('schedules photo day on the chosen weekday', async () => {
+  await openReminders();
+
+  await pressControl('switch', /^Photo day/);
+  await pressControl('button', 'Wednesday');
+
+  expect(getTrigger('photoDay')).toMatchObject({ type: 'weekly', weekday: 3 });
+});
+
+test('explains a denied permission and leaves the reminder off', async () => {
+  await openReminders({ scenarios: ['notificationsDenied'] });
+
+  await pressControl('switch', /^Morning/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Notifications are off/);
+  expect(screen.getByRole('switch', { name: /^Morning/ })).not.toBeChecked();
+});
+
+test.each([
+  ['evening', 'Do'],
+  ['photoDay', 'You'],
+])('tapping the %s reminder opens %s', async (id, expectedTab) => {
+  await openSettings();
+
+  act(() => app.localNotifications.tapNotification(id));
+  await advanceTimeBySeconds(1);
+
+  expect(screen.getByRole('tab', { name: expectedTab })).toBeSelected();
+});
+
+test('a tap that launches the app opens its screen', async () => {
+  await renderApp({ prepare: (context) => context.localNotifications.tapNotification('morning') });
+
+  expect(screen.getByRole('tab', { name: 'Do' })).toBeSelected();
+});
+
+test('"My day ends at" sets the hour at which a care day starts', async () => {
+  await openSettings();
+
+  await pressControl('button', /^My day ends at/);
+  await pressControl('radio', /^3:00/);
+
+  expect(app.settings.getSnapshot().dayStartHour).toBe(3);
+});
