@@ -23,7 +23,8 @@ export const screenshotCases: ScreenshotCase[] = [
   },
   {
     name: 'android-denied',
-    scenario: 'healthConnect',
+    scenario: 'healthDenied',
+    platform: 'android',
     arrange: (page) => turnSharingOn(page, ['Dietary sugar']),
   },
 ];

@@ -5,7 +5,6 @@ import {
   shiftLocalDate,
   toLocalDate,
 } from '../../src/domain/dates/localDate';
-import { createFakeHealthStore } from '../fakes/createFakeHealthStore';
 import type { Scenarios } from './scenario';
 import { seedCareSessions } from './seedCareSessions';
 
@@ -55,22 +54,11 @@ export const careSessionScenarios: Scenarios = {
     },
   },
   healthDenied: {
-    description: 'The toothbrushing prompt is refused',
-    apply({ healthStore }) {
-      healthStore.promptResults.toothbrushing = 'denied';
-    },
-  },
-  healthConnect: {
-    description: 'The health store is Health Connect, and its prompt is refused',
+    description: 'Health prompts are refused',
     apply({ deviceInfo, healthStore }) {
-      const { displayName, supportedDataTypes, access } = createFakeHealthStore('android');
-      deviceInfo.platform = 'android';
-      Object.assign(healthStore, {
-        displayName,
-        supportedDataTypes,
-        access,
-        promptResults: access,
-      });
+      // iOS reveals only a refused write, and Android has only the read.
+      const dataType = deviceInfo.platform === 'ios' ? 'toothbrushing' : 'dietarySugar';
+      healthStore.promptResults[dataType] = 'denied';
     },
   },
 };
