@@ -52,6 +52,11 @@ export const screenshotCases: ScreenshotCase[] = [
     arrange: (page) => openTab(page, 'Do'),
   },
   {
+    name: 'auto-paused',
+    scenario: 'careStreak',
+    arrange: (page) => runTimer(page, 300, ['Brush']),
+  },
+  {
     name: 'expired',
     scenario: 'careStreak,careInterrupted',
     async arrange(page) {

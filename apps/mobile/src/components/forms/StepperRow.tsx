@@ -1,9 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { space } from '../../ui/tokens';
 
 interface StepperRowProps {
   label: string;
@@ -26,7 +28,7 @@ export function StepperRow({
       title={label}
       value={valueText}
       accessory={
-        <>
+        <View style={styles.buttons}>
           <IconButton
             icon={Minus}
             variant="tinted"
@@ -41,8 +43,12 @@ export function StepperRow({
             isDisabled={!canIncrease}
             onPress={() => onStep(1)}
           />
-        </>
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm },
+});

@@ -9,6 +9,7 @@ import { getStreaks } from '../../domain/careSessions/getStreaks';
 import { listRecentCareDays } from '../../domain/careSessions/listRecentCareDays';
 import { formatCount } from '../../domain/text/formatCount';
 import type { ScreenProps } from '../../routeTypes';
+import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { CheckMark } from '../../ui/CheckMark';
 import { Icon } from '../../ui/Icon';
@@ -47,6 +48,9 @@ export function CareHistoryScreen({ navigation }: ScreenProps<'CareHistory'>): R
           { label: 'Completed', value: `${completedCount} of ${days.length}` },
         ]}
       />
+      {days.every((day) => day.status === 'empty') && (
+        <Banner message="Sessions you time on Do appear here. Brushed without the timer? Add it to any of these days." />
+      )}
       {[...days].reverse().map(({ localDate, sessions }) => {
         const dayName = dateFormatter.formatRelativeDate(localDate, careDate);
         return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal/es6';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
@@ -73,7 +74,7 @@ function SessionEditor({ session, initialForm }: SessionEditorProps): ReactEleme
   const careDate = useCareDate();
   const [form, setForm] = useState(initialForm);
   const [error, setError] = useState<CareSessionFormError | null>(null);
-  const { allowLeaving } = useUnsavedChangesGuard(form !== initialForm);
+  const { allowLeaving } = useUnsavedChangesGuard(!isDeepEqual(form, initialForm));
 
   function updateForm(changes: Partial<CareSessionForm>): void {
     setForm((previous) => ({ ...previous, ...changes }));

@@ -13,13 +13,13 @@ export const QUADRANTS = [
 
 /** The upper right teeth, from the central incisor to the second molar. */
 const TEETH = [
-  { x: 3.9, y: -40, size: 7, rotation: 8 },
-  { x: 11.2, y: -37.9, size: 6.4, rotation: 25 },
-  { x: 17.4, y: -33.6, size: 6.8, rotation: 44 },
-  { x: 22, y: -27.4, size: 7, rotation: 60 },
-  { x: 25.3, y: -20.3, size: 7.2, rotation: 70 },
-  { x: 27.6, y: -12.2, size: 8.2, rotation: 78 },
-  { x: 28.8, y: -3.2, size: 8.4, rotation: 86 },
+  { x: 4.5, y: -41.7, size: 8, rotation: 8 },
+  { x: 12.5, y: -39.4, size: 7, rotation: 23 },
+  { x: 19.5, y: -35.4, size: 7.4, rotation: 36 },
+  { x: 25.7, y: -29.7, size: 7.6, rotation: 49 },
+  { x: 30.6, y: -22.7, size: 7.8, rotation: 60 },
+  { x: 34.4, y: -14.2, size: 9, rotation: 72 },
+  { x: 36.6, y: -4.4, size: 9.2, rotation: 83 },
 ];
 
 /** Each arch moves this far from the center line, leaving the mouth open. */
@@ -40,12 +40,12 @@ export const MouthMap = memo(function MouthMap({ currentIndex }: MouthMapProps):
   }
 
   return (
-    <Svg width={64} height={88} viewBox="-37 -51 74 102">
+    <Svg width={74} height={90} viewBox="-43 -52 86 104">
       {QUADRANTS.map(({ name, scale }, index) => (
         <G
           key={name}
           {...getToothColors(index)}
-          strokeWidth={0.8}
+          strokeWidth={0.9}
           transform={`scale(${scale}) translate(0 ${-ARCH_OFFSET})`}
         >
           {TEETH.map(({ x, y, size, rotation }) => (
@@ -55,7 +55,7 @@ export const MouthMap = memo(function MouthMap({ currentIndex }: MouthMapProps):
               y={y - size / 2}
               width={size}
               height={size}
-              rx={2.7}
+              rx={3}
               transform={`rotate(${rotation} ${x} ${y})`}
             />
           ))}

@@ -82,7 +82,7 @@ function Particle({ angle, isLarge, progress }: ParticleProps): ReactElement {
 }
 
 const useStyles = createStyles((colors) => ({
-  badge: { height: RING_SIZE + 64, alignItems: 'center', justifyContent: 'center' },
+  badge: { height: RING_SIZE + 72, alignItems: 'center', justifyContent: 'center' },
   disc: {
     position: 'absolute',
     width: DISC_SIZE,

@@ -1,14 +1,20 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
-import { MIN_DURATION_SEC, TARGET_DURATION_SEC } from '../../domain/careSessions/careRules';
+import {
+  AUTO_PAUSE_DURATION_SEC,
+  MIN_DURATION_SEC,
+  TARGET_DURATION_SEC,
+} from '../../domain/careSessions/careRules';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { space } from '../../ui/tokens';
 import { useFinishSession } from './useFinishSession';
 
 export function TimerControls(): ReactElement {
@@ -16,6 +22,10 @@ export function TimerControls(): ReactElement {
   const { confirm } = useDialogs();
   const phase = useSnapshot(careTimer, (snapshot) => snapshot.phase);
   const isTimeUp = useSnapshot(careTimer, (snapshot) => snapshot.elapsedSec >= TARGET_DURATION_SEC);
+  const isAutoPaused = useSnapshot(
+    careTimer,
+    (snapshot) => snapshot.phase === 'paused' && snapshot.elapsedSec === AUTO_PAUSE_DURATION_SEC,
+  );
   const finishSession = useFinishSession();
 
   async function discardSession(): Promise<void> {
@@ -36,28 +46,21 @@ export function TimerControls(): ReactElement {
   }
 
   const isFinishPrimary = isTimeUp || phase === 'expired';
-  const timerVariant = isFinishPrimary ? 'secondary' : 'primary';
+  const isRunning = phase === 'running';
 
   return (
     <>
       {phase === 'expired' && (
         <Banner message="This session has been paused for over 30 minutes. Finish it to keep it, or discard it and start again." />
       )}
+      {isAutoPaused && <Banner message="The timer paused itself at five minutes." />}
       <ButtonRow>
-        {phase === 'running' && (
+        {phase !== 'expired' && (
           <Button
-            label="Pause"
-            icon={Pause}
-            variant={timerVariant}
-            onPress={careTimer.pauseSession}
-          />
-        )}
-        {phase === 'paused' && (
-          <Button
-            label="Resume"
-            icon={Play}
-            variant={timerVariant}
-            onPress={careTimer.resumeSession}
+            label={isRunning ? 'Pause' : 'Resume'}
+            icon={isRunning ? Pause : Play}
+            variant={isTimeUp ? 'secondary' : 'primary'}
+            onPress={isRunning ? careTimer.pauseSession : careTimer.resumeSession}
           />
         )}
         <Button
@@ -66,9 +69,16 @@ export function TimerControls(): ReactElement {
           onPress={finishSession}
         />
       </ButtonRow>
-      {phase !== 'running' && (
-        <Button label="Discard" variant="text" onPress={() => void discardSession()} />
+      {!isRunning && (
+        <Button
+          label="Discard"
+          variant="text"
+          onPress={() => void discardSession()}
+          style={styles.discardButton}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ discardButton: { marginVertical: -space.sm } });

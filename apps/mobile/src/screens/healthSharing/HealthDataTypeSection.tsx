@@ -19,12 +19,12 @@ const DATA_TYPE_ROWS = {
   toothbrushing: {
     icon: Timer,
     title: 'Toothbrushing',
-    subtitle: 'Adds the time and length of each session you brush in',
+    subtitle: 'Adds when and how long you brush',
   },
   dietarySugar: {
     icon: Candy,
     title: 'Dietary sugar',
-    subtitle: 'Reads your daily total to show in Record',
+    subtitle: 'Shows your daily total in Record',
   },
 };
 
@@ -57,7 +57,7 @@ export function HealthDataTypeSection({ dataType }: { dataType: HealthDataType }
   if (!healthStore.supportedDataTypes.includes(dataType)) {
     return (
       <Card>
-        <ListRow {...row} subtitle={`Unavailable. ${storeName} has no place for it.`} />
+        <ListRow {...row} subtitle={`Unavailable. ${storeName} doesn’t support it.`} />
       </Card>
     );
   }
