@@ -1,0 +1,88 @@
+import { unzipSync } from 'fflate';
+
+import { createFakeContext } from '../dev/fakes/createFakeContext';
+import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
+import { seedPhoto } from '../dev/scenarios/seedPhotos';
+import { createLauncher } from './createLauncher';
+import { getLatestPhoto } from './domain/photos/photoRepository';
+
+const DAMAGES = {
+  'a database that does not open': ({ databaseDriver }) => {
+    databaseDriver.openError = new Error('database disk image is malformed');
+  },
+  'invalid settings': ({ keyValueStore }) => keyValueStore.setString('settings', '{"syncOn":1}'),
+  'invalid reminders': ({ keyValueStore }) => keyValueStore.setString('reminders', '{'),
+};
+
+async function launchAfter(damageData) {
+  const context = await createFakeContext();
+  const photo = seedPhoto(context);
+  // The seeding context's settings store must not observe the damage.
+  const keyValueStore = createFakeKeyValueStore();
+  const services = { ...context, keyValueStore };
+  damageData(services);
+  const launcher = createLauncher(services);
+  await launcher.launch();
+  return { ...services, launcher, photo };
+}
+
+const damageDatabase = DAMAGES['a database that does not open'];
+
+describe.each(Object.entries(DAMAGES))('with %s', (_, damageData) => {
+  test('the launch fails', async () => {
+    const { launcher } = await launchAfter(damageData);
+
+    expect(launcher.getSnapshot().status).toBe('failed');
+  });
+
+  test('Delete All erases the photos and launches', async () => {
+    const { launcher, disk } = await launchAfter(damageData);
+
+    await launcher.discardStoredData();
+
+    expect(launcher.getSnapshot().status).toBe('ready');
+    expect(disk.listPaths('documents/photos')).toEqual([]);
+  });
+});
+
+test('a retry after a passing fault opens the same journal', async () => {
+  const { launcher, databaseDriver, photo } = await launchAfter(damageDatabase);
+  databaseDriver.openError = null;
+
+  await launcher.launch();
+
+  expect(getLatestPhoto(launcher.getSnapshot().sharedState.database)).toEqual(photo);
+});
+
+test('the raw export holds the database files and the photos', async () => {
+  const { launcher, documentFiles, shareSheet, photo } = await launchAfter(damageDatabase);
+  documentFiles.writeText('SQLite/journal.db', 'damaged');
+
+  await launcher.exportRawFiles();
+
+  expect(Object.keys(unzipSync(shareSheet.sharedFiles[0].bytes))).toEqual(
+    expect.arrayContaining(['SQLite/journal.db', photo.localUri]),
+  );
+});
+
+test('with app lock on, the raw export needs a successful prompt', async () => {
+  const { launcher, shareSheet } = await launchAfter((services) => {
+    damageDatabase(services);
+    services.keyValueStore.setString('settings', '{"isAppLockOn":true}');
+    services.authenticator.result = 'cancelled';
+  });
+
+  await launcher.exportRawFiles();
+
+  expect(shareSheet.sharedFiles).toEqual([]);
+});
+
+test('the journal opens on a full disk', async () => {
+  const { launcher } = await launchAfter(({ databaseDriver }) => {
+    databaseDriver.onStatement = (sql) => {
+      if (sql === 'BEGIN IMMEDIATE') throw new Error('database or disk is full');
+    };
+  });
+
+  expect(launcher.getSnapshot().status).toBe('ready');
+});

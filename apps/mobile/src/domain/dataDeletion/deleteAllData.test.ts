@@ -1,0 +1,228 @@
+import { sql } from 'drizzle-orm';
+
+import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { launchWithoutScreens } from '../../../dev/launchWithoutScreens';
+import { applyScenarios } from '../../../dev/scenarios/applyScenarios';
+import { seedAskItems, seedReading } from '../../../dev/scenarios/seedModelOutput';
+import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { listTableNames } from '../../database/appDatabase';
+import { addCostItem } from '../costEstimate/costEdits';
+import { runReading } from '../photoReadings/runReading';
+import { getLatestPhoto } from '../photos/photoRepository';
+import { DEFAULT_SETTINGS } from '../settings/settings';
+import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';
+
+const MARKER = 'marker-7f3a';
+const ERASED_STATE = {
+  populatedTables: [],
+  filePaths: ['documents/install-marker'],
+  keys: ['settings'],
+  keychainItems: [],
+  notificationCount: 0,
+};
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] }));
+afterEach(jest.clearAllTimers);
+
+async function launchWithData(...scenarios) {
+  const context = await createFakeContext();
+  await applyScenarios(context, ['careStreak', 'signedIn', ...scenarios]);
+  seedReading(context, seedPhoto(context, { note: MARKER }).id);
+  seedAskItems(context, [{ question: MARKER }]);
+  addVisitQuestion(context, { text: MARKER });
+  addCostItem(context, { name: MARKER, costMinor: 100, coveragePct: 0 });
+  context.cacheFiles.writeText('ImagePicker/copy.jpg', MARKER);
+
+  const app = await launchWithoutScreens(context);
+  await app.reminders.updateReminder('morning', { isOn: true });
+  await jest.advanceTimersByTimeAsync(5000);
+  return app;
+}
+
+/** Also lets any timer that outlived the deletion fire. */
+async function deleteAll(app, shouldRemoveModels = true) {
+  await app.dataDeletion.startDeletion({ shouldRemoveModels });
+  await jest.advanceTimersByTimeAsync(60_000);
+}
+
+function describeStorage({ database, disk, keyValueStore, keychain, localNotifications }) {
+  const hasRows = (name) =>
+    database
+      .select({ one: sql`1` })
+      .from(sql.identifier(name).getSQL())
+      .all().length > 0;
+  return {
+    populatedTables: listTableNames(database).filter(hasRows),
+    filePaths: disk.listPaths(),
+    keys: keyValueStore.listKeys(),
+    keychainItems: [...keychain.items.keys()],
+    notificationCount: localNotifications.scheduledNotifications.size,
+  };
+}
+
+const listModelPaths = ({ disk }) => disk.listPaths('documents/models');
+
+test('leaves no row, file, key or reminder', async () => {
+  const app = await launchWithData('modelsInstalled');
+
+  await deleteAll(app);
+
+  expect(describeStorage(app)).toEqual(ERASED_STATE);
+});
+
+test("leaves none of the user's text in the database bytes", async () => {
+  const app = await launchWithData();
+  const containsMarker = () => Buffer.from(app.databaseDriver.exportBytes()).includes(MARKER);
+  expect(containsMarker()).toBe(true);
+
+  await deleteAll(app);
+
+  expect(containsMarker()).toBe(false);
+});
+
+test('deletes the account on the sync server', async () => {
+  const app = await launchWithData();
+  expect(app.syncBackend.tables.valuesByAccountId.size).toBe(1);
+
+  await deleteAll(app);
+
+  expect(app.syncBackend.tables.valuesByAccountId.size).toBe(0);
+});
+
+test('resets the settings', async () => {
+  const app = await launchWithData();
+  app.settings.update({ colorScheme: 'dark', isAppLockOn: true });
+
+  await deleteAll(app);
+
+  expect(app.settings.getSnapshot()).toEqual(DEFAULT_SETTINGS);
+});
+
+test('keeps sync off', async () => {
+  const app = await launchWithData('syncOff');
+
+  await deleteAll(app);
+
+  expect(app.settings.getSnapshot().syncOn).toBe(false);
+});
+
+test('keeps downloaded models unless asked to remove them', async () => {
+  const app = await launchWithData('modelsInstalled');
+
+  await deleteAll(app, false);
+
+  expect(listModelPaths(app)).toHaveLength(3);
+});
+
+describe('leaves nothing behind when it runs during', () => {
+  test('a download', async () => {
+    const app = await launchWithData('slowHub');
+    app.modelAssets.downloadModel('vision');
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(listModelPaths(app)).not.toEqual([]);
+
+    await deleteAll(app, false);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+
+  test('a reading', async () => {
+    const app = await launchWithData('modelsInstalled', 'visionModelPending');
+    const onStageChange = jest.fn();
+    const { signal } = new AbortController();
+    const options = { signal, onStageChange, onDescriptionChange: jest.fn() };
+    void Promise.allSettled([runReading(app, getLatestPhoto(app.database), options)]);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(onStageChange).toHaveBeenLastCalledWith({ name: 'observing' });
+
+    await deleteAll(app);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+
+  test('an Ask answer', async () => {
+    const app = await launchWithData('ask', 'systemModelPending');
+    void app.ask.askQuestion('Why do my gums bleed?');
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(app.ask.getSnapshot()).not.toBeNull();
+
+    await deleteAll(app);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+
+  test('a care session', async () => {
+    const app = await launchWithData();
+    app.careTimer.registerVisibleTimer();
+    app.careTimer.startSession();
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(app.careTimer.getSnapshot().elapsedSec).toBe(30);
+
+    await deleteAll(app);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+
+  test('a pending sync write', async () => {
+    const app = await launchWithData();
+    app.syncBackend.onRequest = (name, signal) =>
+      name === 'set prefs' ? new Promise((resolve) => (signal.onabort = resolve)) : undefined;
+    app.settings.update({ colorScheme: 'dark' });
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(app.syncBackend.requests.at(-1).name).toBe('set prefs');
+
+    await deleteAll(app);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+});
+
+describe('after a storage fault and a relaunch', () => {
+  /** Calls `onCall` before every SQL statement and every change to a file, key or keychain item. */
+  function interceptStorageCalls(app, onCall) {
+    app.disk.onChange = app.databaseDriver.onStatement = onCall;
+    const methodsByStore = [
+      [app.keyValueStore, ['setString', 'remove']],
+      [app.keychain, ['setItem', 'removeItem']],
+    ];
+    for (const [store, methodNames] of methodsByStore) {
+      for (const name of methodNames) {
+        const method = store[name];
+        store[name] = (...args) => (onCall(), method(...args));
+      }
+    }
+  }
+
+  async function deleteAllWithFault(faultIndex) {
+    const app = await launchWithData('modelsInstalled');
+    const initialState = describeStorage(app);
+    let callCount = 0;
+    interceptStorageCalls(app, () => {
+      if (callCount++ === faultIndex) throw new Error(`Injected fault: faultIndex=${faultIndex}`);
+    });
+    await Promise.allSettled([deleteAll(app)]);
+    const wasFaultReached = callCount > faultIndex;
+
+    // No fault is injected into the relaunch.
+    callCount = Infinity;
+    jest.clearAllTimers();
+    const relaunchedApp = await launchWithoutScreens(app);
+    await jest.advanceTimersByTimeAsync(5000);
+    return { wasFaultReached, initialState, state: describeStorage(relaunchedApp) };
+  }
+
+  test('nothing is deleted when the pending flag could not be set', async () => {
+    const { initialState, state } = await deleteAllWithFault(0);
+
+    expect(state).toEqual(initialState);
+  });
+
+  test('everything is deleted whichever later call failed', async () => {
+    for (let faultIndex = 1; ; faultIndex += 1) {
+      const { wasFaultReached, state } = await deleteAllWithFault(faultIndex);
+
+      expect({ faultIndex, ...state }).toEqual({ faultIndex, ...ERASED_STATE });
+      if (!wasFaultReached) break;
+    }
+  });
+});
