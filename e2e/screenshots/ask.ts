@@ -50,7 +50,7 @@ export const screenshotCases: ScreenshotCase[] = [
     },
   },
   createCase('streaming', 'ask,systemModelPending', 'book a dentist'),
-  createCase('urgent', 'ask', 'sample text', 'My face is swollen and it is hard to swallow'),
+  createCase('urgent', 'ask', 'Sample text', 'My face is swollen and it is hard to swallow'),
   createCase('refused', 'ask,systemModelRefusal', 'didn’t answer'),
   createCase('no-answer', 'ask,systemModelReassurance', 'No answer could be written'),
   {

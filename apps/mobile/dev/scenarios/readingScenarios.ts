@@ -46,7 +46,8 @@ export const readingScenarios: Scenarios = {
     description: 'The vision model notices a sore and red gums',
     apply({ modelRuntime, systemModel }) {
       modelRuntime.setObservation(['gumErythema', 'softTissueUlcer']);
-      systemModel.text = 'The gums may look red, and there may be a sore. This is sample text.';
+      systemModel.text =
+        'The gums may look red, and there may be a sore. Sample text from a fake model.';
     },
   },
   nothingNoticed: {

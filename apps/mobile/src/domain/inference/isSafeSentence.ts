@@ -1,6 +1,7 @@
 import { containsDiagnosis } from './containsDiagnosis';
 import { containsMedicineDose } from './containsMedicineDose';
 import { containsReassurance } from './containsReassurance';
+import { containsVerdict } from './containsVerdict';
 import { compilePhrases, normalizeSentence } from './phrasePatterns';
 
 /** Greek, Cyrillic, Middle Eastern, Indic and East Asian letters. */
@@ -27,6 +28,7 @@ export function isSafeSentence(sentence: string): boolean {
   return (
     isEnglish(sentence, text) &&
     !containsReassurance(text) &&
+    !containsVerdict(text) &&
     !containsDiagnosis(text) &&
     !containsMedicineDose(text)
   );
