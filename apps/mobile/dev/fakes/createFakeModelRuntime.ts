@@ -20,7 +20,7 @@ export function createFakeModelRuntime(): FakeModelRuntime {
     textModel: createFakeLanguageModel(),
     memoryEvents: [],
     setObservation(seenLabels, photoSubject = 'mouth') {
-      const answers = VISION_LABELS.map((label) => [
+      const answers = VISION_LABELS.map((label): [string, string] => [
         label,
         seenLabels.includes(label) ? 'yes' : 'no',
       ]);

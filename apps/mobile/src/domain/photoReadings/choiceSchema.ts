@@ -19,7 +19,7 @@ export function createChoiceSchema(
 /** Returns the properties of the JSON object in `modelOutput`; none when it is malformed or truncated. */
 export function parseChoices(modelOutput: string): Record<string, unknown> {
   try {
-    return { ...JSON.parse(modelOutput) };
+    return { ...(JSON.parse(modelOutput) as object) };
   } catch {
     return {};
   }

@@ -22,7 +22,7 @@ const ABSENCE_PATTERN = compilePhrases([
 function compileDisallowedTerms(allowedCodes: readonly string[]): RegExp {
   const disallowedTerms = Object.entries(TERMS_BY_CONDITION_CODE)
     .filter(([code]) => !allowedCodes.includes(code))
-    .flatMap(([, terms]) => Object.values(terms));
+    .flatMap(([, terms]) => (terms.appearances ? [terms.names, terms.appearances] : [terms.names]));
   return compilePhrases([OTHER_CONDITION_NAMES, ...disallowedTerms]);
 }
 
