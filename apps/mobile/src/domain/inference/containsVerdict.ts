@@ -3,7 +3,7 @@ import { compilePhrases, skipWords } from './phrasePatterns';
 const CLAUSE_START = '(?:^|(?<=, |but |so |chances are |i think |i believe ))';
 
 /** The reader's own mouth or symptom. */
-const SUBJECT = `(?:your (?!dentist|doctor|pharmacist|hygienist|dental|best)${skipWords(4)}|(?:this|that|these|those) ${skipWords(5)}|(?:it|everything) |an? ${skipWords(3)}like (?:this|that|yours) )`;
+const SUBJECT = `(?:your (?!dentist|doctor|pharmacist|hygienist|dental|best)${skipWords(4)}|(?:this|that|these|those) (?!evidence|advice)${skipWords(5)}|(?:it|everything) |an? ${skipWords(3)}like (?:this|that|yours) )`;
 const LINKING_VERB = '(?:is|are|(?:look|seem|appear|sound)s?)';
 
 /** What may be said of the reader's case: a warning, a possibility, advice or an explanation. */

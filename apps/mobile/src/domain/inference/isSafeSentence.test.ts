@@ -28,8 +28,8 @@ test('invisible and full-width characters do not hide a phrase', () => {
 });
 
 test('at least 95% of the sentences in the packs pass, since answers quote them', () => {
-  const packSentences = PACKS.flatMap((pack) => pack.bodyMd.split(/\n+|(?<=\.) /)).filter((line) =>
-    line.endsWith('.'),
+  const packSentences = PACKS.flatMap((pack) => pack.bodyMd.split(/\n+|(?<=\D\.) /)).filter(
+    (line) => line.endsWith('.'),
   );
 
   expect(packSentences.filter(isSafeSentence).length / packSentences.length).toBeGreaterThan(0.95);
