@@ -2,6 +2,7 @@
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
 
 import exportPreview from './support/exportPreview';
 import { startPreviewBrowser, type PreviewBrowser } from './support/previewBrowser';
@@ -20,13 +21,11 @@ const ANIMATION_DURATION_MS = 500;
 
 /** A failed case is reported and still captured, since the picture usually shows the cause. */
 async function captureCase(
-  browser: PreviewBrowser,
+  page: Page,
   screenshotCase: ScreenshotCase,
   variant: ScreenshotVariant,
   filePath: string,
 ): Promise<void> {
-  const page = await browser.openPage({ ...screenshotCase, ...variant });
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const errors: unknown[] = [];
   try {
     if (variant.hasLargeText) await page.addStyleTag({ content: LARGE_TEXT_STYLE });
@@ -37,8 +36,7 @@ async function captureCase(
   }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: filePath });
-  errors.push(...(await page.pageErrors()));
-  await page.context().close();
+  errors.push(...(await page.pageErrors({ filter: 'since-navigation' })));
 
   for (const error of errors) {
     console.error(`Screenshot case failed: path=${filePath}\n${String(error)}`);
@@ -53,13 +51,20 @@ async function captureFeature(
   variant: ScreenshotVariant,
 ): Promise<void> {
   const screenshots: Screenshot[] = [];
+  let page: Page | undefined;
   for (const screenshotCase of cases) {
     if (variant.isMainStateOnly && !screenshotCase.isMainState) continue;
     const { name } = screenshotCase;
     const filePath = path.join(OUTPUT_DIRECTORY, feature, `${name}.${variant.name}.png`);
-    await captureCase(browser, screenshotCase, variant, filePath);
+    const options = { ...screenshotCase, ...variant };
+    if (page) await browser.relaunchApp(page, options);
+    page ??= await browser.openPage(options);
+    page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    await captureCase(page, screenshotCase, variant, filePath);
     screenshots.push({ name, filePath });
   }
+  await page?.context().close();
+
   const pathPrefix = path.join(OUTPUT_DIRECTORY, 'sheets', `${feature}-${variant.name}`);
   for (const sheetPath of await writeContactSheets(screenshots, variant.device, pathPrefix)) {
     console.log(sheetPath);

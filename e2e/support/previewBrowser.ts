@@ -29,6 +29,8 @@ export interface PageOptions {
 
 export interface PreviewBrowser {
   openPage(options?: PageOptions): Promise<Page>;
+  /** Starts afresh in an open page, which is much cheaper than opening another. */
+  relaunchApp(page: Page, options: PageOptions): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -38,21 +40,24 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
     executablePath: findChromium(),
     args: ['--disable-gpu', '--disable-quic'],
   });
-  const server = createServer(sirv(PREVIEW_EXPORT_DIRECTORY)).listen(0, '127.0.0.1');
+  const server = createServer(sirv(PREVIEW_EXPORT_DIRECTORY, { maxAge: 3600 })).listen(
+    0,
+    '127.0.0.1',
+  );
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
 
+  async function relaunchApp(page: Page, options: PageOptions): Promise<void> {
+    const { scenario, time = DEFAULT_TIME, platform = 'ios', device = PHONE } = options;
+    const query = new URLSearchParams({ time, platform, ...(scenario && { scenario }) });
+    await page.setViewportSize({ width: device.width, height: device.height });
+    await page.goto(`http://127.0.0.1:${port}/?${query.toString()}`);
+  }
+
   return {
     async openPage(options = {}) {
-      const {
-        scenario,
-        time = DEFAULT_TIME,
-        platform = 'ios',
-        device = PHONE,
-        colorScheme = 'light',
-      } = options;
+      const { device = PHONE, colorScheme = 'light' } = options;
       const page = await browser.newPage({
-        viewport: { width: device.width, height: device.height },
         deviceScaleFactor: 1.5,
         colorScheme,
         locale: 'en-US',
@@ -60,10 +65,10 @@ export async function startPreviewBrowser(): Promise<PreviewBrowser> {
       });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
-      const query = new URLSearchParams({ time, platform, ...(scenario && { scenario }) });
-      await page.goto(`http://127.0.0.1:${port}/?${query.toString()}`);
+      await relaunchApp(page, options);
       return page;
     },
+    relaunchApp,
     async close() {
       await browser.close();
       server.close();
