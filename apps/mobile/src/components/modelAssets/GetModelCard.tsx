@@ -9,10 +9,9 @@ import type { ModelKind } from '../../domain/modelAssets/modelManifest';
 import { summarizeDownloads } from '../../domain/modelAssets/summarizeDownloads';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { IconTile } from '../../ui/IconTile';
 import { space } from '../../ui/tokens';
 import { DownloadButton } from './DownloadButton';
+import { DownloadCard } from './DownloadCard';
 import { DownloadStatus } from './DownloadStatus';
 import { HUB_NOTICE, STAY_IN_APP_NOTICE } from './downloadText';
 import { useSizeFormatter } from './useSizeFormatter';
@@ -32,18 +31,11 @@ export function GetModelCard({ kinds }: { kinds: readonly ModelKind[] }): ReactE
   const licenses = [...new Set(assets.map((asset) => asset.license))].join(', ');
 
   return (
-    <Card isPadded style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon={Cpu} size={44} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            One download, then it works offline
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {size} · {licenses} license
-          </AppText>
-        </View>
-      </View>
+    <DownloadCard
+      icon={Cpu}
+      title="Readings need a download"
+      subtitle={`${size} · ${licenses} license`}
+    >
       {hasStarted && <DownloadStatus name="Model" summary={summary} />}
       <AppText variant="secondary" color="textSecondary">
         {hasStarted
@@ -54,13 +46,10 @@ export function GetModelCard({ kinds }: { kinds: readonly ModelKind[] }): ReactE
         <DownloadButton kinds={kinds} summary={summary} startLabel="Get model" />
         <Button label="Open Models" variant="text" onPress={() => navigation.navigate('Models')} />
       </View>
-    </Card>
+    </DownloadCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  titles: { flex: 1, gap: 1 },
   buttons: { marginBottom: -space.sm },
 });

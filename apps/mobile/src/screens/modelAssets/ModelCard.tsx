@@ -9,15 +9,14 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { DownloadButton } from '../../components/modelAssets/DownloadButton';
+import { DownloadCard } from '../../components/modelAssets/DownloadCard';
 import { DownloadStatus } from '../../components/modelAssets/DownloadStatus';
 import { useSizeFormatter } from '../../components/modelAssets/useSizeFormatter';
 import type { ModelKind } from '../../domain/modelAssets/modelManifest';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
-import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
-import { IconTile } from '../../ui/IconTile';
 import { space } from '../../ui/tokens';
 
 const APPEARANCES = {
@@ -57,18 +56,11 @@ export function ModelCard({ kind, purpose }: { kind: ModelKind; purpose: string 
   );
 
   return (
-    <Card isPadded style={styles.card}>
-      <View style={styles.header}>
-        <IconTile icon={icon} size={44} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {name}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {formatSize(asset.bytes)} · {asset.displayName}
-          </AppText>
-        </View>
-      </View>
+    <DownloadCard
+      icon={icon}
+      title={name}
+      subtitle={`${formatSize(asset.bytes)} · ${asset.displayName}`}
+    >
       <AppText variant="secondary">{purpose}</AppText>
 
       {asset.state === 'notDownloaded' && modelAssets.hasEnoughMemory() && downloadButton}
@@ -98,14 +90,11 @@ export function ModelCard({ kind, purpose }: { kind: ModelKind; purpose: string 
           />
         </View>
       )}
-    </Card>
+    </DownloadCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  titles: { flex: 1, gap: 1 },
   readyRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
