@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
   dayStartHour: z.int().check(z.gte(0), z.lte(4)),
   isRinseIncluded: z.boolean(),
   isAppLockOn: z.boolean(),
+  /** Remembered, because photos from the same lens compare best. */
+  cameraFacing: z.enum(['front', 'back']),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -35,4 +37,5 @@ export const DEFAULT_SETTINGS: Settings = {
   dayStartHour: 0,
   isRinseIncluded: true,
   isAppLockOn: false,
+  cameraFacing: 'front',
 };
