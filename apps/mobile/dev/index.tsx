@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { styleSwitches } from './browser/styleSwitches';
 import { createPreview, type Preview } from './createPreview';
 import { PreviewWindows } from './PreviewWindows';
 
@@ -12,4 +13,5 @@ function PreviewRoot(): ReactElement | null {
   return preview && <PreviewWindows {...preview} />;
 }
 
+styleSwitches();
 registerRootComponent(PreviewRoot);
