@@ -7,7 +7,7 @@ import { toLocalDate } from '../dates/localDate';
 import type { DomainContext } from '../domainContext';
 import { isAbortError, throwIfAborted } from '../operations/abortError';
 import { isStorageFullError } from '../storage/isStorageFullError';
-import { getCenteredSquare } from './cropRect';
+import { getCaptureRect } from './cropRect';
 import { getDraft } from './draftRepository';
 import type { PhotoDraft } from './photo';
 import { writePhotoFiles, type ImageEdit, type PhotoFileContext } from './photoFiles';
@@ -55,18 +55,14 @@ function createDraft(
   });
 }
 
-/** The viewfinder is square. iOS crops a picture to it, while Android returns the whole sensor. */
-function cropToViewfinder(picture: ImageFile): ImageEdit {
-  return { crop: getCenteredSquare(picture) };
-}
-
 export async function createCameraDraft(
   context: DraftContext,
   picture: ImageFile,
   target: DraftTarget,
 ): Promise<void> {
+  const edit = { crop: getCaptureRect(picture) };
   try {
-    await createDraft(context, picture.uri, cropToViewfinder(picture), {
+    await createDraft(context, picture.uri, edit, {
       ...target,
       source: 'camera',
       takenAt: context.clock.getCurrentTime(),
@@ -83,8 +79,9 @@ export async function retakeDraft(
   picture: ImageFile,
   draftId: string,
 ): Promise<void> {
+  const edit = { crop: getCaptureRect(picture) };
   try {
-    await writePhotoFiles(context, picture.uri, cropToViewfinder(picture), (transaction, files) => {
+    await writePhotoFiles(context, picture.uri, edit, (transaction, files) => {
       const draft = getDraft(transaction, draftId);
       if (!draft) throw new Error(`Photo draft not found: draftId=${draftId}`);
       transaction

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {
   expandCropRect,
   FULL_CROP_RECT,
-  getCenteredSquare,
+  getCaptureRect,
   MIN_CROP_FRACTION,
   moveCropCorner,
   moveCropRect,
@@ -62,11 +62,10 @@ test('a negative expansion shrinks the rectangle around its center', () => {
   });
 });
 
-test('the centered square of a portrait image spans its width', () => {
-  expect(getCenteredSquare({ width: 3000, height: 4000 })).toEqual({
-    x: 0,
-    y: 500,
-    width: 3000,
-    height: 3000,
-  });
+test.each([
+  { picture: { width: 3000, height: 3000 }, x: 0, y: 375 },
+  { picture: { width: 3000, height: 4000 }, x: 0, y: 875 },
+  { picture: { width: 4000, height: 3000 }, x: 500, y: 375 },
+])('a $picture picture keeps the same centered 4:3 area', ({ picture, x, y }) => {
+  expect(getCaptureRect(picture)).toEqual({ x, y, width: 3000, height: 2250 });
 });

@@ -75,12 +75,20 @@ export function toPixelRect(rect: CropRect, { width, height }: ImageSize): Pixel
   };
 }
 
-export function getCenteredSquare({ width, height }: ImageSize): PixelRect {
-  const side = Math.min(width, height);
+/** Width over height of a camera photo. */
+export const CAPTURE_ASPECT_RATIO = 4 / 3;
+
+/**
+ * The part of a camera picture that the viewfinder left unshaded: the middle band of its centered
+ * square. iOS has already cropped the picture to that square; Android returns the whole sensor.
+ */
+export function getCaptureRect(picture: ImageSize): PixelRect {
+  const width = Math.min(picture.width, picture.height);
+  const height = Math.round(width / CAPTURE_ASPECT_RATIO);
   return {
-    x: Math.floor((width - side) / 2),
-    y: Math.floor((height - side) / 2),
-    width: side,
-    height: side,
+    x: Math.floor((picture.width - width) / 2),
+    y: Math.floor((picture.height - height) / 2),
+    width,
+    height,
   };
 }

@@ -4,7 +4,7 @@ import { getNextUpdatedAt } from '../../database/columns';
 import { photoEntries } from '../../database/schema/photos';
 import type { DomainContext } from '../domainContext';
 import type { PhotoDetails, PhotoEntry } from './photo';
-import { assertNoteLength, getChangedColumns } from './photoDetails';
+import { getChangedColumns, normalizeNote } from './photoDetails';
 import {
   commitAndDeleteFiles,
   writePhotoFiles,
@@ -19,7 +19,6 @@ export function updatePhotoDetails(
   photoId: string,
   changes: Partial<PhotoDetails>,
 ): void {
-  assertNoteLength(changes.note ?? '');
   database.write((transaction) => {
     const photo = getPhoto(transaction, photoId);
     if (!photo) throw new Error(`Photo not found: photoId=${photoId}`);
@@ -28,6 +27,7 @@ export function updatePhotoDetails(
       .update(photoEntries)
       .set({
         ...getChangedColumns(photo, changes, currentTime),
+        note: normalizeNote(changes.note ?? photo.note),
         updatedAt: getNextUpdatedAt(photo.updatedAt, currentTime),
       })
       .where(eq(photoEntries.id, photoId))

@@ -110,11 +110,11 @@ describe('importing', () => {
 });
 
 describe('the camera', () => {
-  test('a picture is cropped to the square viewfinder and dated today', async () => {
+  test('a picture is cropped to the viewfinder and dated today', async () => {
     await createCameraDraft(context, writePicture(), draftTarget);
 
     expect(listDrafts(context.database, 'main')).toMatchObject([
-      { width: 3024, height: 3024, localDate: '2027-01-12', dateIssue: null },
+      { width: 3024, height: 2268, localDate: '2027-01-12', dateIssue: null },
     ]);
   });
 

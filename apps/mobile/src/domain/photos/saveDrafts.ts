@@ -5,7 +5,7 @@ import { photoDrafts, photoEntries } from '../../database/schema/photos';
 import { toPixelRect } from './cropRect';
 import { listDrafts } from './draftRepository';
 import type { PhotoDraft, PhotoFiles } from './photo';
-import { assertNoteLength } from './photoDetails';
+import { normalizeNote } from './photoDetails';
 import { writePhotoFiles, type PhotoFileContext } from './photoFiles';
 
 function moveDraftToJournal(
@@ -13,7 +13,7 @@ function moveDraftToJournal(
   { id, takenAt, localDate, photoView, note, createdAt, updatedAt }: PhotoDraft,
   { localUri, thumbnailUri, width, height }: PhotoFiles,
 ): void {
-  const details = { takenAt, localDate, photoView, note: note.trim() };
+  const details = { takenAt, localDate, photoView, note: normalizeNote(note) };
   const files = { localUri, thumbnailUri, width, height };
   transaction.delete(photoDrafts).where(eq(photoDrafts.id, id)).run();
   transaction
@@ -24,7 +24,6 @@ function moveDraftToJournal(
 
 /** An uncropped draft keeps its files, so saving it needs no room for another image. */
 async function saveDraft(context: PhotoFileContext, draft: PhotoDraft): Promise<void> {
-  assertNoteLength(draft.note);
   if (!draft.crop) {
     context.database.write((transaction) => moveDraftToJournal(transaction, draft, draft));
     return;

@@ -1,6 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState, type ReactElement } from 'react';
@@ -16,16 +15,15 @@ import { PHOTO_SET_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoVie
 import type { ScreenProps } from '../../routeTypes';
 import type { ImageFile } from '../../services/imageProcessor';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
+import { CaptureModeChips } from './camera/CaptureModeChips';
 import { CapturePanel } from './camera/CapturePanel';
 import { SetProgress } from './camera/SetProgress';
 import { ImportProgressDialog } from './ImportProgressDialog';
-import { PhotoViewChips } from './PhotoViewChips';
 import { usePhotoImport } from './usePhotoImport';
 
 /** Takes one photo, a guided set of five, or a new image for an existing draft. */
@@ -87,12 +85,12 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
     );
   }
 
-  const singleTitle = retakeDraftId ? `Retake · ${PHOTO_VIEW_LABELS[photoView]}` : 'Add photo';
-  const setTitle = `${PHOTO_VIEW_LABELS[photoView]} · ${viewIndex + 1} of ${PHOTO_SET_VIEWS.length}`;
+  const viewLabel = PHOTO_VIEW_LABELS[photoView];
+  const setTitle = `${viewLabel} · ${viewIndex + 1} of ${PHOTO_SET_VIEWS.length}`;
   const header = (
     <>
       <ScreenHeader
-        title={isSet ? setTitle : singleTitle}
+        title={isSet ? setTitle : `${viewLabel} view`}
         backKind="close"
         onBack={isSet ? finishCapture : () => navigation.goBack()}
         trailing={
@@ -108,13 +106,11 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
       />
       {isSet && <SetProgress viewIndex={viewIndex} />}
       {!isSet && !retakeDraftId && !cameraError && (
-        <PhotoViewChips value={photoView} onChange={selectView}>
-          <Chip
-            label="Full set"
-            icon={LayoutGrid}
-            onPress={() => navigation.setParams({ photoView: 'front', isSet: true })}
-          />
-        </PhotoViewChips>
+        <CaptureModeChips
+          photoView={photoView}
+          onSelectView={selectView}
+          onStartSet={() => navigation.setParams({ photoView: 'front', isSet: true })}
+        />
       )}
     </>
   );

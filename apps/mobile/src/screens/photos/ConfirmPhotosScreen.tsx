@@ -9,7 +9,7 @@ import { useAction } from '../../appWindow/useAction';
 import { useQuery } from '../../appWindow/useQuery';
 import { discardDraft, listDrafts, updateDraft } from '../../domain/photos/draftRepository';
 import type { PhotoDetails, PhotoDraft } from '../../domain/photos/photo';
-import { isNoteTooLong } from '../../domain/photos/photoDetails';
+import { findNoteError } from '../../domain/photos/photoDetails';
 import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
 import { saveDrafts } from '../../domain/photos/saveDrafts';
 import type { ScreenProps } from '../../routeTypes';
@@ -69,7 +69,7 @@ export function ConfirmPhotosScreen({
   }, 'The photo couldn’t be discarded');
 
   const save = useAction(async () => {
-    const invalidDraft = drafts.find((candidate) => isNoteTooLong(getNote(candidate)));
+    const invalidDraft = drafts.find((candidate) => findNoteError(getNote(candidate)));
     if (invalidDraft) {
       setSelectedId(invalidDraft.id);
       showToast({ message: 'Shorten the note first' });

@@ -8,7 +8,7 @@ import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { updatePhotoDetails } from '../../domain/photos/editPhoto';
 import type { PhotoDetails } from '../../domain/photos/photo';
-import { isNoteTooLong } from '../../domain/photos/photoDetails';
+import { findNoteError } from '../../domain/photos/photoDetails';
 import { getPhoto } from '../../domain/photos/photoRepository';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
@@ -46,7 +46,11 @@ export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>)
         <ScreenHeader title="Edit photo" backKind="close" onBack={() => navigation.goBack()} />
       }
       footer={
-        <Button label="Save changes" isDisabled={isNoteTooLong(details.note)} onPress={save.run} />
+        <Button
+          label="Save changes"
+          isDisabled={findNoteError(details.note) !== undefined}
+          onPress={save.run}
+        />
       }
     >
       <PhotoThumbnail photo={details} style={styles.thumbnail} />

@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
@@ -85,33 +85,28 @@ function PhotoDetail({
         />
       }
     >
+      <AppPressable aria-label={`${getPhotoLabel(photo)}, open full screen`} onPress={openViewer}>
+        <PhotoMat aspectRatio={photo.width / photo.height} minAspectRatio={1}>
+          <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+        </PhotoMat>
+      </AppPressable>
       {hasFile ? (
-        <>
-          <AppPressable
-            aria-label={`${getPhotoLabel(photo)}, open full screen`}
-            onPress={openViewer}
-          >
-            <PhotoMat aspectRatio={photo.width / photo.height} minAspectRatio={1}>
-              <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-            </PhotoMat>
-          </AppPressable>
-          <Toolbar
-            isDisabled={editImage.isRunning}
-            tools={[
-              { icon: ZoomIn, label: 'Zoom', onPress: openViewer },
-              {
-                icon: RotateCw,
-                label: 'Rotate',
-                onPress: () => editImage.run({ rotationDegrees: 90 }),
-              },
-              {
-                icon: FlipHorizontal2,
-                label: 'Flip',
-                onPress: () => editImage.run({ isFlippedHorizontally: true }),
-              },
-            ]}
-          />
-        </>
+        <Toolbar
+          isDisabled={editImage.isRunning}
+          tools={[
+            { icon: ZoomIn, label: 'Zoom', onPress: openViewer },
+            {
+              icon: RotateCw,
+              label: 'Rotate',
+              onPress: () => editImage.run({ rotationDegrees: 90 }),
+            },
+            {
+              icon: ArrowLeftRight,
+              label: 'Flip',
+              onPress: () => editImage.run({ isFlippedHorizontally: true }),
+            },
+          ]}
+        />
       ) : (
         <Banner
           tone="warning"

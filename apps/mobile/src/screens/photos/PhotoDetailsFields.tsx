@@ -5,13 +5,16 @@ import { useCurrentDate } from '../../appWindow/useClockValue';
 import { DateField } from '../../components/forms/DateField';
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
 import { MAX_PHOTO_NOTE_LENGTH, type PhotoDetails } from '../../domain/photos/photo';
-import { isNoteTooLong } from '../../domain/photos/photoDetails';
+import { findNoteError } from '../../domain/photos/photoDetails';
+import { ALL_PHOTO_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
-import { PhotoViewChips } from './PhotoViewChips';
+
+const VIEW_OPTIONS = ALL_PHOTO_VIEWS.map((value) => ({ value, label: PHOTO_VIEW_LABELS[value] }));
 
 interface PhotoDetailsFieldsProps {
   details: PhotoDetails;
@@ -28,16 +31,6 @@ export function PhotoDetailsFields({
   const currentDate = useCurrentDate();
   return (
     <>
-      <View role="group" aria-label="View">
-        <AppText variant="label" color="textSecondary" style={styles.label}>
-          View
-        </AppText>
-        <PhotoViewChips
-          value={photoView}
-          onChange={(value) => onChange({ photoView: value })}
-          isWrapping
-        />
-      </View>
       {dateWarning && <Banner tone="warning" title="When was this taken?" message={dateWarning} />}
       <Card>
         <DateField
@@ -47,6 +40,17 @@ export function PhotoDetailsFields({
           onChange={(value) => onChange({ localDate: value })}
         />
       </Card>
+      <View style={styles.field}>
+        <AppText variant="label" color="textSecondary" style={styles.label}>
+          View
+        </AppText>
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={photoView}
+          onChange={(value) => onChange({ photoView: value })}
+        />
+      </View>
       <TextField
         label="Note (optional)"
         placeholder="Anything you noticed or felt"
@@ -54,13 +58,11 @@ export function PhotoDetailsFields({
         value={note}
         onChangeText={(value) => onChange({ note: value })}
         characterLimit={MAX_PHOTO_NOTE_LENGTH}
-        error={
-          isNoteTooLong(note) ? `Shorten the note to ${MAX_PHOTO_NOTE_LENGTH} characters.` : null
-        }
+        error={findNoteError(note)}
       />
       <UrgentHelpCard text={note} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ label: { paddingHorizontal: space.xs } });
+const styles = StyleSheet.create({ field: { gap: 6 }, label: { paddingHorizontal: space.xs } });

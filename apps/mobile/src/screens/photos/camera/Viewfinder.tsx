@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '../../../components/photos/PhotoImage';
 import { useLayoutSize } from '../../../components/photos/useLayoutSize';
+import { CAPTURE_ASPECT_RATIO } from '../../../domain/photos/cropRect';
 import { fitAspectRatio } from '../../../domain/photos/fitAspectRatio';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
 import { AppText } from '../../../ui/AppText';
@@ -24,7 +25,7 @@ interface ViewfinderProps {
 const TICK_LENGTH = 24;
 const LINE_WIDTH = 2;
 
-/** The largest square that fits. The saved photo is exactly what it shows. */
+/** The largest square that fits. The saved photo is the band between its two shaded strips. */
 export function Viewfinder({
   photoView,
   isOutlineShown,
@@ -35,30 +36,34 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const [bounds, handleLayout] = useLayoutSize();
-  const { hint, outlineAspectRatio } = VIEW_GUIDES[photoView];
+  const { hint, outlineSize } = VIEW_GUIDES[photoView];
 
   return (
     <View onLayout={handleLayout} style={styles.bounds}>
       <View style={[styles.square, fitAspectRatio(bounds, 1)]}>
         {children}
-        {overlayPhoto && (
-          <View
-            accessible
-            role="img"
-            aria-label="Your last photo, faintly over the camera"
-            style={[styles.overlay, isPreviewMirrored && styles.mirrored]}
-          >
-            <PhotoImage photo={overlayPhoto} style={StyleSheet.absoluteFill} />
-          </View>
-        )}
-        {isOutlineShown && (
-          <View style={[styles.outline, { aspectRatio: outlineAspectRatio }]}>
-            <View style={[styles.verticalTick, { top: space.sm }]} />
-            <View style={[styles.verticalTick, { bottom: space.sm }]} />
-            <View style={[styles.horizontalTick, { left: space.sm }]} />
-            <View style={[styles.horizontalTick, { right: space.sm }]} />
-          </View>
-        )}
+        <View style={styles.shade} />
+        <View style={styles.captureArea}>
+          {overlayPhoto && (
+            <View
+              accessible
+              role="img"
+              aria-label="Your last photo, faintly over the camera"
+              style={[styles.overlay, isPreviewMirrored && styles.mirrored]}
+            >
+              <PhotoImage photo={overlayPhoto} style={StyleSheet.absoluteFill} />
+            </View>
+          )}
+          {isOutlineShown && (
+            <View style={[styles.outline, outlineSize]}>
+              <View style={[styles.verticalTick, { top: space.sm }]} />
+              <View style={[styles.verticalTick, { bottom: space.sm }]} />
+              <View style={[styles.horizontalTick, { left: space.sm }]} />
+              <View style={[styles.horizontalTick, { right: space.sm }]} />
+            </View>
+          )}
+        </View>
+        <View style={styles.shade} />
         {remainingSeconds === null ? (
           <View style={styles.hint}>
             <AppText variant="secondary" align="center" maxFontSizeMultiplier={1.3}>
@@ -86,10 +91,16 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
+  shade: { flex: 1, width: '100%', backgroundColor: colors.scrim },
+  captureArea: {
+    width: '100%',
+    aspectRatio: CAPTURE_ASPECT_RATIO,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   overlay: { ...StyleSheet.absoluteFill, opacity: 0.4 },
   mirrored: { transform: [{ scaleX: -1 }] },
   outline: {
-    width: '92%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 56,

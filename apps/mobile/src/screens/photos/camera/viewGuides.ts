@@ -5,8 +5,8 @@ interface ViewGuide {
   detail: string;
   /** Shown on the viewfinder. */
   hint: string;
-  /** Width over height of the outline. */
-  outlineAspectRatio: number;
+  /** Relative to the area that is saved. */
+  outlineSize: { width: `${number}%`; height: `${number}%` };
 }
 
 /** Left and right are the user's own. */
@@ -15,36 +15,36 @@ export const VIEW_GUIDES: Record<PhotoView, ViewGuide> = {
     instruction: 'Bite on your back teeth',
     detail: 'Pull your lips away so your gums show.',
     hint: 'Center your front teeth',
-    outlineAspectRatio: 1.75,
+    outlineSize: { width: '94%', height: '74%' },
   },
   upper: {
     instruction: 'Tilt your head back',
     detail: 'Open wide and aim up at your top teeth.',
     hint: 'Fit your whole upper arch',
-    outlineAspectRatio: 1.2,
+    outlineSize: { width: '76%', height: '92%' },
   },
   lower: {
     instruction: 'Tuck your chin down',
     detail: 'Open wide and draw your tongue back.',
     hint: 'Fit your whole lower arch',
-    outlineAspectRatio: 1.2,
+    outlineSize: { width: '76%', height: '92%' },
   },
   left: {
     instruction: 'Pull your left cheek back',
     detail: 'Bite down and turn to your right.',
     hint: 'Center your left back teeth',
-    outlineAspectRatio: 1.5,
+    outlineSize: { width: '88%', height: '66%' },
   },
   right: {
     instruction: 'Pull your right cheek back',
     detail: 'Bite down and turn to your left.',
     hint: 'Center your right back teeth',
-    outlineAspectRatio: 1.5,
+    outlineSize: { width: '88%', height: '66%' },
   },
   other: {
     instruction: 'Light the spot well',
     detail: 'Stay about 25 cm (10 in) away, and crop afterward.',
     hint: 'Center what you noticed',
-    outlineAspectRatio: 1.2,
+    outlineSize: { width: '76%', height: '92%' },
   },
 };
