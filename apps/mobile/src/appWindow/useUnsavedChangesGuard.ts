@@ -3,8 +3,7 @@ import { useRef } from 'react';
 
 import { useDialogs } from './dialogs';
 
-/** The options of `confirm` for leaving a form that has unsaved changes. */
-export const discardChangesConfirmation = {
+const discardChangesConfirmation = {
   title: 'Discard your changes?',
   message: 'What you entered here has not been saved.',
   confirmLabel: 'Discard',

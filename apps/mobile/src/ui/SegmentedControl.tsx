@@ -21,6 +21,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Segments are equally wide until a label needs more, and then they wrap.
+  const minWidth = `${96 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -33,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => {
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selectedSegment]}
           >
             <AppText
               variant={isSelected ? 'label' : 'secondary'}

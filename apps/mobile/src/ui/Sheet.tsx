@@ -83,7 +83,7 @@ const useStyles = createStyles((colors) => ({
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
-  title: { flex: 1, paddingStart: space.xs },
+  title: { flex: 1 },
   content: {
     gap: space.md,
     paddingHorizontal: layout.screenMargin,
