@@ -88,7 +88,7 @@ function listPrivacySections(platform: DeviceInfo['platform']): PrivacySection[]
         {
           icon: Download,
           title: 'Model downloads',
-          text: 'When you ask for a model it comes from Hugging Face, which sees your IP address and the file you requested.',
+          text: 'When you ask for a model it comes from ModelScope, a public model hub, which sees your IP address and the file you requested.',
         },
         {
           icon: Star,
