@@ -42,7 +42,7 @@ export const screenshotCases: ScreenshotCase[] = [
   {
     name: 'sentValues',
     isMainState: true,
-    scenario: 'signedIn',
+    scenario: 'timeline,signedIn',
     arrange: pressInSettings(/^What sync sends/),
   },
   { name: 'nothingSent', scenario: 'syncOff', arrange: pressInSettings(/^What sync sends/) },
@@ -58,7 +58,7 @@ export const screenshotCases: ScreenshotCase[] = [
   {
     name: 'continueOffer',
     isMainState: true,
-    scenario: 'continueOffer',
+    scenario: 'timeline,continueOffer',
     arrange: (page) => waitForText(page, 'Continue where you left off'),
   },
 ];

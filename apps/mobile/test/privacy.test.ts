@@ -122,6 +122,7 @@ test.each(Object.keys(featureCases))('%s: nothing personal is sent', async (feat
   const traffic = JSON.stringify(fetchSpy.mock.calls);
   expect(traffic).toContain(syncPaths.continue);
   expect(traffic).not.toMatch(JPEG_PATTERN);
+  for (const [, { body = '' }] of fetchSpy.mock.calls) expect(typeof body).toBe('string');
   for (const text of [MARKER, ...privateStrings]) expect(traffic).not.toContain(text);
 });
 

@@ -48,14 +48,6 @@ export function createAccountRepository(database: NodePgDatabase): AccountReposi
     .where(and(isAccountOfDevice, lt(accounts.lastActiveOn, sql`current_date`)))
     .prepare('record_activity');
 
-  const prepareUpdate = (key: SyncKey) =>
-    database
-      .update(accounts)
-      .set({ [key]: sql`${sql.placeholder('json')}`, lastActiveOn: sql`current_date` })
-      .where(isAccountOfDevice)
-      .prepare(`update_${key}`);
-  const updateValue = { prefs: prepareUpdate('prefs'), continue: prepareUpdate('continue') };
-
   return {
     async registerDevice(tokenHash) {
       await database.execute(sql`
@@ -97,8 +89,11 @@ export function createAccountRepository(database: NodePgDatabase): AccountReposi
     },
 
     async setValue(tokenHash, key, value) {
-      const json = value === null ? null : JSON.stringify(value);
-      const { rowCount } = await updateValue[key].execute({ tokenHash, json });
+      const { rowCount } = await database
+        .update(accounts)
+        .set({ [key]: value, lastActiveOn: sql`current_date` })
+        .where(isAccountOfDevice)
+        .execute({ tokenHash });
       return rowCount === 1;
     },
 

@@ -55,8 +55,9 @@ export function AccountCard(): ReactElement {
       {identity === null ? (
         <View style={styles.prompt}>
           <AppText variant="secondary" color="textSecondary">
-            Sign in on each of your devices to share preferences and continue where you left off.
-            Signing in turns sync on.
+            {status === 'unavailable'
+              ? 'Signing in shares nothing between devices while sync is unavailable.'
+              : 'Sign in on each of your devices to share preferences and continue where you left off. Signing in turns sync on.'}
           </AppText>
           <SignInButton colorScheme={isDark ? 'dark' : 'light'} onPress={() => signIn.run()} />
         </View>

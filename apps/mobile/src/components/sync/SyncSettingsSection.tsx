@@ -18,7 +18,7 @@ import { AccountCard } from './AccountCard';
 
 const STATUS_LABELS: Record<SyncStatus, string> = {
   unavailable: 'This version of the app has no sync server. Everything else works as usual.',
-  off: 'Off. Your preferences stay on this device.',
+  off: 'Off',
   upToDate: 'Up to date',
   syncing: 'Syncing…',
   offline: 'Waiting for a connection',
@@ -54,7 +54,7 @@ export function SyncSettingsSection(): ReactElement {
           <ListRow
             icon={ListChecks}
             title="What sync sends"
-            subtitle="Preferences and your last tab"
+            subtitle="See the exact values"
             onPress={() => navigation.navigate('SyncedValues')}
           />
         )}
@@ -76,7 +76,7 @@ export function SyncSettingsSection(): ReactElement {
       {status === 'notLinked' && identity === null && (
         <Banner message="The synced copy was deleted, or expired after a year without use. Nothing is sent until you next change a preference." />
       )}
-      <SectionHeader title="Account" value="Optional" />
+      <SectionHeader title="Account" value={identity ? undefined : 'Optional'} />
       <AccountCard />
     </>
   );

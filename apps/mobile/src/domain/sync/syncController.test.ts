@@ -180,6 +180,15 @@ describe('sign-out', () => {
     expect(phone.settings.getSnapshot().syncOn).toBe(syncOn);
   });
 
+  test('stops listing values that this device can no longer remove', async () => {
+    const { phone } = await launchLinkedDevices();
+    await phone.changeSettings({ colorScheme: 'dark', lastTab: 'Do' });
+
+    await phone.controller.signOut();
+
+    expect(phone.getSnapshot().sentValues).toEqual({ prefs: null, continue: null });
+  });
+
   test('replaces the token, so later edits do not reach the account', async () => {
     const { phone, tablet } = await launchLinkedDevices();
     phone.syncBackend.failureReason = 'unreachable';

@@ -225,7 +225,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
       continueOffer = null;
       exchangeStatus = 'upToDate';
       if (method === 'deleteAccount') state.reset();
-      else state.update({ pendingNote: null, isSuspended: false });
+      else state.forgetAccount();
     });
     retryQueuedRequests();
   }

@@ -37,6 +37,8 @@ const INITIAL_SYNC_STATE: SyncState = {
 export interface SyncStateStore extends SnapshotSource<SyncState> {
   update(changes: Partial<SyncState>): void;
   recordEdit(names: readonly PreferenceName[]): void;
+  /** For sign-out. Keeps unsent edits, and which notes the user has already seen. */
+  forgetAccount(): void;
   reset(): void;
 }
 
@@ -59,6 +61,10 @@ export function createSyncStateStore(keyValueStore: KeyValueStore): SyncStateSto
     recordEdit(names) {
       const editedNames = new Set([...getSnapshot().editedPreferenceNames, ...names]);
       update({ editedPreferenceNames: [...editedNames], isSuspended: false });
+    },
+    forgetAccount() {
+      const { pendingNote, sentValues, isSuspended } = INITIAL_SYNC_STATE;
+      update({ pendingNote, sentValues, isSuspended });
     },
     reset() {
       storedState.remove();

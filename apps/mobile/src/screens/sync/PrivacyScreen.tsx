@@ -83,7 +83,7 @@ function listPrivacySections(platform: DeviceInfo['platform']): PrivacySection[]
         {
           icon: Server,
           title: 'What our server keeps',
-          text: 'The synced values, the day they were last used, and scrambled codes for your device and sign-in. No name, e-mail or IP address. Delete All erases them, and so does a year without use.',
+          text: 'The synced values, the day they were last used, and scrambled codes for your device and sign-in. No name, e-mail or IP address. Delete All asks the server to erase this device’s account, even with sync off. A year without use erases it too.',
         },
         {
           icon: Download,

@@ -52,12 +52,12 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
         This is exactly what this device last sent. Photos, notes, care logs, questions and what you
         read are never part of it.
       </AppText>
-      {status === 'off' && <Banner message="Sync is off, so these values are not sent or read." />}
+      {status === 'off' && <Banner message="Sync is off. No values are sent or read." />}
       <SentValueCard title="Preferences" labels={PREFERENCE_LABELS} value={sentValues.prefs} />
       <SentValueCard title="Continue note" labels={NOTE_LABELS} value={sentValues.continue} />
       <AppText variant="secondary" color="textSecondary">
-        Each request also carries a random code that stands for this device. It says nothing about
-        who you are.
+        Each request also carries a random code that stands for this device. It contains no name or
+        e-mail.
       </AppText>
       {canRemoveValues && (
         <Button
