@@ -37,22 +37,27 @@ export function AskSettingsSection(): ReactElement {
     if (isConfirmed) ask.deleteHistory();
   }, 'Couldn’t delete the history');
 
+  const row = {
+    icon: MessageCircle,
+    title: 'On-device answers',
+    subtitle:
+      isAvailable === false
+        ? UNAVAILABLE_REASONS[deviceInfo.platform]
+        : 'Shows the Ask tab. Your questions stay on this device.',
+  };
   return (
     <>
       <SectionHeader title="Ask" />
       <Card>
-        <SwitchRow
-          icon={MessageCircle}
-          title="On-device answers"
-          subtitle={
-            isAvailable === false
-              ? UNAVAILABLE_REASONS[deviceInfo.platform]
-              : 'Shows the Ask tab. Your questions stay on this device.'
-          }
-          isOn={isTurnedOn}
-          isDisabled={isAvailable === false && !isTurnedOn}
-          onChange={(onDeviceAnswers) => settings.update({ onDeviceAnswers })}
-        />
+        {isAvailable === false && !isTurnedOn ? (
+          <ListRow {...row} />
+        ) : (
+          <SwitchRow
+            {...row}
+            isOn={isTurnedOn}
+            onChange={(onDeviceAnswers) => settings.update({ onDeviceAnswers })}
+          />
+        )}
         {itemCount > 0 && (
           <ListRow
             icon={Trash}

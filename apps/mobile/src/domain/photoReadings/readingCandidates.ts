@@ -3,7 +3,7 @@ import type { ConditionCode } from '../inference/conditionTerms';
 import { LABEL_DEFINITIONS } from './visionLabels';
 
 export const CONDITION_NAMES: Record<ConditionCode, string> = {
-  'K05.10': 'Inflamed gums (gingivitis)',
+  'K05.10': 'Inflamed gums',
   'K06.010': 'Receding gums',
   'K03.6': 'Plaque, tartar or surface stain',
   'K03.7': 'Tooth discoloration',

@@ -49,7 +49,7 @@ export function AskComposer({ isAnswering, onSend, onStop }: AskComposerProps): 
         </View>
       </View>
       <AppText variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.5}>
-        Educational only, and can be wrong. Only a dentist can diagnose.
+        Educational only, not a diagnosis. Can be wrong.
       </AppText>
     </>
   );

@@ -36,7 +36,7 @@ export function NoticedLabels({ labels }: { labels: readonly VisionLabel[] }): R
           tone="warning"
           icon={Stethoscope}
           title={DENTIST_ADVICE}
-          message={`The model may have seen a ${softTissueFindings}. A photo can’t show what it is, even if it doesn’t hurt.`}
+          message={`The model may have seen a ${softTissueFindings}. A photo can’t show what it is. Book a visit, even if it doesn’t hurt.`}
           action={{
             label: 'Which signs matter',
             onPress: () => navigation.navigate('PackDetail', { packId: 'oralCancer' }),

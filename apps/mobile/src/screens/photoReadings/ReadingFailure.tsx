@@ -12,15 +12,15 @@ type FailureReason = NonNullable<Reading['failureReason']> | 'saveFailed';
 
 const FAILURE_MESSAGES: Record<FailureReason, string> = {
   processKilled:
-    'The app closed partway through, so this device may have run out of memory. Your photo is safe. Close other apps, then retry.',
+    'The app closed partway through, so this device may have run out of memory. Your photo is still saved. Close other apps, then retry.',
   background:
-    'A reading stops when you leave the app. Your photo is safe. Keep the app open while you retry.',
+    'A reading stops when you leave the app. Your photo is still saved. Keep the app open while you retry.',
   refused:
     'The built-in text model didn’t describe this photo. It sometimes declines health topics, and that says nothing about your mouth.',
   unreadablePhoto:
     'The file of this photo is missing or can’t be opened. Retry, or take a new photo.',
-  modelError: 'The model stopped unexpectedly. Your photo is safe.',
-  saveFailed: 'It couldn’t be saved. Your photo is safe. Free up some storage, then retry.',
+  modelError: 'The model stopped unexpectedly. Your photo is still saved.',
+  saveFailed: 'It couldn’t be saved. Your photo is still saved. Free up some storage, then retry.',
 };
 
 export function ReadingFailure({

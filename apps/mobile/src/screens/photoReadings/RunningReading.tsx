@@ -11,6 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { NoticedLabels } from './NoticedLabels';
 import { ReadingFailure } from './ReadingFailure';
+import { ReadingSkeleton } from './ReadingSkeleton';
 
 interface RunningReadingProps {
   photo: PhotoEntry;
@@ -54,11 +55,13 @@ export function RunningReading({
   if (isSaveFailed) return <ReadingFailure reason="saveFailed" onRetry={onRetry} />;
   return (
     <>
-      {stage.name === 'describing' && (
+      {stage.name === 'describing' ? (
         <>
           <NoticedLabels labels={stage.visionLabels} />
           <StreamingText source={description} />
         </>
+      ) : (
+        <ReadingSkeleton />
       )}
       <Card isPadded>
         <ActivityNote label={STAGE_LABELS[stage.name]} />
