@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { createFakeContext } from '../dev/fakes/createFakeContext';
 import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
-import { seedPhoto } from '../dev/scenarios/seedPhotos';
+import { seedPhoto, seedPhotoHistory } from '../dev/scenarios/seedPhotos';
 import { createLauncher } from './createLauncher';
 import { getLatestPhoto } from './domain/photos/photoRepository';
 
@@ -85,4 +85,14 @@ test('the journal opens on a full disk', async () => {
   });
 
   expect(launcher.getSnapshot().status).toBe('ready');
+});
+
+test('a launch with 2,600 photos runs the same queries and reads as many rows as one with 20', async () => {
+  async function countLaunchQueries(photoCount) {
+    const context = await createFakeContext();
+    seedPhotoHistory(context, photoCount);
+    return context.databaseDriver.countQueriesAsync(createLauncher(context).launch);
+  }
+
+  expect(await countLaunchQueries(2600)).toEqual(await countLaunchQueries(20));
 });

@@ -17,6 +17,7 @@ export interface FakeDatabaseDriver extends DatabaseDriver {
   /** The error that `open` throws. */
   openError: Error | null;
   countQueries(task: () => unknown): QueryCounts;
+  countQueriesAsync(task: () => Promise<unknown>): Promise<QueryCounts>;
   /** The steps of `EXPLAIN QUERY PLAN` for each query of `task`, to detect full table scans. */
   explainQueries(task: () => unknown): string[];
   exportBytes(): Uint8Array;
@@ -25,6 +26,7 @@ export interface FakeDatabaseDriver extends DatabaseDriver {
 export async function createFakeDatabaseDriver(): Promise<FakeDatabaseDriver> {
   const sqlJs: SqlJsStatic = await initSqlJs();
   let sqlite = new sqlJs.Database();
+  let queryCount = 0;
   let rowCount = 0;
   let queryLog: { sql: string; params: unknown[] }[] | null = null;
 
@@ -61,6 +63,7 @@ export async function createFakeDatabaseDriver(): Promise<FakeDatabaseDriver> {
       if (driver.openError) throw driver.openError;
       const logQuery = (sql: string, params: unknown[]): void => {
         driver.onStatement?.(sql);
+        queryCount += 1;
         queryLog?.push({ sql, params });
       };
       return {
@@ -78,9 +81,14 @@ export async function createFakeDatabaseDriver(): Promise<FakeDatabaseDriver> {
       driver.openError = null;
     },
     countQueries(task) {
-      const initialRowCount = rowCount;
-      const queryCount = recordQueries(task).length;
-      return { queryCount, rowCount: rowCount - initialRowCount };
+      queryCount = rowCount = 0;
+      task();
+      return { queryCount, rowCount };
+    },
+    async countQueriesAsync(task) {
+      queryCount = rowCount = 0;
+      await task();
+      return { queryCount, rowCount };
     },
     explainQueries: (task) =>
       recordQueries(task).flatMap(({ sql, params }) => {
