@@ -19,6 +19,18 @@ test('the hub, its location and the license are named before any download', asyn
   expect(screen.getByText(/Apache 2.0/)).toBeOnTheScreen();
 });
 
+test.each([
+  [true, /You can skip this one/],
+  [false, /readings need this one too/],
+])(
+  'with system model availability %s, the text model says %s',
+  async (isAvailable, expectedText) => {
+    await openModels([], ({ systemModel }) => systemModel.setAvailable(isAvailable));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('a download shows its progress and time left', async () => {
   const { pressButton } = await openModels(['modelPaused', 'slowHub']);
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
+import { useSystemModelAvailability } from '../../components/inference/useSystemModelAvailability';
 import { HUB_NOTICE, STAY_IN_APP_NOTICE } from '../../components/modelAssets/downloadText';
 import { isTransferring } from '../../domain/modelAssets/modelAsset';
 import { MODEL_MANIFEST } from '../../domain/modelAssets/modelManifest';
@@ -23,8 +24,8 @@ const LICENSES = [...new Set(Object.values(MODEL_MANIFEST).map((model) => model.
 );
 
 export function ModelsScreen({ navigation }: ScreenProps<'Models'>): ReactElement {
-  const { modelAssets, systemModelAvailability } = useSharedState();
-  const hasSystemModel = useSnapshot(systemModelAvailability);
+  const { modelAssets } = useSharedState();
+  const hasSystemModel = useSystemModelAvailability();
   const isDownloading = useSnapshot(modelAssets, (assets) =>
     Object.values(assets).some(isTransferring),
   );
