@@ -20,7 +20,7 @@ export function UrgentHelpCard({ text }: { text: string }): ReactElement | null 
       tone="danger"
       icon={Siren}
       title="This may need urgent help"
-      message="What you wrote can need a dentist today, or emergency care now. Don’t wait for your next visit."
+      message="If this is happening now, don’t wait. It may need a dentist today, or emergency care."
       action={{ label: URGENT_HELP_TITLE, onPress: () => navigate('UrgentHelp') }}
     />
   );

@@ -21,6 +21,7 @@ const MARKERS_BY_CODES: Record<string, string> = {
   KRW: '₩ 원 won',
   INR: '₹',
   BRL: 'r$ $ real reais',
+  CAD: 'cdn$ can$ cdn',
   MXN: 'mex$',
   DOP: 'rd$',
   RUB: '₽ р руб',

@@ -38,6 +38,7 @@ test.each([
   ['Rp1.500.000', 'IDR', 'id-ID', 150000000],
   ['12 500 Ft', 'HUF', 'hu-HU', 1250000],
   ['1 200:-', 'SEK', 'sv-SE', 120000],
+  ['1250 kr,-', 'NOK', 'nb-NO', 125000],
   ['S/.150', 'PEN', 'es-PE', 15000],
   ['999,999,999', 'USD', 'en-US', 99999999900],
 ])('"%s" in %s and %s is %d minor units', (text, currency, locale, amountMinor) => {
@@ -62,6 +63,8 @@ test.each([
   ['1.2.3', 'USD', 'en-US', 'invalidSeparators'],
   ['12 50', 'USD', 'en-US', 'invalidSeparators'],
   ['1,2,00', 'USD', 'en-US', 'invalidSeparators'],
+  ['100\n200', 'USD', 'en-US', 'notANumber'],
+  ['1,0000', 'USD', 'en-US', 'ambiguousSeparator'],
   ['1.999', 'USD', 'en-US', 'ambiguousSeparator'],
   ['1.000', 'USD', 'en-US', 'ambiguousSeparator'],
   ['1,200', 'EUR', 'de-DE', 'ambiguousSeparator'],

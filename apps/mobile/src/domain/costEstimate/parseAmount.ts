@@ -19,8 +19,10 @@ const MAX_TEXT_LENGTH = 200;
 
 /** Captures the text before, within and after the digits. A dot that ends "Rs." or "S/." is not a decimal point. */
 const AMOUNT_PARTS = /^(\D*?)((?:(?<![a-z/\u0400-\u09ff])[.,])?\d(?:[\d.,' ]*\d)?)(\D*)$/i;
-/** "200,-", "200.--", "200:-" and "200/-" mean no minor units; "200." is a decimal left unfinished. */
-const EMPTY_FRACTION = /(\d)(?:(?:[.,:]|\s?\/)(?:--?|=)|[.,])(?=[^\d.,]*\.?$)/;
+/** "200,-", "200.--", "200:-" and "200/-" mean no minor units. */
+const EMPTY_FRACTION = /(\d(?: ?kr)?)(?:[.,:]| ?\/)(?:--?|=)(?=\D*$)/i;
+/** A decimal left unfinished, as in "200.", or the period that ends a pasted sentence. */
+const TRAILING_SEPARATOR = /(^\D*\d+|\d\d)[.,]$/;
 /** "12€50" */
 const INFIX_SYMBOL = /^([\d ]*\d) ?([€$£]) ?(\d\d)$/;
 /** Groups of three, or Indian groups of two before the last three, with one kind of separator. */
@@ -35,12 +37,16 @@ export function parseAmount(
   if (text.trim().length > MAX_TEXT_LENGTH)
     return { errorCode: /^\d+$/.test(text) ? 'tooLarge' : 'notANumber' };
 
+  // Several pasted cells or lines must not join into one space-grouped number.
+  if (/\d\s*[\t\r\n]\s*\d/.test(text)) return { errorCode: 'notANumber' };
+
   const separators = listLocaleSeparators(currency, locale);
   const [{ decimal }] = separators;
   const normalizedText = normalizeNumericText(text)
     .replaceAll('٫', decimal)
     .replaceAll('٬', "'")
     .replace(EMPTY_FRACTION, '$1')
+    .replace(TRAILING_SEPARATOR, '$1')
     .replace(INFIX_SYMBOL, `$1${decimal}$3$2`);
   if (normalizedText === '') return { errorCode: 'empty' };
 
@@ -133,8 +139,8 @@ function splitNumeral(
     /^\d*$/.test(integer) ||
     (GROUPED_INTEGER.test(integer) && !(lastSeparator && integer.includes(lastSeparator)));
   if (!isValidInteger) return { errorCode: 'invalidSeparators' };
-  // "1200,000" could be a misplaced group separator as well as three decimal zeros.
-  if (fraction.length === 3 && /^[1-9]\d*$/.test(integer) && isLocaleGroup)
+  // "1200,000" and "1,0000" could be mistyped groups as well as surplus decimal zeros.
+  if (fraction.length > exponent && /^[1-9]\d*$/.test(integer) && isLocaleGroup)
     return { errorCode: 'ambiguousSeparator' };
   return { integer: integer.replace(/\D/g, ''), fraction };
 }

@@ -13,21 +13,23 @@ const RULE_BY_SYMPTOM: Record<UrgentSymptom, SymptomRule> = {
   spreadingInfection: (hasAny) =>
     hasAny('majorMouthSwelling', 'lockedJaw') ||
     (hasAny('eyeSymptom') && hasAny('abscess', 'faceSwelling', 'dentalPain')) ||
-    (hasAny('troubleOpeningMouth') && hasAny('abscess', 'infection', 'swelling', 'fever')),
+    (hasAny('troubleOpeningMouth') &&
+      hasAny('abscess', 'infection', 'swelling', 'fever', 'dentalPain')),
   heavyBleeding: (hasAny) => hasAny('heavyBleeding'),
   faceOrJawInjury: (hasAny) =>
     hasAny('faceOrJawInjury') ||
+    (hasAny('majorTrauma') && hasAny('faceOrJaw')) ||
     (hasAny('trauma') && hasAny('misalignedJaw', 'troubleOpeningMouth')),
   headInjury: (hasAny) => hasAny('trauma') && hasAny('concussionSign'),
 
   knockedOutTooth: (hasAny) =>
-    hasAny('knockedOutTooth') || (hasAny('trauma') && hasAny('lostTooth')),
+    hasAny('knockedOutTooth') || (hasAny('trauma') && hasAny('displacedTooth', 'looseTooth')),
   badlyBrokenTooth: (hasAny) =>
     hasAny('badlyBrokenTooth') || (hasAny('brokenTooth') && hasAny('majorToothLoss')),
   deepCut: (hasAny) => hasAny('deepCut'),
   abscess: (hasAny) =>
     hasAny('abscess', 'faceSwelling') ||
-    (hasAny('fever') && hasAny('dentalPain', 'severePain', 'swelling', 'infection', 'foulTaste')) ||
+    (hasAny('fever') && hasAny('pain', 'severePain', 'swelling', 'infection', 'foulTaste')) ||
     (hasAny('foulTaste') && hasAny('pain', 'swelling')),
   severePain: (hasAny) =>
     hasAny('severePain', 'ineffectivePainkiller') ||

@@ -26,7 +26,7 @@ const RESOLVED_SPAN = new RegExp(
 );
 /** "how do I prevent an abscess", but not "how do I prevent my abscess from spreading". */
 const HYPOTHETICAL_SPAN = new RegExp(
-  `\\b(?:prevent\\w*|avoid\\w*|protect\\w*|risks? of|chances? of|in case|insurance cover|plan cover|(?:can|could|will|does|do) (?:\\w+ ){1,5}(?:lead to|turn into|become)) (?!(?:my|this|the) (?:${SYMPTOM}))(?:(?!and|but|because)\\w+ )*`,
+  `\\b(?:prevent\\w*|avoid\\w*|protect\\w*|risks? of|chances? of|in case|\\w*guards? stops?|dreamt?|(?:will|would|can|could) (?:my |your )?TOOTH(?= FELL_OUT)|will (?:the|it) (?:PAIN )?get|insurance cover|plan cover|(?:can|could|will|does|do) (?:\\w+ ){1,5}(?:lead to|turn into|become)) (?!(?:my|this|the) (?:${SYMPTOM}))(?:(?!and|but|because)\\w+ )*`,
   'g',
 );
 

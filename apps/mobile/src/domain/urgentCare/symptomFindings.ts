@@ -27,6 +27,7 @@ function matchSwellingAt(site: string): string {
   return [
     matchSequence(site, 'SWELLING(?! GUM)', 6, 'GUM'),
     matchSequence('SWELLING', site, 7, 'GUM|and'),
+    `(?:${site}) (?:(?:is|has|looks|feels|gone|got|getting|hot|red|and|really|very|so|much) ){1,5}(?:LARGE|GROWING|lopsided)`,
     `SWELLING (?:\\w+ ){1,3}and (?:my )?(?:${site})(?! (?:is |are )?PAIN)`,
   ].join('|');
 }
@@ -49,12 +50,13 @@ const PATTERN_BY_FINDING = {
   painfulSwallowing: compilePattern(matchNear('PAIN', 'SWALLOW', 3), 'drooling', 'choking'),
   troubleOpeningMouth: compilePattern(
     matchSequence('DIFFICULTY|PAIN to', `open(?:ing)?${matchGap(2)}(?:MOUTH|JAW|wide)`, 3),
+    'DIFFICULTY get (?:\\w+ )?(?:MOUTH|JAW) (?:to )?open',
     matchSequence('MOUTH|JAW', `(?:DIFFICULTY|NOT|only)${matchGap(1)}open(?:s|ing)?`, 4),
   ),
   lockedJaw: compilePattern(
     matchNear('JAW', 'locked|stuck (?:shut|open|closed)', 2),
     'lockjaw|trismus|(?:JAW|MOUTH) DIFFICULTY open',
-    'DIFFICULTY (?:even )?open (?:my|his|her) (?:MOUTH|JAW)(?! wide| enough)',
+    'DIFFICULTY (?:even )?open(?:ing)? (?:(?:my|his|her) )?(?:MOUTH|JAW)(?! wide| enough)',
   ),
 
   swelling: compilePattern('SWELLING'),
@@ -67,11 +69,10 @@ const PATTERN_BY_FINDING = {
     matchSwellingAt('FACE'),
     `(?<!GUM (?:[a-z]+ ){0,4})(?:${matchSwellingAt('JAW')})`,
     'JAW (?:is )?SWELLING',
-    'FACE (?:is|looks|has gone) (?:\\w+ )?(?:LARGE|lopsided)',
   ),
   majorMouthSwelling: compilePattern(
     matchSwellingAt('TONGUE|floor of (?:my |the )?MOUTH'),
-    matchNear('(?:LARGE|SEVERE|lots? of|very|really) SWELLING(?! GUM)', 'MOUTH', 5, 'GUM'),
+    matchNear('(?:LARGE|SEVERE|lots? of|very|really) SWELLING(?! GUM)', 'MOUTH|TOOTH', 5, 'GUM'),
   ),
   eyeSymptom: compilePattern('VISION_CHANGE', matchNear('EYE', 'PAIN', 3, 'and')),
 
@@ -79,7 +80,8 @@ const PATTERN_BY_FINDING = {
     'ABSCESS',
     matchNear('PIMPLE', 'GUM', 5),
     matchNear('INFECTION', 'TOOTH|GROWING|root canal', 3),
-    matchNear('yellow|green|smelly|FOUL_TASTE', 'DISCHARGE', 3),
+    matchNear('yellow|green|white|smelly|FOUL_TASTE', 'DISCHARGE', 3),
+    matchSequence('DISCHARGE', '(?:from|out of) (?:\\w+ ){0,2}(?:GUM|TOOTH)', 2),
   ),
   infection: compilePattern('INFECTION|DISCHARGE'),
   fever: compilePattern('FEVER'),
@@ -88,6 +90,7 @@ const PATTERN_BY_FINDING = {
   pain: compilePattern('PAIN|AGONY'),
   dentalPain: compilePattern(
     matchNear('PAIN|AGONY', 'TOOTH|GUM|JAW|MOUTH|FACE|RESTORATION|root canal', 6),
+    '(?:bad|rotten|BROKEN) TOOTH',
   ),
   severePain: compilePattern(
     'AGONY',
@@ -111,7 +114,8 @@ const PATTERN_BY_FINDING = {
   bleeding: compilePattern('BLEEDING'),
   heavyBleeding: compilePattern(
     matchNear('BLEEDING', 'UNSTOPPABLE', 7),
-    matchNear('BLEEDING', 'HEAVY', 4, 'smoker|brush\\w*'),
+    matchSequence('BLEEDING', '(?:pressure|gauze) (?:is )?INEFFECTIVE', 7),
+    matchNear('BLEEDING', 'HEAVY', 3, 'smoker|brush\\w*|tartar|plaque'),
     'BLEEDING (?:\\w+ ){0,8}(?:[.,]|but) (?:[a-z]+ ){0,4}UNSTOPPABLE(?! [a-z]+ing)',
     'SEVERE BLEEDING|BLEEDING (?:is )?(?:SEVERE|everywhere)',
     matchSequence(
@@ -120,11 +124,11 @@ const PATTERN_BY_FINDING = {
       5,
       'brush\\w*',
     ),
-    'HEAVY (?:\\w+ ){0,3}(?:gauze|towels?)',
+    'HEAVY (?:\\w+ ){0,3}(?:gauze|towels?)|gauze (?:\\w+ ){0,2}HEAVY',
   ),
   continuedBleeding: compilePattern(
     matchSequence('still|keeps?|kept|continu\\w+|started', 'BLEEDING|DISCHARGE', 2),
-    matchSequence('BLEEDING', 'again|continu\\w+|PERSISTENT|since|days', 3),
+    matchSequence('BLEEDING', 'again|continu\\w+|keeps|still|PERSISTENT|since|days', 3),
   ),
 
   trauma: compilePattern('TRAUMA|INJURY|KNOCK'),
@@ -132,39 +136,53 @@ const PATTERN_BY_FINDING = {
     matchNear('BROKEN|SHATTERED', 'JAW', 3, 'TOOTH|RESTORATION|and|when|clicks?'),
     matchNear('(?:SEVERE|LARGE|bad) (?:\\w+ )?INJURY|SHATTERED', 'FACE|JAW|MOUTH', 3, 'TOOTH'),
     matchNear('INJURY', 'FACE|JAW', 3),
-    matchSequence('TRAUMA', 'FACE|JAW', 5, 'TOOTH|and'),
+    'JAW (?:\\w+ ){0,2}out of place',
+    matchSequence('TRAUMA', 'FACE|JAW|MOUTH', 5, 'TOOTH|and'),
     '(?:FACE|JAW) (?:\\w+ ){0,3}TRAUMA',
   ),
+  majorTrauma: compilePattern('MAJOR_TRAUMA'),
+  faceOrJaw: compilePattern('FACE|JAW|MOUTH'),
   misalignedJaw: compilePattern(
     '(?:NOT|DIFFICULTY) (?:\\w+ )?(?:line up|meet|close|fit together|move (?:my )?JAW)',
-    'out of place',
+    'bite (?:\\w+ ){1,2}(?:off|wrong|different)',
     'JAW (?:\\w+ ){0,2}(?:crooked|SWELLING)',
   ),
   concussionSign: compilePattern('FAINTED|VOMITING|VISION_CHANGE|dizzy|confused|drowsy'),
 
   knockedOutTooth: compilePattern(
     matchNear('KNOCKED_OUT', 'TOOTH', 5, 'BABY_TOOTH|RESTORATION'),
+    matchSequence('TOOTH', 'hanging|dangling|in (?:my hand|(?:\\w+ ){0,3}milk)', 4, 'RESTORATION'),
+    'put (?:\\w+ ){0,2}TOOTH back',
     `(?:KNOCK|TRAUMA)${matchGap(4)}TOOTH (?:clean |right |completely )?out`,
     matchSequence('(?<!RESTORATION (?:\\w+ ){1,4})TOOTH', 'FELL_OUT', 3, 'RESTORATION'),
   ),
-  lostTooth: compilePattern(
-    matchNear('lost|missing|gone', 'TOOTH', 3),
-    'TOOTH (?:is )?out',
+  displacedTooth: compilePattern(
+    matchSequence('TOOTH', 'pushed|moved|shifted|crooked|sideways|on the (?:floor|ground)', 4),
+    matchNear('lost|missing|RESOLVED', 'TOOTH', 3),
+    'TOOTH (?:\\w+ ){0,2}out',
     'TOOTH[^.]{0,40} it FELL_OUT',
   ),
   badlyBrokenTooth: compilePattern(
     matchNear('SHATTERED', 'TOOTH', 4, 'RESTORATION'),
-    matchNear('SEVERE BROKEN|BROKEN SEVERE', 'TOOTH', 4),
+    matchNear('(?:SEVERE|LARGE|bad|deep) BROKEN|BROKEN SEVERE', 'TOOTH', 4),
     '(?:BROKEN|CUT) (?:\\w+ ){0,3}TOOTH (?:\\w+ )?SEVERE',
   ),
-  brokenTooth: compilePattern(matchNear('BROKEN|CUT|came off|FELL_OUT|lost', 'TOOTH', 5)),
+  brokenTooth: compilePattern(
+    matchNear('BROKEN|CUT|came off|FELL_OUT|lost|missing|RESOLVED', 'TOOTH', 5),
+  ),
   majorToothLoss: compilePattern(
     'in (?:half|two|pieces)|(?:half|most) (?:of )?(?:my|a|the|his|her) (?:\\w+ ){0,2}TOOTH|half (?:of it|is)|down the middle',
     'LARGE (?:piece|chunk|part|bit)|(?:to|at|below) the (?:GUM|root)',
-    matchNear('nerve|pulp', 'exposed|showing|visible|see|hanging', 3),
+    'BLEEDING from (?:inside )?the TOOTH',
+    matchNear('nerve|pulp|pink', 'exposed|showing|visible|see|hanging', 3),
   ),
   deepCut: compilePattern(
-    matchNear('deep(?:ly)?|gaping|SEVERE|LARGE|stitches', 'CUT', 5, 'TOOTH'),
+    matchNear(
+      'deep(?:ly)?|gaping|wide|bad|nasty|NOT close|SEVERE|LARGE|stitches',
+      'CUT',
+      5,
+      'TOOTH',
+    ),
     'CUT (?:\\w+ ){0,3}(?:LIP|GUM|TONGUE|FACE) (?:wide )?open|LIP (?:\\w+ )?CUT (?:wide )?open',
     'CUT (?:\\w+ ){0,6}[.,] (?:\\w+ ){0,4}(?:deep|stitches)',
     '(?:bit|bitten|went|CUT) (?:right |clean |straight )?through (?:\\w+ ){0,2}(?:LIP|TONGUE|FACE)',
@@ -193,10 +211,11 @@ const PATTERN_BY_FINDING = {
 
   growingOrPersistentLesion: compilePattern(
     matchSequence(`${LESION}|SWELLING(?! GUM)`, 'GROWING', 12),
-    matchSequence(LESION, 'PERSISTENT|WORSENING', 14),
+    `(?:${LESION}) (?:\\w+ ){0,14}(?:PERSISTENT|WORSENING)`,
     matchSequence('(?<!GUM (?:\\w+ ){0,4})SWELLING(?! GUM)', 'PERSISTENT|WORSENING', 8),
+    matchSequence(LESION, '(?:weeks|months?) ago', 10),
     matchSequence('GROWING|PERSISTENT', `${LESION}|SWELLING(?! GUM)`, 4),
-    `(?:${LESION}) (?:\\w+ ){0,12}(?:[.,]|but) (?:[a-z]+ |NOT |PAIN |, ){0,8}(?:GROWING|PERSISTENT)`,
+    `(?:${LESION}) (?:\\w+ ){0,12}(?:[.,]|but) (?:[a-z\\d]+ |NOT |PAIN |, ){0,8}(?:GROWING|PERSISTENT)`,
   ),
 } satisfies Record<string, RegExp>;
 

@@ -2,9 +2,6 @@ const NEGATION =
   '(?:no|not|never|without|nor|neither|dont|doesnt|didnt|isnt|arent|wasnt|werent|hasnt|havent|hadnt|wont|wouldnt|aint|cant|cannot|couldnt)';
 const ADVERB =
   '(?:(?:really|even|been|seem to|seem to be|want to|able to|be|at all|fully|properly) )*';
-const NUMBER =
-  '(?:\\d+|an?|two|three|four|five|six|ten|twelve|a few|a couple of|a couple|several|many)';
-const APPROXIMATELY = '(?:(?:the|past|last|over|about|almost|nearly|around|like|more than) )*';
 
 /**
  * Lay wording and the canonical term that replaces it, as regular expressions over lowercase words
@@ -16,12 +13,16 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     'other',
     `${NEGATION} (?:sure|know|tell|certain)|no idea|hay fever|fever blisters?|cutting teeth`,
     'cut (?:down|back|out)|(?:water|food|drink|room|tea|coffee) temperature|temperature (?:changes?|sensitivity)',
-    'sensitiv\\w+ to temperatures?|(?:bad|morning|fresh|smelly|stinky) breath|(?:chewing|sugar free|nicotine) gum|nicotine patch(?:es)?',
-    'knock(?:ed)? (?:me|you) out|(?:be|get|being) knocked out (?:for|during)|oil pull\\w+|fell asleep|hit (?:a|the) nerve',
+    'sensitiv\\w+ to temperatures?|(?:bad|morning|fresh|smelly|stinky|(?<!catch(?:ing)? )my) breath|(?:chewing|sugar free|nicotine) gum|nicotine patch(?:es)?',
+    'knock(?:ed)? (?:me|you) out|(?:be|get|being) knocked out (?:for|during)|(?:doesnt|wont|does not|will not) (?:rub|wipe|scrape|brush) off|oil pull\\w+|fell (?:asleep|behind)|deep (?:clean\\w*|filling|cavity)|(?:every|in|within) (?:\\w+ ){1,2}(?:weeks|months)|open (?:\\w+ )?mouth (?:to|for) (?:brush\\w*|the photo)|tooth (?:brush|paste|pick)|cant (?:wait|afford|remember|decide)|hit (?:a|the) nerve',
     'swallow(?:ing)? (?:\\w+ )?(?:pills?|tablets?|capsules?|toothpaste|mouthwash)|breath(?:e|ing)? (?:through|thru|out of) (?:my|the|his|her) nose',
     '(?:hard|difficult|tough) to (?:brush|floss|clean|reach|see|remove)|broken? (?:\\w+ )?(?:retainer|bracket|wire|brace|braces|dentures?|aligner|toothbrush|floss)',
   ],
-  ['BABY_TOOTH', '(?:baby|milk|primary) (?:tooth|teeth|molars?)|tooth fairy'],
+  [
+    'BABY_TOOTH',
+    '(?:baby|milk|primary) (?:tooth|teeth|molars?)|tooth fairy',
+    '(?:[5-9]|1[0-2]) (?:year|yr) olds (?:tooth|teeth)(?= fell out| came out| is loose)',
+  ],
   [
     'RESTORATION',
     '(?:tooth )?(?:fillings?(?! (?:up )?with blood)|crowns?|veneers?|brackets?|retainers?|dentures?|aligners?|caps?|floss)',
@@ -35,44 +36,48 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'PERSISTENT',
-    `${NEGATION} ${ADVERB}(?:go(?:es|ing|ne)? (?:away|down)|heal(?:s|ed|ing)?|clear(?:s|ed|ing)?(?: up)?|(?:get(?:ting)?|got(?:ten)?) (?:any )?better|improv\\w+|shrink\\w*|budge|shift(?:ed|ing)?|go(?:ne)?(?= [.,]))`,
+    `${NEGATION} ${ADVERB}(?:go(?:es|ing|ne)? (?:away|down|anywhere)|disappear\\w*|fad(?:e|ed|ing)|heal(?:s|ed|ing)?|clear(?:s|ed|ing)?(?: up)?|(?:get(?:ting)?|got(?:ten)?) (?:any )?better|improv\\w+|shrink\\w*|budge|shift(?:ed|ing)?|go(?:ne)?(?= [.,]))`,
     `persist\\w*|non ?healing|still (?:there|here)|for (?:ages|a long time|a while)|since last (?:month|year)`,
-    `(?:for|after) ${APPROXIMATELY}(?:(?:${NUMBER} )?(?:weeks|wks|months?|years?|fortnight)|(?:1[4-9]|[2-9]\\d) days)`,
-    `(?:${NUMBER} )?(?:weeks|wks|months?) (?:now|later|on)`,
+    '(?:weeks|wks|months|fortnight|(?:a|one|1) (?:month|year)|for (?:\\w+ )?years|(?:1[4-9]|[2-9]\\d) days)(?! ago| pregnant)',
+    'since (?:january|february|march|april|may|june|july|august|september|october|november|december|christmas|(?:the )?(?:spring|summer|fall|autumn|winter))',
   ],
   [
     'INEFFECTIVE',
     `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|respond\\w*|relief|difference|effect)`,
-    '(?:do|does|did|doing|done) nothing|useless|barely (?:help|touch|work)\\w*|stopped working',
+    '(?:do|does|did|doing|done) nothing|useless|wears? off|barely (?:help|touch|work)\\w*|stopped working',
   ],
   ['NO_RELIEF', 'nothing (?:\\w+ ){0,3}?(?:help|work|touch|eas|reliev)\\w*'],
   [
     'DISRUPTION',
-    `(?:${NEGATION}|unable to|barely|hardly|trouble|hard to) ${ADVERB}(?:get (?:any |to )?)?(?:sleep(?:ing)?|slept|function|concentrate|think straight)`,
+    `(?:${NEGATION}|unable to|barely|hardly|trouble|hard to) ${ADVERB}(?:get (?:any |to )?)?(?:sleep(?:ing)?|slept|function|cope|concentrate|think straight)`,
     '(?:keep|kept)\\w* (?:me|him|her) (?:up|awake)|(?:wak|wok)\\w+ me|(?:up|awake) all night|(?:stop|prevent)\\w* me (?:from )?(?:sleep|work)ing|los\\w+ sleep',
     '(?:miss\\w*|off|cant go to) (?:work|school)|crying|in tears|screaming',
   ],
   [
     'AGONY',
-    `${NEGATION} (?:bear|stand|take|handle|cope with) (?:the|this) pain|never (?:had|felt|been in) (?:\\w+ ){0,2}pain (?:like|this|so)|worst (?:pain|toothache)`,
+    `${NEGATION} (?:bear|stand|take|handle|cope with) (?:the|this) (?:pain|toothache)|never (?:had|felt|been in) (?:\\w+ ){0,2}pain (?:like|this|so)|worst (?:pain|toothache)`,
     'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
   ],
   [
     'DIFFICULTY BREATHE',
-    '(?:short(?:ness)? of|out of|cant catch my) breath|breathless|gasping|wheez\\w+|suffocating|cant get (?:enough |any )?air',
+    '(?:short(?:ness)? of|out of|cant catch my) breath|breathless|gasping|wheez\\w+|suffocating|(?:cant|to) get (?:enough |any )?air',
   ],
-  ['THROAT_CLOSING', '(?:throat|airway) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)'],
+  [
+    'THROAT_CLOSING',
+    '(?:throat|airway|windpipe) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)',
+  ],
   [
     'DIFFICULTY',
     'cant|cannot|can not|couldnt|wont(?= open)|unable|not able|barely|hardly|trouble|difficult(?:y|ies)?|struggl\\w+|impossible|problems?|issues?|labou?red',
-    'hard(?:er)?(?= to| time| for| [.,])|(?:stop|prevent)\\w* me|affect(?:s|ing)|can only',
+    '(?:hard(?:er)?|tough|tricky|effort)(?= to| time| for| [.,])|(?:stop|prevent)\\w* me|affect(?:s|ing)|can only',
   ],
+  ['SEVERE', 'never (?:had|seen|felt)(?= (?:\\w+ ){1,3}(?:like this|this bad))'],
   ['NOT', NEGATION, 'free of'],
 
   // Events.
   [
     'KNOCKED_OUT',
-    '(?:k?nock(?:ed|t)?|punched|kicked|smashed|ripped) (?:clean |right |completely )?out|avuls\\w+|out of (?:its|the) socket',
+    '(?:k?nock(?:ed|t|s|ing)?|punched|kicked|smashed|ripped) (?:clean |right |completely )?out|avuls\\w+|out of (?:its|the) socket',
   ],
   [
     'FAINTED',
@@ -88,16 +93,21 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     '(?:tooth|teeth|molars?) (?:\\w+ ){0,2}?(?:removed|removal|taken out)|(?:had|got|having|getting) (?:\\w+ ){1,3}?(?:tooth|teeth|molars?) out|wisdom (?:tooth|teeth) out',
     '(?:removed|took out|removal of) (?:\\w+ ){0,3}?(?:tooth|teeth|molars?)',
   ],
-  ['KNOCK', 'k?nock(?:ed|t|ing)?'],
+  ['KNOCK', 'k?nock(?:ed|t|s|ing)?'],
+  [
+    'MAJOR_TRAUMA TRAUMA',
+    'crash(?:ed)?|(?:car|road|bike|cycling|motor\\w+|bad|serious) (?:accident|wreck|fall)|assault\\w*|attacked|beaten up|beat up',
+  ],
   [
     'TRAUMA',
-    'hit|punch(?:ed)?|kick(?:ed)?|elbow(?:ed)?|head ?butt\\w*|struck|whacked|smacked|banged|bashed|slammed|bumped|blow|assault\\w*|attacked|fight|beaten',
-    'fell(?! off [.,])|fall|tripped|slipped|crash(?:ed)?|accident|colli\\w+|tackled?|face ?plant\\w*|came off (?:my|his|her|a) \\w+|(?:ball|bat|puck|stick) to',
+    'hit|punch(?:ed)?|kick(?:ed)?|elbow(?:ed)?|head ?butt\\w*|struck|whacked|smacked|banged|bashed|slammed|bumped|blow|fight|beaten',
+    'fell(?! off [.,])|fall|tripped|slipped|(?<!by )accident|colli\\w+|tackled?|playing \\w+|face ?plant\\w*|came off (?:my|his|her|a) \\w+|(?:ball|bat|puck|stick) to',
   ],
   ['INJURY', 'injur\\w+|trauma'],
   ['SHATTERED', 'shatter\\w*|snapp?(?:ed)?|smashed|crumbl\\w+|split(?= \\w*(?:tooth|molar))'],
   ['BROKEN', 'broken?|break|fractur\\w+|dislocat\\w+|crack(?:ed)?|chipp?(?:ed)?'],
-  ['CUT', 'cuts?|gash(?:ed)?|lacerat\\w+|split|slic(?:ed|e)|tore|torn|wound|busted'],
+  ['deep CUT', 'gash(?:ed)?|lacerat\\w+'],
+  ['CUT', 'cuts?|split|slic(?:ed|e)|tore|torn|wound|busted'],
 
   // Symptoms.
   ['ABSCESS', 'abscess(?:es|ed)?|ab[sc]+[ei]s+t?|gum ?boils?|pus+|pocket of infection'],
@@ -110,18 +120,21 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['HEAVY BLEEDING', 'ha?emorr?h?ag\\w+'],
   [
     'FEVER',
-    'fe[ae]?ve?r(?:s|ish)?|febrile|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
+    'fe[ae]?ve?r(?:s|ish)?|febrile|unwell|flu like|(?:feel|feeling) (?:really |very )?(?:ill|hot and)|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
     '(?:3[89]|4[01]|10[0-5])(?:_\\d)? ?(?:c|f|degrees)|temp(?:erature)? (?:3[89]|4[01]|10[0-5])(?:_\\d)?',
   ],
   [
     'FOUL_TASTE',
-    '(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile|unpleasant|salty|bitter|terrible) tast(?:e|ing)|tastes? (?:\\w+ )?(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile)',
+    '(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile|unpleasant|salty|bitter|terrible|funny|weird|strange) (?:smell and |\\w+ )?tast(?:e|ing)|tastes? (?:\\w+ )?(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile)',
   ],
   [
     'VISION_CHANGE',
-    '(?:see(?:ing)?|saw) double|(?:double|blurr?(?:y|ed)|los[ts]\\w*(?: of| my)?|changes? in(?: my)?) (?:vision|(?:eye)?sight)|(?:vision|(?:eye)?sight) (?:\\w+ ){0,3}?(?:blurr?(?:y|ed)|double|chang\\w+|fuzzy|funny|worse)|DIFFICULTY see(?:ing)? (?:properly|clearly|straight|out of)',
+    '(?:see(?:ing)?|saw) (?:double|two of|stars)|(?:double|blurr?(?:y|ed)|los[ts]\\w*(?: of| my)?|changes? in(?: my)?) (?:vision|(?:eye)?sight)|(?:vision|(?:eye)?sight) (?:\\w+ ){0,3}?(?:blurr?(?:y|ed)|double|chang\\w+|fuzzy|funny|worse)|DIFFICULTY see(?:ing)? (?:properly|clearly|straight|out of)',
   ],
-  ['VOMITING', 'vomit\\w*|(?:threw|throw(?:ing|n|s)?) up|puk(?:e|ed|ing)|(?:been|being|was) sick'],
+  [
+    'VOMITING',
+    'vomit\\w*|(?:threw|throw(?:ing|n|s)?) up|puk(?:e|ed|ing)|(?:been|being|was|feels?|feeling) sick|nause\\w+',
+  ],
   [
     'PAINKILLER',
     'pain ?(?:killers?|relie(?:f|vers?)|meds?|medicines?|medications?|pills?|tablets?)|ibuprofen|paracetamol|acetaminophen|tylenol|advil|motrin|nurofen|aleve|naproxen|aspirin|(?:co ?)?cod(?:eine|amol)|panadol|meds',
@@ -129,15 +142,19 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   [
     'ULCER',
     '(?:canker|mouth) sores?|cankers?|ulcers?|sores|lesions?|(?:an?|this|that|the|open) (?:small |little |white |red |painful |painless )?sore(?= (?:on|in|inside|under|that|which|has|is|at|for|NOT|PERSISTENT|keeps|[.,]))',
+    '(?<!(?:is|are|feels?|bit|very|and|so) )sore(?= (?:on|in|inside|under|spot|that|which))|(?:lip|tongue|gum|cheek) sore(?= PERSISTENT)',
   ],
   ['TOOTH PAIN', 'tooth ?(?:aches?|ake)|toothpain'],
   ['PAIN', 'pain(?:s|ful)?|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|sore(?:ness)?|tender'],
   ['LUMP', 'lumps?|bumps?|growths?|mass|nodule|bulge|tumou?r|cyst|thicken\\w+'],
-  ['PIMPLE', 'pimple|boil|zit|whitehead'],
+  ['PIMPLE', 'pimple|boil|zit|whitehead|bubble'],
   ['RED_PATCH', 'red(?:dish)? (?:and white )?patch(?:es)?'],
   ['PATCH', 'patch(?:es)?|(?:white|red) (?:spots?|areas?|marks?)'],
   ['LOOSE', 'loose(?:r|ning|ned)?|wobbl\\w+|wiggl\\w+'],
-  ['DISCHARGE', 'discharge|ooz\\w+|leak\\w+|drain\\w+'],
+  [
+    'DISCHARGE',
+    'discharge|ooz\\w+|leak\\w+|drain\\w+|seep\\w+|(?:stuff|gunk|goo|fluid|liquid)(?= (?:is )?com(?:es|ing)| FELL_OUT)',
+  ],
 
   // Abilities.
   ['BREATHE', 'breath(?:e|es|ing)?|breeth\\w*'],
@@ -158,7 +175,10 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['MOUTH', 'mouth|palate'],
 
   // Degree and course.
-  ['WORSENING', 'worse|worsen\\w*|increas\\w+'],
+  [
+    'WORSENING',
+    'worse|worsen\\w*|increas\\w+|(?<=PAIN |SWELLING )(?:even )?more|more(?= PAIN| SWELLING)',
+  ],
   [
     'GROWING',
     'grow(?:s|ing|n)?(?! in [.,]| back)|grew|bigger|larger|spread(?:s|ing)?|enlarg\\w+|doubled',
@@ -166,10 +186,11 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   [
     'HEAVY',
     'heav(?:y|ily)|profuse(?:ly)?|gush\\w+|pour\\w+|spurt\\w+|soak\\w+|(?:lots|loads|a lot|alot|mouthfuls?|full) of(?= BLEEDING)|(?:so much|fill\\w* (?:up )?with)(?= BLEEDING)',
+    '(?<=BLEEDING )(?:quite )?(?:a ?lot|a ton|tons|buckets|loads|so much|like crazy|too much)(?! less| when| after (?:i )?(?:brush|RESTORATION))|excessive(?:ly)?',
   ],
   [
     'SEVERE',
-    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:9|10) (?:out of )?10',
+    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:8|9|10) (?:out of )?10|(?<=PAIN is (?:at )?an? )(?:8|9|10)|unreal|brutal|blinding|searing',
   ],
   ['LARGE', 'big|large|huge|massive(?:ly)?|major'],
   [
