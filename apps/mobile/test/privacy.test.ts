@@ -12,6 +12,7 @@ import { createSharedState } from '../src/createSharedState';
 import { addCostItem } from '../src/domain/costEstimate/costEdits';
 import { createModelAssetController } from '../src/domain/modelAssets/createModelAssetController';
 import { MODEL_MANIFEST } from '../src/domain/modelAssets/modelManifest';
+import { analyzeTimeLapse } from '../src/domain/photoComparison/timeLapse';
 import { getReading } from '../src/domain/photoReadings/readingRepository';
 import { runReading } from '../src/domain/photoReadings/runReading';
 import { updateDraft } from '../src/domain/photos/draftRepository';
@@ -49,6 +50,19 @@ const featureCases = {
     hideTimer();
     await app.healthSharing.writePendingSessions();
     return [session.id, 'brushed', 'healthBrushing'];
+  },
+  async 'comparison and time-lapse'(app) {
+    const photos = [9, 1].map((daysAgo) => seedPhoto(app, { daysAgo, note: MARKER }));
+    await analyzeTimeLapse(app, photos, new AbortController().signal, () => undefined);
+    return [photos[0].id];
+  },
+  async reminders(app) {
+    await app.reminders.updateReminder('evening', { isOn: true });
+    return ['evening'];
+  },
+  async 'app lock'(app) {
+    await app.appLock.setLockOn(true);
+    return ['isAppLockOn'];
   },
   async readings(app) {
     const photo = seedPhoto(app, { note: MARKER });

@@ -7,7 +7,7 @@ import type { DomainContext } from '../domainContext';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 
 /** In the documents directory. Delete All keeps it. */
-export const INSTALL_MARKER_PATH = 'install-marker';
+const INSTALL_MARKER_PATH = 'install-marker';
 
 const identitySchema = z.object({
   userId: z.string(),

@@ -1,8 +1,8 @@
-// A bare Fastify route that makes one indexed query: no authentication, rate limit or validation.
+// The benchmark's baseline: one indexed query, with no authentication, rate limit or validation.
 import Fastify from 'fastify';
 import { Pool } from 'pg';
 
-import { POOL_SIZE } from '../../apps/server/src/database/createPool';
+import { POOL_SIZE } from '../src/database/createPool';
 
 const pool = new Pool({ connectionString: process.env.DATABASE_URL, max: POOL_SIZE });
 const server = Fastify();
