@@ -85,7 +85,7 @@ module.exports = {
     ),
     createRule(
       'no-imports-of-aggregating-features',
-      { path: `${SRC}domain/([^/]+)` },
+      { path: `${SRC}domain/([^/]+)`, pathNot: `${SRC}domain/dataDeletion/` },
       { path: `${SRC}domain/(timeline|backup|sync|dataDeletion)/`, pathNot: `${SRC}domain/$1/` },
     ),
     createRule(
