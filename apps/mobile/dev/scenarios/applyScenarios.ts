@@ -1,11 +1,14 @@
 import { acceptDisclaimer } from '../../src/domain/settings/acceptDisclaimer';
 import type { FakeContext } from '../fakes/createFakeContext';
 import { appScenarios } from './appScenarios';
+import { backupScenarios } from './backupScenarios';
 import { careSessionScenarios } from './careSessionScenarios';
+import { lesionScenarios } from './lesionScenarios';
 import { modelAssetScenarios } from './modelAssetScenarios';
 import { packScenarios } from './packScenarios';
 import { photoComparisonScenarios } from './photoComparisonScenarios';
 import { photoScenarios } from './photoScenarios';
+import { proScenarios } from './proScenarios';
 import { readingScenarios } from './readingScenarios';
 import type { Scenarios } from './scenario';
 import { syncScenarios } from './syncScenarios';
@@ -22,6 +25,9 @@ export const SCENARIOS: Scenarios = {
   ...visitPlanningScenarios,
   ...modelAssetScenarios,
   ...readingScenarios,
+  ...backupScenarios,
+  ...proScenarios,
+  ...lesionScenarios,
   ...syncScenarios,
 };
 

@@ -4,12 +4,15 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../appWindow/useSetting';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { useTheme } from '../ui/theme';
+import { backupRoutes } from './routes/backupRoutes';
 import { Stack } from './routes/defineRoute';
 import { careSessionRoutes } from './routes/careSessionRoutes';
+import { lesionRoutes } from './routes/lesionRoutes';
 import { modelAssetRoutes } from './routes/modelAssetRoutes';
 import { packRoutes } from './routes/packRoutes';
 import { photoComparisonRoutes } from './routes/photoComparisonRoutes';
 import { photoRoutes } from './routes/photoRoutes';
+import { proRoutes } from './routes/proRoutes';
 import { readingRoutes } from './routes/readingRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { syncRoutes } from './routes/syncRoutes';
@@ -36,6 +39,9 @@ export function RootNavigator(): ReactElement {
             {modelAssetRoutes}
             {readingRoutes}
             {syncRoutes}
+            {backupRoutes}
+            {proRoutes}
+            {lesionRoutes}
             {settingsRoutes}
           </>
         ) : (
