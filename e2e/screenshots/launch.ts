@@ -1,4 +1,4 @@
-import { pressButton } from '../support/pageActions';
+import { openTab, pressButton } from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
 export const screenshotCases: ScreenshotCase[] = [
@@ -15,6 +15,19 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await pressButton(page, 'Delete All');
       await page.getByLabel('Type DELETE to confirm').fill('delete');
+    },
+  },
+  {
+    name: 'window-error',
+    scenario: 'empty',
+    async arrange(page) {
+      await openTab(page, 'Record');
+      await page.evaluate(() => {
+        previewContext.deviceInfo.getLocale = () => {
+          throw new Error('Locale unavailable');
+        };
+      });
+      await pressButton(page, 'Jump to a day');
     },
   },
 ];

@@ -30,7 +30,7 @@ export function Toggle({ label, caption, isOn, onChange, isDisabled }: TogglePro
       style={styles.toggle}
     >
       {caption ? (
-        <AppText variant="secondary" color="textSecondary">
+        <AppText variant="caption" maxFontSizeMultiplier={1.4} color="textSecondary">
           {caption}
         </AppText>
       ) : null}
@@ -49,6 +49,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.sm,
-    paddingHorizontal: space.xs,
   },
 });

@@ -44,3 +44,19 @@ test.each([
 
   expect(deleteFiles).toHaveBeenCalledTimes(expectedCount);
 });
+
+test('a render error shows the window error screen, and Try again restores the window', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { user, deviceInfo } = await renderApp({ initialTab: 'Record' });
+  const getLocale = jest.spyOn(deviceInfo, 'getLocale').mockImplementation(() => {
+    throw new Error('Locale unavailable');
+  });
+  await user.press(getButton('Jump to a day'));
+  expect(screen.getByText('Details: Locale unavailable')).toBeOnTheScreen();
+  getLocale.mockRestore();
+  consoleError.mockRestore();
+
+  await user.press(getButton('Try again'));
+
+  expect(screen.getByRole('tab', { name: 'Record' })).toBeSelected();
+});

@@ -1,11 +1,12 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 
+import { listTimelineSources } from '../../domain/timeline/timelineSources';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
-import { kindPresentations, TIMELINE_KINDS } from './timelineKinds';
+import { kindPresentations } from './timelineKinds';
 import type { Timeline } from './useTimeline';
 
 /** The filter chips and, after a jump, the way back to newer days. */
@@ -15,7 +16,7 @@ export function TimelineControls({ timeline }: { timeline: Timeline }): ReactEle
     <>
       <ChipRow>
         <Chip label="All" isSelected={filter === 'all'} onPress={() => setFilter('all')} />
-        {TIMELINE_KINDS.map((kind) => (
+        {listTimelineSources('all').map(({ kind }) => (
           <Chip
             key={kind}
             label={kindPresentations[kind].label}

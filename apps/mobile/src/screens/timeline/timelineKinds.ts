@@ -12,8 +12,6 @@ interface KindPresentation {
   emptyMessage: string;
 }
 
-export const TIMELINE_KINDS: readonly TimelineKind[] = ['photos', 'care'];
-
 export const kindPresentations: Record<TimelineKind, KindPresentation> = {
   photos: {
     label: 'Photos',
