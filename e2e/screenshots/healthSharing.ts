@@ -19,7 +19,7 @@ export const screenshotCases: ScreenshotCase[] = [
   {
     name: 'denied-and-no-entries',
     scenario: 'healthDenied',
-    arrange: (page) => turnSharingOn(page, ['Toothbrushing', 'Dietary sugar']),
+    arrange: (page) => turnSharingOn(page, ['Brushing', 'Dietary sugar']),
   },
   {
     name: 'android-denied',

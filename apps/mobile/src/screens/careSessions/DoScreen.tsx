@@ -19,23 +19,27 @@ import { TimerDial } from './TimerDial';
 import { TimerSteps } from './TimerSteps';
 
 const DIAL_SIZE = 244;
-const WIDE_DIAL_SIZE = 360;
+const WIDE_DIAL_SIZE = 400;
 
 export function DoScreen(): ReactElement {
   const navigation = useNavigation();
-  const { isWide } = useAppWindow();
+  const { isWide, width, height } = useAppWindow();
+  const hasTwoColumns = isWide && width > height;
+  const dialSize = isWide ? Math.min(WIDE_DIAL_SIZE, width * 0.4, height * 0.5) : DIAL_SIZE;
   const openHistory = (): void => navigation.navigate('CareHistory');
   useTimerVisibility();
 
   return (
     <Screen isFullWidth={isWide}>
       <DoHeader onOpenHistory={openHistory} />
-      <View style={[styles.columns, isWide && styles.wideColumns]}>
-        <View style={styles.column}>
-          <TimerDial size={isWide ? WIDE_DIAL_SIZE : DIAL_SIZE} />
+      <View
+        style={[styles.content, isWide && styles.wideContent, hasTwoColumns && styles.twoColumns]}
+      >
+        <View style={[styles.section, hasTwoColumns && styles.column]}>
+          <TimerDial size={dialSize} />
           <TimerControls />
         </View>
-        <View style={styles.column}>
+        <View style={[styles.section, hasTwoColumns && styles.column]}>
           <TimerSteps />
           <RecentDays onOpenHistory={openHistory} />
         </View>
@@ -73,13 +77,9 @@ function RecentDays({ onOpenHistory }: { onOpenHistory: () => void }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  columns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    rowGap: space.md,
-  },
-  wideColumns: { flexGrow: 1, alignContent: 'center', columnGap: 48, rowGap: space.xxl },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 400, maxWidth: 560, gap: space.md },
+  content: { alignItems: 'center', gap: space.md },
+  wideContent: { flexGrow: 1, justifyContent: 'center', gap: space.xxxl },
+  twoColumns: { flexDirection: 'row' },
+  section: { width: '100%', maxWidth: 560, gap: space.md },
+  column: { flex: 1 },
 });

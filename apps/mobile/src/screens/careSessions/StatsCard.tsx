@@ -23,6 +23,6 @@ export function StatsCard({ stats }: { stats: { label: string; value: string }[]
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
   stat: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -18,8 +18,8 @@ import { SugarStatus } from './SugarStatus';
 const DATA_TYPE_ROWS = {
   toothbrushing: {
     icon: Timer,
-    title: 'Toothbrushing',
-    subtitle: 'Adds when and how long you brush',
+    title: 'Brushing',
+    subtitle: 'Adds a toothbrushing entry for each session',
   },
   dietarySugar: {
     icon: Candy,

@@ -11,7 +11,7 @@ async function openHealthSharing() {
 test('toothbrushing is unavailable', async () => {
   await openHealthSharing();
 
-  expect(screen.queryByRole('switch', { name: /^Toothbrushing/ })).toBeNull();
+  expect(screen.queryByRole('switch', { name: /^Brushing/ })).toBeNull();
   expect(screen.getByText(/^Unavailable/)).toBeOnTheScreen();
 });
 

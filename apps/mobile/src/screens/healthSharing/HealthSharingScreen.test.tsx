@@ -14,9 +14,9 @@ async function openHealthSharing(scenario) {
 test('a denied type stays off with an explanation', async () => {
   await openHealthSharing('healthDenied');
 
-  await app.user.press(getSwitch(/^Toothbrushing/));
+  await app.user.press(getSwitch(/^Brushing/));
 
-  expect(getSwitch(/^Toothbrushing/)).not.toBeChecked();
+  expect(getSwitch(/^Brushing/)).not.toBeChecked();
   expect(screen.getByRole('alert')).toHaveTextContent(/Access wasn’t allowed/);
 });
 
@@ -28,7 +28,7 @@ test('access withdrawn in the system settings turns the toggle off on return', a
   act(() => app.appLifecycle.setState('active'));
   await advanceTimeBySeconds(0);
 
-  expect(getSwitch(/^Toothbrushing/)).not.toBeChecked();
+  expect(getSwitch(/^Brushing/)).not.toBeChecked();
 });
 
 test('sugar stays on without entries, and says where to check access', async () => {

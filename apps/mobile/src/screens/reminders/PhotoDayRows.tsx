@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { StepperRow } from '../../components/forms/StepperRow';
 import { listLocalDates } from '../../domain/dates/localDate';
@@ -8,8 +9,8 @@ import {
   MAX_REMINDER_DAY_OF_MONTH,
   type ReminderSettings,
 } from '../../domain/reminders/reminderSettings';
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
+import { Divider } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { space } from '../../ui/tokens';
 
@@ -25,11 +26,19 @@ interface PhotoDayRowsProps {
 
 export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactElement {
   const { dateFormatter } = useSharedState();
+  const { chooseAction } = useDialogs();
   const { frequency, weekday, dayOfMonth } = reminder;
+  const weekdayNames = WEEKDAY_DATES.map((date) => dateFormatter.formatDate(date, 'weekday'));
+
+  async function chooseWeekday(): Promise<void> {
+    const actions = weekdayNames.map((name) => ({ value: name, label: name }));
+    const chosenName = await chooseAction({ title: 'Photo day', actions });
+    if (chosenName !== null) onChange({ weekday: weekdayNames.indexOf(chosenName) });
+  }
 
   return (
     <>
-      <View style={styles.options}>
+      <View style={styles.frequency}>
         <SegmentedControl
           label="Repeat"
           options={[
@@ -39,20 +48,11 @@ export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactEl
           value={frequency}
           onChange={(value) => onChange({ frequency: value })}
         />
-        {frequency === 'weekly' && (
-          <ChipRow isWrapping>
-            {WEEKDAY_DATES.map((date, index) => (
-              <Chip
-                key={date}
-                isOnCard
-                label={dateFormatter.formatDate(date, 'weekday')}
-                isSelected={index === weekday}
-                onPress={() => onChange({ weekday: index })}
-              />
-            ))}
-          </ChipRow>
-        )}
       </View>
+      <Divider />
+      {frequency === 'weekly' && (
+        <ListRow title="Day" value={weekdayNames[weekday]} onPress={() => void chooseWeekday()} />
+      )}
       {frequency === 'monthly' && (
         <StepperRow
           label="Day of month"
@@ -67,5 +67,5 @@ export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  options: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  frequency: { padding: space.sm },
 });

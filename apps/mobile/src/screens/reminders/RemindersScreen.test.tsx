@@ -33,6 +33,7 @@ test('schedules photo day on the chosen weekday', async () => {
   await openReminders();
 
   await pressControl('switch', /^Photo day/);
+  await pressControl('button', /^Day/);
   await pressControl('button', 'Wednesday');
 
   expect(getTrigger('photoDay')).toMatchObject({ type: 'weekly', weekday: 3 });

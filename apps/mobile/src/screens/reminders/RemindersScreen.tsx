@@ -24,9 +24,9 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { PhotoDayRows } from './PhotoDayRows';
 
 const REMINDER_ROWS = {
-  morning: { icon: Sunrise, title: 'Morning', subtitle: 'Every day, opens the timer' },
-  evening: { icon: Moon, title: 'Evening', subtitle: 'Every day, opens the timer' },
-  photoDay: { icon: Camera, title: 'Photo day', subtitle: 'Weekly or monthly, opens your photos' },
+  morning: { icon: Sunrise, title: 'Morning', subtitle: 'Opens the timer' },
+  evening: { icon: Moon, title: 'Evening', subtitle: 'Opens the timer' },
+  photoDay: { icon: Camera, title: 'Photo day', subtitle: 'Opens your photos' },
 };
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
