@@ -89,6 +89,24 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'careStreak',
     arrange: (page) => finishSession(page, 100, ['Brush']),
   },
+  {
+    name: 'ten-year-streak',
+    scenario: 'careTenYears',
+    arrange: (page) => finishSession(page, 123, ['Brush', 'Between teeth']),
+  },
+  {
+    name: 'save-failed',
+    scenario: 'careInterrupted',
+    async arrange(page) {
+      await openTab(page, 'Do');
+      await page.evaluate(() => {
+        previewContext.databaseDriver.onStatement = (sql) => {
+          if (sql.startsWith('insert')) throw new Error('database or disk is full');
+        };
+      });
+      await pressButton(page, 'Finish');
+    },
+  },
   { name: 'history', isMainState: true, scenario: 'careStreak', arrange: openHistory },
   { name: 'history-empty', scenario: 'empty', arrange: openHistory },
   { name: 'edit', isMainState: true, scenario: 'careStreak', arrange: openEditor },

@@ -13,6 +13,10 @@ export const careSessionScenarios: Scenarios = {
     description: 'Two months of care sessions, ending in a streak of 8 days',
     apply: (context) => seedCareSessions(context, { dayCount: 60, hasGaps: true }),
   },
+  careTenYears: {
+    description: 'Ten years of care sessions in an unbroken streak',
+    apply: (context) => seedCareSessions(context, { dayCount: 3650 }),
+  },
   careInterrupted: {
     description: 'The app was killed 43 seconds into a care session',
     apply({ clock, keyValueStore }) {
