@@ -13,16 +13,20 @@ export function getStreaks(database: DatabaseReader, currentDate: string): Strea
   const descendingDates = listCompletedDates(database);
   const completedDates = new Set(descendingDates);
 
-  let bestDayCount = 0;
+  const currentDayCount = calculateStreak(completedDates, currentDate);
+
+  let bestDayCount = currentDayCount;
   let index = 0;
-  // Each iteration starts on the last day of a streak and skips to the last day of the one before.
-  for (let date = descendingDates[0]; date !== undefined; date = descendingDates[index]) {
-    const dayCount = calculateStreak(completedDates, date);
+  // Each iteration counts one streak from its last day, until too few dates remain to beat the best.
+  while (descendingDates.length - index > bestDayCount) {
+    const lastDate = descendingDates[index];
+    if (lastDate === undefined) break;
+    const dayCount = calculateStreak(completedDates, lastDate);
     bestDayCount = Math.max(bestDayCount, dayCount);
     index += dayCount;
   }
 
-  return { currentDayCount: calculateStreak(completedDates, currentDate), bestDayCount };
+  return { currentDayCount, bestDayCount };
 }
 
 /** Newest first. The dates cross the native boundary as one string, not as a row per day. */

@@ -19,7 +19,7 @@ const DATA_TYPE_ROWS = {
   toothbrushing: {
     icon: Timer,
     title: 'Brushing',
-    subtitle: 'Adds a toothbrushing entry for each session',
+    subtitle: 'Adds each time you brush',
   },
   dietarySugar: {
     icon: Candy,
