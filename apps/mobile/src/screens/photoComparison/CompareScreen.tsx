@@ -46,16 +46,16 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
 
 function PairComparison({ pair, navigation, route }: PairComparisonProps): ReactElement {
   const { documentFiles } = useSharedState();
-  const [mode, setMode] = useState<ComparisonMode>('slider');
+  const hasBothFiles = [pair.older, pair.newer].every(({ localUri }) =>
+    documentFiles.hasFile(localUri),
+  );
+  const [mode, setMode] = useState<ComparisonMode>(hasBothFiles ? 'slider' : 'sideBySide');
   const [selectedSide, setSelectedSide] = useState<PairSide>('older');
   const [isSharing, setIsSharing] = useState(false);
   // Fixed at opening, so that the filmstrip keeps its photos while the pair changes.
   const [filter] = useState(() => getPairFilter(pair));
   const photoIds = useQuery(listPhotoIds, filter);
   const alignment = usePairAlignment(pair);
-  const hasBothFiles = [pair.older, pair.newer].every(({ localUri }) =>
-    documentFiles.hasFile(localUri),
-  );
 
   function selectPhoto(photo: PhotoEntry): void {
     const replacement = replacePairPhoto(pair, selectedSide, photo);

@@ -49,7 +49,7 @@ export function ComparisonNotes({
           icon={ImageOff}
           tone="warning"
           title="A photo is not on this device"
-          subtitle="Choose another, or restore it from a backup"
+          subtitle="A backup can restore it"
         />
       )}
       {hasBothFiles && alignment.hasAnalysisFailed && (
@@ -65,7 +65,7 @@ export function ComparisonNotes({
         <ListRow
           icon={Scan}
           title="Line these up?"
-          subtitle="The match is uncertain, so check it first"
+          subtitle="Check our suggestion first"
           hasChevron
           onPress={onAdjust}
         />

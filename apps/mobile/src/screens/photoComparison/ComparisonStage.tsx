@@ -8,6 +8,7 @@ import type { SimilarityTransform } from '../../domain/photoAlignment/similarity
 import { getFrameAspectRatio, type ComparedPair } from '../../domain/photoComparison/comparedPair';
 import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
 import type { PairSide } from '../../domain/photos/photoPair';
+import { AppText } from '../../ui/AppText';
 import { createStyles } from '../../ui/theme';
 import { layout, space } from '../../ui/tokens';
 import { AlignedPhoto } from './AlignedPhoto';
@@ -87,13 +88,18 @@ export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps)
           </Animated.View>
         )}
       </View>
+      {mode === 'sideBySide' && (
+        <AppText variant="caption" color="textSecondary" align="center" style={styles.controls}>
+          Pinch or double-tap to zoom both
+        </AppText>
+      )}
       {mode === 'slider' && (
         <View style={styles.dividerHandle}>
           <FractionSlider label="Divider" variant="divider" fraction={fraction} />
         </View>
       )}
       {mode === 'fade' && (
-        <View style={styles.fadeSlider}>
+        <View style={styles.controls}>
           <FractionSlider label="Fade to the newer photo" fraction={fraction} />
         </View>
       )}
@@ -122,7 +128,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.switchThumb,
   },
   dividerHandle: { position: 'absolute', left: 0, right: 0, bottom: space.md },
-  fadeSlider: {
+  controls: {
     width: '100%',
     maxWidth: layout.maxContentWidth,
     alignSelf: 'center',

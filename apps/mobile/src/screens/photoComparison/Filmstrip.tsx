@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
-import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { usePhotoLabel } from '../../components/photos/usePhotoLabel';
@@ -25,7 +24,6 @@ interface FilmstripProps {
 interface FilmstripItemProps {
   photoId: string;
   isSelected: boolean;
-  currentDate: string;
   onSelect: (photo: PhotoEntry) => void;
 }
 
@@ -33,12 +31,7 @@ interface FilmstripItemProps {
 const LEADING_PHOTO_COUNT = 2;
 
 /** Each item reads its own row, so that a long history costs only its ids. */
-function FilmstripItem({
-  photoId,
-  isSelected,
-  currentDate,
-  onSelect,
-}: FilmstripItemProps): ReactElement | null {
+function FilmstripItem({ photoId, isSelected, onSelect }: FilmstripItemProps): ReactElement | null {
   const styles = useStyles();
   const { dateFormatter } = useSharedState();
   const getPhotoLabel = usePhotoLabel();
@@ -55,8 +48,10 @@ function FilmstripItem({
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <PhotoThumbnail photo={photo} style={styles.thumbnail} />
       </View>
-      <AppText variant="caption" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>
-        {dateFormatter.formatShortDate(photo.localDate, currentDate)}
+      <AppText variant="caption" color={isSelected ? 'text' : 'textSecondary'} align="center">
+        {dateFormatter.formatDate(photo.localDate, 'dayMonth')}
+        {'\n'}
+        {photo.localDate.slice(0, 4)}
       </AppText>
     </AppPressable>
   );
@@ -64,7 +59,6 @@ function FilmstripItem({
 
 export function Filmstrip({ photoIds, pair, onSelect }: FilmstripProps): ReactElement {
   const styles = useStyles();
-  const currentDate = useCurrentDate();
   const [initialIndex] = useState(() =>
     Math.max(0, photoIds.indexOf(pair.newer.id) - LEADING_PHOTO_COUNT),
   );
@@ -81,7 +75,6 @@ export function Filmstrip({ photoIds, pair, onSelect }: FilmstripProps): ReactEl
           <FilmstripItem
             photoId={photoId}
             isSelected={photoId === pair.older.id || photoId === pair.newer.id}
-            currentDate={currentDate}
             onSelect={onSelect}
           />
         )}
@@ -96,5 +89,5 @@ const useStyles = createStyles((colors) => ({
   item: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingBottom: space.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.background, borderRadius: radius.photo },
   selectedRing: { borderColor: colors.accent },
-  thumbnail: { width: 60, height: 48, borderRadius: radius.photo - 4 },
+  thumbnail: { width: 60, height: 46, borderRadius: radius.photo - 4 },
 }));

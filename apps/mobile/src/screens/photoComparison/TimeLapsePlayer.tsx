@@ -98,7 +98,7 @@ export function TimeLapsePlayer({
           <ListRow
             icon={Scan}
             title={`${formatCount(unalignedCount, 'photo')} not lined up`}
-            subtitle="Check the match for a steadier time-lapse"
+            subtitle="Check the match to steady it"
             hasChevron
             onPress={() => {
               playback.showFrame(firstUnalignedIndex);
@@ -111,7 +111,7 @@ export function TimeLapsePlayer({
         </Card>
       )}
       <AppText variant="caption" color="textSecondary" align="center">
-        Colors can change with the light from one photo to the next.
+        Colors can change with the light.
       </AppText>
     </ViewerScreen>
   );

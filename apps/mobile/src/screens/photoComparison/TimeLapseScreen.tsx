@@ -75,7 +75,7 @@ function PreparedTimeLapse({ header, timeLapse }: PreparedTimeLapseProps): React
       <EmptyState
         icon={Film}
         title="Lining up your photos"
-        message="This happens on your phone, and only once for each photo."
+        message="This happens on this device. It will be quicker next time."
       >
         <ProgressBar label="Lining up your photos" progress={progress} />
       </EmptyState>

@@ -32,7 +32,8 @@ function FrameLayer({ frame, size, index, lastIndex, progress }: FrameLayerProps
   const styles = useStyles();
   const fadeStyle = useAnimatedStyle(() => {
     const offsetFromMidpoint = progress.get() * lastIndex - (index - 0.5);
-    return { opacity: clamp(0.5 + offsetFromMidpoint / FADE_FRACTION, 0, 1) };
+    const isCoveredByNext = offsetFromMidpoint > 1 + FADE_FRACTION / 2;
+    return { opacity: isCoveredByNext ? 0 : clamp(0.5 + offsetFromMidpoint / FADE_FRACTION, 0, 1) };
   });
   return (
     <Animated.View needsOffscreenAlphaCompositing style={[styles.layer, fadeStyle]}>
