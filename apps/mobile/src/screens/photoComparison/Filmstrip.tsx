@@ -48,7 +48,12 @@ function FilmstripItem({ photoId, isSelected, onSelect }: FilmstripItemProps): R
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <PhotoThumbnail photo={photo} style={styles.thumbnail} />
       </View>
-      <AppText variant="caption" color={isSelected ? 'text' : 'textSecondary'} align="center">
+      <AppText
+        variant="caption"
+        color={isSelected ? 'text' : 'textSecondary'}
+        align="center"
+        style={styles.date}
+      >
         {dateFormatter.formatDate(photo.localDate, 'dayMonth')}
         {'\n'}
         {photo.localDate.slice(0, 4)}
@@ -88,6 +93,7 @@ const useStyles = createStyles((colors) => ({
   content: { paddingHorizontal: layout.screenMargin - space.xs },
   item: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingBottom: space.xs },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.background, borderRadius: radius.photo },
+  date: { paddingHorizontal: space.xs },
   selectedRing: { borderColor: colors.accent },
   thumbnail: { width: 60, height: 46, borderRadius: radius.photo - 4 },
 }));

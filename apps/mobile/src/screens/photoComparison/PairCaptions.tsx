@@ -3,6 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { formatDayCount } from '../../domain/dates/formatDayCount';
@@ -26,6 +27,10 @@ interface PairCaptionsProps {
   onAdjust: () => void;
 }
 
+/** Captions of equal width center the chip, where the window has room for that. */
+const CAPTION_WIDTH = 100;
+const MIN_CENTERED_WINDOW_WIDTH = 375;
+
 const STATUS_LABELS: Record<AlignmentStatus, string> = {
   unanalyzed: 'Lining up…',
   automatic: 'Lined up',
@@ -44,6 +49,7 @@ export function PairCaptions({
   const styles = useStyles();
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
+  const minCaptionWidth = useAppWindow().width >= MIN_CENTERED_WINDOW_WIDTH ? CAPTION_WIDTH : 0;
   const dayCount = countDaysBetween(pair.older.localDate, pair.newer.localDate);
   const isAligned = alignment.status === 'automatic' || alignment.status === 'manual';
   const isStopped = alignment.status === 'unanalyzed' && alignment.hasAnalysisFailed;
@@ -62,12 +68,14 @@ export function PairCaptions({
         aria-label={`Change the ${side} photo: ${date}, ${detail}`}
         aria-selected={isSelected}
         onPress={() => onSelectSide(side)}
-        style={[styles.caption, side === 'newer' && styles.newerCaption]}
+        style={[
+          styles.caption,
+          { minWidth: minCaptionWidth },
+          side === 'newer' && styles.newerCaption,
+        ]}
       >
         <View style={[styles.date, isSelected && styles.selectedDate]}>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5}>
-            {date}
-          </AppText>
+          <AppText variant="bodyStrong">{date}</AppText>
         </View>
         <AppText
           variant="caption"
@@ -83,25 +91,28 @@ export function PairCaptions({
   return (
     <View style={styles.row}>
       {renderCaption('older')}
-      <View style={styles.status}>
-        <Chip
-          label={statusLabel}
-          aria-label={`${statusLabel}. Adjust`}
-          icon={isAligned ? Scan : Move}
-          isSelected={isAligned}
-          onPress={onAdjust}
-        />
-      </View>
+      <Chip
+        label={statusLabel}
+        aria-label={`${statusLabel}. Adjust`}
+        icon={isAligned ? Scan : Move}
+        isSelected={isAligned}
+        onPress={onAdjust}
+      />
       {renderCaption('newer')}
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  caption: { flex: 1, minHeight: layout.minTargetSize, alignItems: 'flex-start', gap: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  caption: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: layout.minTargetSize,
+    alignItems: 'flex-start',
+    gap: 2,
+  },
   newerCaption: { alignItems: 'flex-end' },
   date: { maxWidth: '100%', borderBottomWidth: 2, borderBottomColor: colors.background },
   selectedDate: { borderBottomColor: colors.accent },
-  status: { maxWidth: '40%' },
 }));

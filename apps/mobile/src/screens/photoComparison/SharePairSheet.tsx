@@ -75,7 +75,7 @@ export function SharePairSheet({ pair, alignment, onClose }: SharePairSheetProps
           {SIDES.map((side) => (
             <View key={side} style={{ width: frameWidth }}>
               <AppText variant="label" style={styles.text}>
-                {context.dateFormatter.formatDate(pair[side].localDate, 'full')} ·{' '}
+                {context.dateFormatter.formatDate(pair[side].localDate, 'dayMonthYear')} ·{' '}
                 {PHOTO_VIEW_LABELS[pair[side].photoView]}
               </AppText>
               <AlignedPhoto

@@ -78,7 +78,7 @@ export function TimeLapsePlayer({
       }
     >
       <View style={styles.caption}>
-        <AppText variant="title" align="center">
+        <AppText variant="heading" align="center">
           {date}
         </AppText>
         <AppText variant="secondary" color="textSecondary" align="center" isTabular>
