@@ -24,6 +24,8 @@ function getLargestError(actual, expected, radius = 0.2) {
   );
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('any hand-held shift, rotation and scale is recovered within 1.5% of the width', async () => {
   await fc.assert(
     fc.asyncProperty(seeds, handHeldTransforms, async (seed, transform) => {
@@ -91,6 +93,8 @@ test.each([
 test('a timer can run and abort the alignment before it ends', async () => {
   const controller = new AbortController();
   const image = drawPattern();
+  let elapsedMs = 0;
+  jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 5));
   setTimeout(() => controller.abort(), 0);
 
   await expect(alignImages(image, image, { signal: controller.signal })).rejects.toMatchObject({
