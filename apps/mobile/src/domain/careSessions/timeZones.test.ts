@@ -1,4 +1,4 @@
-/** @jest-environment ./apps/mobile/test/timeZoneEnvironment.js */
+/** @jest-environment <rootDir>/apps/mobile/test/timeZoneEnvironment.js */
 import { createCareContext } from '../../../test/createCareContext';
 import { addManualSession, createNewSessionForm } from './careSessionForm';
 import { getLocalDate } from './getLocalDate';
