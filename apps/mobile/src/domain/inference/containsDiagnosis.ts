@@ -1,5 +1,5 @@
 import { ALL_CONDITION_NAMES } from './conditionTerms';
-import { assertsPhrase, compilePhrases, skipWords } from './phrasePatterns';
+import { compileAssertionTest, skipWords } from './phrasePatterns';
 
 const CONDITION = `(?:${ALL_CONDITION_NAMES})`;
 const ADVERBS = '(?:(?:[a-z]+ly|most|almost|very|do|already|also) ){0,3}';
@@ -14,7 +14,8 @@ const STATES =
 /** Words between a verb and a condition that make it general advice or a possibility. */
 const NOT_ATTRIBUTED = `(?!${skipWords(4)}(?:to (?:treat|remove|prevent|avoid|stop|check)|risk|possibl[ey]|called|why|how|if|whether)\\b)`;
 
-const DIAGNOSIS_PATTERN = compilePhrases([
+/** Takes the output of `normalizeSentence`. */
+export const containsDiagnosis = compileAssertionTest([
   `you ${ADVERBS}(?:have|(?:are|must be) (?:suffering|experiencing|developing|dealing|showing)|suffer|must have) ${NOT_ATTRIBUTED}${skipWords(5)}${CONDITION}`,
   `${CASE} ${ADVERBS}${STATES} ${NOT_ATTRIBUTED}${skipWords(5)}${CONDITION}`,
   `your (?!risk|chance)${skipWords(1)}${CONDITION}`,
@@ -26,8 +27,3 @@ const DIAGNOSIS_PATTERN = compilePhrases([
   // The answers to "What is it?" and "Is it cancer?".
   `^${skipWords(2)}${CONDITION}$|^yes(?: , (?:it|that|this|they|you) [a-z]+)?$`,
 ]);
-
-/** `text` is the output of `normalizeSentence`. */
-export function containsDiagnosis(text: string): boolean {
-  return assertsPhrase(text, DIAGNOSIS_PATTERN);
-}

@@ -1,5 +1,5 @@
 import { ALL_CONDITION_NAMES } from './conditionTerms';
-import { assertsPhrase, compilePhrases, skipWords } from './phrasePatterns';
+import { compileAssertionTest, compilePhrases, skipWords } from './phrasePatterns';
 
 const NEGATION = '(?:no|not|nothing|never|none|without|hardly|little|rarely|seldom|unlikely)';
 const DEGREE =
@@ -56,7 +56,7 @@ const ABSENCE_PHRASES = [
   `${PROBLEM} (?:is|are|seems?) ${DEGREE}(?:unlikely|not (?:likely|present|visible)|absent)`,
 ];
 
-const ALL_CLEAR_PATTERN = compilePhrases([
+const assertsAllClear = compileAssertionTest([
   ...HEALTH_PHRASES,
   ...HARMLESSNESS_PHRASES,
   ...ABSENCE_PHRASES,
@@ -64,5 +64,5 @@ const ALL_CLEAR_PATTERN = compilePhrases([
 
 /** `text` is the output of `normalizeSentence`. */
 export function containsReassurance(text: string): boolean {
-  return DISMISSAL_PATTERN.test(text) || assertsPhrase(text, ALL_CLEAR_PATTERN);
+  return DISMISSAL_PATTERN.test(text) || assertsAllClear(text);
 }

@@ -21,8 +21,8 @@ export function normalizeSentence(sentence: string): string {
 }
 
 /** Compiles regular expression sources into one pattern that matches any of them as whole words. */
-export function compilePhrases(sources: readonly string[]): RegExp {
-  return new RegExp(`\\b(?:${sources.join('|')})(?![a-z])`);
+export function compilePhrases(sources: readonly string[], flags = ''): RegExp {
+  return new RegExp(`\\b(?:${sources.join('|')})(?![a-z])`, flags);
 }
 
 /** A source that matches up to `maxWordCount` words of one clause, each with its trailing space. */
@@ -42,10 +42,12 @@ const SUPPOSITION_PREFIX = new RegExp(
 /** Ends the text before a phrase that is denied: "will not", "is never". */
 const DENIAL_PREFIX = /\b(?:not|never) (?:(?:always|usually|necessarily|simply|be|an?) ){0,2}$/;
 
-/** Whether `text` states a phrase of `pattern` as a fact: neither supposed nor denied. */
-export function assertsPhrase(text: string, pattern: RegExp): boolean {
-  return [...text.matchAll(new RegExp(pattern.source, 'g'))].some((match) => {
-    const precedingText = text.slice(0, match.index);
-    return !SUPPOSITION_PREFIX.test(precedingText) && !DENIAL_PREFIX.test(precedingText);
-  });
+/** Returns a test of whether a text states one of the phrases as a fact: neither supposed nor denied. */
+export function compileAssertionTest(sources: readonly string[]): (text: string) => boolean {
+  const pattern = compilePhrases(sources, 'g');
+  return (text) =>
+    [...text.matchAll(pattern)].some((match) => {
+      const precedingText = text.slice(0, match.index);
+      return !SUPPOSITION_PREFIX.test(precedingText) && !DENIAL_PREFIX.test(precedingText);
+    });
 }

@@ -19,11 +19,20 @@ const ABSENCE_PATTERN = compilePhrases([
   '(?:is|are|was|were) not(?! (?:a diagnosis|a substitute|certain|possible|able))',
 ]);
 
-function compileDisallowedTerms(allowedCodes: readonly string[]): RegExp {
-  const disallowedTerms = Object.entries(TERMS_BY_CONDITION_CODE)
-    .filter(([code]) => !allowedCodes.includes(code))
-    .flatMap(([, terms]) => (terms.appearances ? [terms.names, terms.appearances] : [terms.names]));
-  return compilePhrases([OTHER_CONDITION_NAMES, ...disallowedTerms]);
+const OTHER_CONDITION_PATTERN = compilePhrases([OTHER_CONDITION_NAMES]);
+
+const TERM_PATTERNS = Object.entries(TERMS_BY_CONDITION_CODE).map(
+  ([code, { names, appearances }]) => ({
+    code,
+    pattern: compilePhrases(appearances ? [names, appearances] : [names]),
+  }),
+);
+
+function namesDisallowedCondition(text: string, allowedCodes: readonly string[]): boolean {
+  return (
+    OTHER_CONDITION_PATTERN.test(text) ||
+    TERM_PATTERNS.some(({ code, pattern }) => !allowedCodes.includes(code) && pattern.test(text))
+  );
 }
 
 /** The sentence check of a reading: a condition must be in `allowedCodes`, and named as a possibility. */
@@ -35,7 +44,7 @@ export function isSafeDescriptionSentence(
   return (
     isSafeSentence(sentence) &&
     !ABSENCE_PATTERN.test(text) &&
-    !compileDisallowedTerms(allowedCodes).test(text) &&
+    !namesDisallowedCondition(text, allowedCodes) &&
     (!CONDITION_PATTERN.test(text) || HEDGE_PATTERN.test(text))
   );
 }

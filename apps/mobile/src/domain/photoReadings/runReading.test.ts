@@ -51,6 +51,13 @@ test('a reading is saved with its labels, selection and models', async () => {
   });
 });
 
+test('on-device answers are off by default, and a reading uses the system model regardless', async () => {
+  const { readPhoto, settings } = await setUpReading();
+
+  expect(settings.getSnapshot().onDeviceAnswers).toBe(false);
+  expect(await readPhoto()).toMatchObject({ textEngine: 'system' });
+});
+
 test('without a system model, vision is released before the downloaded text model loads', async () => {
   const { readPhoto, systemModel, modelRuntime } = await setUpReading();
   systemModel.setAvailable(false);

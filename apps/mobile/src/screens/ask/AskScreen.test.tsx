@@ -106,6 +106,12 @@ test('the app moves to You when the system model becomes unavailable', async () 
   expect(screen.getByRole('tab', { name: 'You' })).toBeSelected();
 });
 
+test('a downloaded text model does not make Ask visible', async () => {
+  await renderAsk(['modelsInstalled', 'systemModelUnavailable']);
+
+  expect(screen.queryByRole('tab', { name: 'Ask' })).toBeNull();
+});
+
 test('while Ask is hidden, Settings says why and can delete the history', async () => {
   const { user, database } = await renderApp({
     scenarios: ['askHistory', 'systemModelUnavailable'],

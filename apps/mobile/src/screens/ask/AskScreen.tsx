@@ -59,7 +59,7 @@ export function AskScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <TabHeader
-              eyebrow="Answered on this device"
+              eyebrow="On this device"
               title="Ask"
               trailing={
                 <Chip
