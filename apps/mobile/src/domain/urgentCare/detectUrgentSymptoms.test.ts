@@ -31,6 +31,7 @@ const TEXTS_BY_SYMPTOM = {
     'mouth keeps filling with blood',
     'bleding heavily from my mouth',
     'gauze is soaked through again',
+    'Why won’t my gum stop bleeding?',
     'My tongue is bleeding. It just will not stop',
     'I can’t get the bleeding to stop',
   ],
@@ -66,6 +67,7 @@ const TEXTS_BY_SYMPTOM = {
   abscess: [
     'I think I have an abcess',
     'is this an absess?',
+    'Tooth ake and fevor',
     'Yellow stuff coming out from around my tooth',
     'never had swelling like this in my face',
     'pus coming from my gum',
@@ -132,6 +134,7 @@ const ROUTINE_TEXTS = [
   'Problem with my breath after coffee',
   'Will my teeth fall out if I don’t floss?',
   'Does the injection hurt?',
+  'I haven’t knocked any teeth out',
   'My wisdom tooth is growing in',
   'I have hay fever and a dry mouth',
   'I can’t open my mouth wide enough for the photo',

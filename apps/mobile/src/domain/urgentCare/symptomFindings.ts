@@ -55,7 +55,7 @@ const PATTERN_BY_FINDING = {
   ),
   lockedJaw: compilePattern(
     matchNear('JAW', 'locked|stuck (?:shut|open|closed)', 2),
-    'lockjaw|trismus|(?:JAW|MOUTH) DIFFICULTY open',
+    'lockjaw|trismus|(?:JAW|MOUTH) (?:\\w+ )?DIFFICULTY opens?',
     'DIFFICULTY (?:even )?open(?:ing)? (?:(?:my|his|her) )?(?:MOUTH|JAW)(?! wide| enough)',
   ),
 

@@ -31,7 +31,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   // Idioms in which a negation states a symptom.
   [
     'UNSTOPPABLE',
-    `${NEGATION} ${ADVERB}(?:(?:get|make)(?= (?:\\w+ ){1,3}stop)|stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
+    `${NEGATION} ${ADVERB}(?:(?:get|make|my|the|it)(?= (?:\\w+ ){0,3}stop)|stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
     'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping',
   ],
   [
@@ -56,7 +56,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   [
     'AGONY',
     `${NEGATION} (?:bear|stand|take|handle|cope with) (?:the|this) (?:pain|toothache)|never (?:had|felt|been in) (?:\\w+ ){0,2}pain (?:like|this|so)|worst (?:pain|toothache)`,
-    'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
+    'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|more than i can (?:bear|stand|take)|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
   ],
   [
     'DIFFICULTY BREATHE',
@@ -114,13 +114,13 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['INFECTION', 'infect(?:ed|ions?)'],
   [
     'SWELLING',
-    'swell(?:s|ed|ing|ings)?|swollen|swole|puffy|puff(?:ed|ing)(?: up)?|balloon\\w*|blown up|blew up|o?edema|size of a \\w+|like a (?:chipmunk|hamster)|twice (?:the|its) (?:normal |usual )?size',
+    'swell(?:s|ed|ing|ings)?|swollen|swoll?e?|puffy|puff(?:ed|ing)(?: up)?|balloon\\w*|blown up|blew up|o?edema|size of a \\w+|like a (?:chipmunk|hamster)|twice (?:the|its) (?:normal |usual )?size',
   ],
-  ['BLEEDING', 'bleed(?:s|ing)?|bled|blood(?! pressure| thinner| sugar| test| clot)y?'],
+  ['BLEEDING', 'ble[ea]d(?:s|ing)?|bled|blod|blood(?! pressure| thinner| sugar| test| clot)y?'],
   ['HEAVY BLEEDING', 'ha?emorr?h?ag\\w+'],
   [
     'FEVER',
-    'fe[ae]?ve?r(?:s|ish)?|febrile|unwell|flu like|(?:feel|feeling) (?:really |very )?(?:ill|hot and)|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
+    'f[ei][ae]?v[eoa]?r(?:s|ish)?|febrile|unwell|flu like|(?:feel|feeling) (?:really |very )?(?:ill|hot and)|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
     '(?:3[89]|4[01]|10[0-5])(?:_\\d)? ?(?:c|f|degrees)|temp(?:erature)? (?:3[89]|4[01]|10[0-5])(?:_\\d)?',
   ],
   [
@@ -145,11 +145,14 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     '(?<!(?:is|are|feels?|bit|very|and|so) )sore(?= (?:on|in|inside|under|spot|that|which))|(?:lip|tongue|gum|cheek) sore(?= PERSISTENT)',
   ],
   ['TOOTH PAIN', 'tooth ?(?:aches?|ake)|toothpain'],
-  ['PAIN', 'pain(?:s|ful)?|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|sore(?:ness)?|tender'],
+  ['PAIN', 'pain(?:s|ful)?|pian|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|sore(?:ness)?|tender'],
   ['LUMP', 'lumps?|bumps?|growths?|mass|nodule|bulge|tumou?r|cyst|thicken\\w+'],
   ['PIMPLE', 'pimple|boil|zit|whitehead|bubble'],
   ['RED_PATCH', 'red(?:dish)? (?:and white )?patch(?:es)?'],
-  ['PATCH', 'patch(?:es)?|(?:white|red) (?:spots?|areas?|marks?)'],
+  [
+    'PATCH',
+    'patch(?:es)?|(?:white|red) (?:spots?|areas?|marks?)(?! on (?:\\w+ ){1,2}(?:tooth|teeth))',
+  ],
   ['LOOSE', 'loose(?:r|ning|ned)?|wobbl\\w+|wiggl\\w+'],
   [
     'DISCHARGE',
@@ -157,22 +160,25 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
 
   // Abilities.
-  ['BREATHE', 'breath(?:e|es|ing)?|breeth\\w*'],
+  ['BREATHE', 'breath(?:e|es|ing)?|br[ei]e?th(?:e|ing)?'],
   ['SWALLOW', 'swallow(?:s|ing)?'],
   ['SPEAK', 'speak(?:ing)?|talk(?:ing)?|speech'],
 
   // Sites.
-  ['TOOTH', '(?:eye ?)?(?:tooth|teeth)|tooths|teef|toof|molars?|premolars?|incisors?|canines?'],
+  [
+    'TOOTH',
+    '(?:eye ?)?(?:tooth|teeth)|tooths|teef|toof|teath|teeht|tooht|toth|tooh|molars?|premolars?|incisors?|canines?',
+  ],
   ['GUM_DISEASE', 'gum disease|gingivitis|periodont(?:itis|al disease)'],
   ['GUM', 'gums?|gumline'],
   ['JAW', 'jaws?|jaw ?(?:line|bone)|cheek ?bone|mandible'],
-  ['FACE', 'face|facial|cheeks?|chin'],
+  ['FACE', 'face|facial|che[ea]c?ks?|chin'],
   ['EYE', 'eyes?|eyelids?'],
-  ['NECK', 'neck|throat'],
+  ['NECK', 'neck|nek|throat'],
   ['HEAD', 'head|skull'],
   ['TONGUE', 'tongue|tounge|toung|tung'],
   ['LIP', 'lips?'],
-  ['MOUTH', 'mouth|palate'],
+  ['MOUTH', 'mouth|mouht|moth|palate'],
 
   // Degree and course.
   [
