@@ -6,7 +6,7 @@ import type { ScreenshotCase } from '../support/screenshotCase';
 async function openLearn(page: Page, query = ''): Promise<void> {
   await openTab(page, 'Record');
   await pressButton(page, 'Learn');
-  await page.getByLabel('Search topics').fill(query);
+  if (query) await page.getByLabel('Search topics').fill(query);
 }
 
 async function openPack(page: Page, title: string, visibleText?: string): Promise<void> {

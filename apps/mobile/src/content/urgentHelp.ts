@@ -29,7 +29,7 @@ export const URGENCY_TIERS: readonly UrgencyTier[] = [
   {
     id: 'sameDay',
     title: 'Contact a dentist today',
-    instruction: 'If yours is closed, call a local urgent-care line.',
+    instruction: 'If the office is closed, call a local urgent-care line.',
     signs: [
       'A knocked-out adult tooth. Call right away, even if the tooth is lost, and aim for care within an hour',
       'A badly broken tooth, or a deep cut to the lip or gum',

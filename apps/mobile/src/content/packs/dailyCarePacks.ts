@@ -5,7 +5,7 @@ export const DAILY_CARE_PACKS: readonly Pack[] = [
   {
     id: 'brushing',
     title: 'Brushing',
-    summary: 'Twice a day, two minutes, every surface',
+    summary: 'Two minutes, twice a day',
     conditionCode: null,
     keywords: 'brush toothbrush electric manual bristles technique scrub routine',
     bodyMd: `## What it is
@@ -33,7 +33,7 @@ Book a visit if your gums bleed when you brush, or are sore and swollen.`,
   {
     id: 'betweenTeeth',
     title: 'Cleaning between teeth',
-    summary: 'Floss, interdental brushes and how to use them',
+    summary: 'Floss and small brushes',
     conditionCode: null,
     keywords: 'floss flossing flosser interdental tape toothpick pick waterpik gaps food stuck',
     bodyMd: `## What it is
@@ -66,7 +66,7 @@ Book a visit if your gums bleed when you brush, or are sore and swollen. Plaque 
   {
     id: 'fluoride',
     title: 'Fluoride and rinsing',
-    summary: 'Spit, and save mouthwash for later',
+    summary: 'Spit, don’t rinse',
     conditionCode: null,
     keywords: 'toothpaste paste mouthwash mouthrinse rinse spit varnish gargle',
     bodyMd: `## What it is
@@ -94,7 +94,7 @@ Fluoride from a dentist can turn early decay around, but a hole in a tooth usual
   {
     id: 'sugar',
     title: 'Sugar, diet and erosion',
-    summary: 'How often matters as well as how much',
+    summary: 'How much and how often',
     conditionCode: 'K03.2',
     keywords: 'sweets candy soda pop cola fizzy drinks juice snack acid enamel wear food eat',
     bodyMd: `## What it is
@@ -124,7 +124,7 @@ Have it checked if hot, cold, sweet or sour things hurt your teeth. Worn enamel 
   {
     id: 'plaque',
     title: 'Plaque and tartar',
-    summary: 'What you can remove, and what you can’t',
+    summary: 'What brushing can’t shift',
     conditionCode: 'K03.6',
     keywords: 'calculus buildup build-up deposit film scale scaling polish hygienist',
     bodyMd: `## What it is

@@ -5,7 +5,7 @@ export const GUM_AND_MOUTH_PACKS: readonly Pack[] = [
   {
     id: 'gumDisease',
     title: 'Gum disease',
-    summary: 'Red, puffy or bleeding gums',
+    summary: 'Red or bleeding gums',
     conditionCode: 'K05.10',
     relatedConditionCodes: ['K05.30'],
     keywords:
@@ -35,7 +35,7 @@ Contact a dentist **today** if you also have very painful swollen gums, loosenin
   {
     id: 'recedingGums',
     title: 'Receding gums and sensitivity',
-    summary: 'Longer-looking teeth and twinges',
+    summary: 'Longer teeth, twinges',
     conditionCode: 'K06.010',
     keywords: 'recession recede shrinking sensitive cold hot twinge exposed root gumline',
     bodyMd: `## What it is
@@ -71,7 +71,7 @@ Ask a dentist to look if your teeth seem longer or have become sensitive. **The 
   {
     id: 'mouthUlcers',
     title: 'Mouth ulcers',
-    summary: 'Canker sores, and when one needs a look',
+    summary: 'Easing canker sores',
     conditionCode: 'K12.0',
     keywords: 'canker sore ulcer aphthous blister bitten cheek tongue lip',
     bodyMd: `## What it is
@@ -99,7 +99,7 @@ US guidance says two weeks and the NHS says three. This app uses the shorter wai
   {
     id: 'dryMouth',
     title: 'Dry mouth',
-    summary: 'Why saliva matters and how to ease dryness',
+    summary: 'Why saliva matters',
     conditionCode: 'R68.2',
     keywords: 'xerostomia saliva thirsty cottonmouth dehydrated medication thrush',
     bodyMd: `## What it is
@@ -125,7 +125,7 @@ Tell your dentist too. Low saliva raises your risk of decay, and people at highe
   {
     id: 'badBreath',
     title: 'Bad breath',
-    summary: 'Common causes and what to try',
+    summary: 'Causes and what to try',
     conditionCode: 'R19.6',
     keywords: 'halitosis smell smelly stink odor odour tongue scraper',
     bodyMd: `## What it is

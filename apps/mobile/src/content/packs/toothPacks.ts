@@ -5,7 +5,7 @@ export const TOOTH_PACKS: readonly Pack[] = [
   {
     id: 'toothDecay',
     title: 'Tooth decay',
-    summary: 'How cavities start and what stops them',
+    summary: 'How cavities start',
     conditionCode: 'K02.9',
     keywords:
       'cavity cavities caries hole rotten filling toothache ache black brown dark spot root canal',
@@ -36,7 +36,7 @@ Fluoride from a dentist can turn early decay around. A hole usually needs a fill
   {
     id: 'grinding',
     title: 'Grinding and cracked teeth',
-    summary: 'Clues, night guards and repairs',
+    summary: 'Clues and repairs',
     conditionCode: 'G47.63',
     relatedConditionCodes: ['K03.81'],
     keywords:
@@ -65,7 +65,7 @@ Contact a dentist **today** if a tooth is badly broken, or you have a deep cut t
   {
     id: 'staining',
     title: 'Staining and whitening',
-    summary: 'Why teeth darken and what bleaching does',
+    summary: 'What bleaching can do',
     conditionCode: 'K03.7',
     keywords:
       'stain stains yellow discoloration discolouration color colour whiten whiter bleach strips coffee tea',
@@ -95,7 +95,7 @@ Talk to a dentist first. The NHS regards whitening through a dentist as safest. 
   {
     id: 'braces',
     title: 'Braces and aligners',
-    summary: 'Keeping teeth clean while they move',
+    summary: 'Care during treatment',
     conditionCode: 'M26.31',
     keywords:
       'orthodontist orthodontics invisalign retainer crooked crowded straighten overbite wire bracket',

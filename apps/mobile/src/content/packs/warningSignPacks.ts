@@ -5,7 +5,7 @@ export const WARNING_SIGN_PACKS: readonly Pack[] = [
   {
     id: 'oralCancer',
     title: 'Oral cancer warning signs',
-    summary: 'Sores, patches and lumps to have checked',
+    summary: 'Sores, patches and lumps',
     conditionCode: 'K13.70',
     keywords: 'tumor tumour lump bump growth patch lesion numb hoarse hpv tobacco',
     bodyMd: `## What to watch for
@@ -34,7 +34,7 @@ Have any other sign checked once it has lasted more than two weeks, as US guidan
   {
     id: 'emergencies',
     title: 'Dental emergencies',
-    summary: 'A knocked-out tooth, an abscess, severe pain',
+    summary: 'First aid for teeth',
     conditionCode: 'K04.7',
     keywords:
       'emergency urgent abscess infection pus swelling swollen fever knocked injury accident toothache pain',

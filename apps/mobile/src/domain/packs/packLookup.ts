@@ -10,7 +10,7 @@ export interface LibraryEntry {
 }
 
 const LIBRARY_INDEX: Readonly<Record<string, readonly LibraryEntry[]>> = libraryIndex;
-const WORDS_PER_MINUTE = 150;
+const WORDS_PER_MINUTE = 120;
 
 export function getPack(packId: PackId): Pack {
   const pack = PACKS.find(({ id }) => id === packId);

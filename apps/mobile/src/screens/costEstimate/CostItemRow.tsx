@@ -24,7 +24,7 @@ export function CostItemRow({
   onEdit,
 }: CostItemRowProps): ReactElement {
   const color = item.isIncluded ? 'text' : 'textSecondary';
-  const details = `${formatAmount(item.costMinor)} · ${item.coveragePct}% covered`;
+  const details = `${formatAmount(item.costMinor)} · ${item.coveragePct}%\u00a0covered`;
   const share = shareMinor === undefined ? 'Left out' : formatAmount(shareMinor);
   return (
     <CheckableRow

@@ -48,7 +48,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
       <TextField
         label="Search currencies"
         isLabelHidden
-        placeholder="Search by name or code"
+        placeholder="Name or code"
         hint="Nothing is converted: 200 stays 200."
         autoCorrect={false}
         clearButtonMode="while-editing"
@@ -75,7 +75,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
             <CheckRow
               role="radio"
               title={name}
-              value={code}
+              subtitle={code}
               isChecked={code === plan.currency}
               onChange={() => selectCurrency(code)}
             />

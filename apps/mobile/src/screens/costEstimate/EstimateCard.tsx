@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useAppWindow } from '../../appWindow/appWindow';
 import type {
   CostEstimate,
   InsuranceLimits,
@@ -13,8 +14,9 @@ import { Card, Divider } from '../../ui/Card';
 import { createStyles } from '../../ui/theme';
 import { layout, radius, space } from '../../ui/tokens';
 
-/** A longer amount would not fit on one line of a small phone in the display size. */
-const MAX_DISPLAY_LENGTH = 11;
+/** Wide enough for a digit in the display size with enlarged text. */
+const DISPLAY_WIDTH_PER_CHARACTER = 34.5;
+const CARD_INSETS_WIDTH = 2 * (layout.screenMargin + space.xl);
 
 interface EstimateCardProps {
   estimate: CostEstimate;
@@ -32,6 +34,9 @@ export function EstimateCard({
   const styles = useStyles();
   const { totalMinor, outOfPocketMinor, insurerMinor } = estimate;
   const outOfPocket = formatAmount(outOfPocketMinor);
+  const { width } = useAppWindow();
+  const fitsDisplaySize =
+    width > CARD_INSETS_WIDTH + outOfPocket.length * DISPLAY_WIDTH_PER_CHARACTER;
   const breakdownLines = listBreakdownLines(estimate, limits);
 
   return (
@@ -40,10 +45,7 @@ export function EstimateCard({
         <AppText variant="secondary" color="textSecondary">
           Estimated out-of-pocket
         </AppText>
-        <AppText
-          variant={outOfPocket.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant={fitsDisplaySize ? 'display' : 'title'} maxFontSizeMultiplier={1.3}>
           {outOfPocket}
         </AppText>
       </View>

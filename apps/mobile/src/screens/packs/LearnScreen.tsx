@@ -52,7 +52,7 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>): ReactElement 
           <TextField
             label="Search topics"
             isLabelHidden
-            placeholder="Search, like “cavity” or “floss”"
+            placeholder="Search topics"
             value={query}
             onChangeText={setQuery}
             autoCapitalize="none"

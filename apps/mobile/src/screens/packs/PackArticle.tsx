@@ -19,7 +19,7 @@ export function PackArticle({ pack }: { pack: Pack }): ReactElement {
     <>
       <View style={styles.article}>
         <IconTile icon={PACK_ICONS[pack.id]} size={52} />
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3} style={styles.title}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
           {pack.title}
         </AppText>
         <AppText variant="secondary" color="textSecondary">

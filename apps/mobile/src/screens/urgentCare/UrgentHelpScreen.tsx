@@ -1,5 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Phone from 'lucide-react-native/icons/phone';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ import { tones, type Tone } from '../../ui/tones';
 
 const APPEARANCE_BY_TIER: Record<UrgencyTier['id'], { icon: IconComponent; tone: Tone }> = {
   emergency: { icon: Siren, tone: 'danger' },
-  sameDay: { icon: Phone, tone: 'warning' },
+  sameDay: { icon: ClockAlert, tone: 'warning' },
   prompt: { icon: CalendarClock, tone: 'accent' },
 };
 
