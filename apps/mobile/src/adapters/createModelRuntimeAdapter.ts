@@ -1,8 +1,7 @@
 import type { CompletionParams, LlamaContext, RNLlamaMessagePart } from 'llama.rn';
 import { Platform } from 'react-native';
 
-import { throwIfAborted } from '../domain/operations/abortError';
-import type { TextRequest } from '../services/languageModel';
+import { assertRequestActive, type TextRequest } from '../services/languageModel';
 import type { LoadedModel, ModelRuntime } from '../services/modelRuntime';
 
 const CONTEXT_TOKEN_COUNT = 2048;
@@ -27,7 +26,7 @@ async function runCompletion(
   // Typed as a promise, but the native function returns undefined.
   const stopCompletion = (): void => void context.stopCompletion();
 
-  throwIfAborted(signal);
+  assertRequestActive({ signal });
   signal.addEventListener('abort', stopCompletion);
   try {
     const result = await context.completion(
@@ -49,7 +48,7 @@ async function runCompletion(
         else onTextDelta?.(token);
       },
     );
-    throwIfAborted(signal);
+    assertRequestActive({ signal });
     return result.content;
   } finally {
     signal.removeEventListener('abort', stopCompletion);

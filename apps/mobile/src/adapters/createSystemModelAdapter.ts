@@ -1,8 +1,7 @@
 import type { AppleFoundationModels } from '@react-native-ai/apple';
 import { Platform } from 'react-native';
 
-import { throwIfAborted } from '../domain/operations/abortError';
-import type { TextRequest } from '../services/languageModel';
+import { assertRequestActive, type TextRequest } from '../services/languageModel';
 import type { SystemModel } from '../services/systemModel';
 
 type AppleModel = typeof AppleFoundationModels;
@@ -27,7 +26,7 @@ async function streamAppleText(
   onTextDelta: (textDelta: string) => void,
 ): Promise<void> {
   const model = await importAppleModel();
-  throwIfAborted(request.signal);
+  assertRequestActive(request);
   // Without `topP` the sampling is greedy, and a retry would repeat the same text.
   const streamId = model.generateStream(createMessages(request), {
     maxTokens: request.maxTokenCount,
@@ -69,7 +68,7 @@ async function streamAppleText(
 
     request.signal.addEventListener('abort', cancelStream);
   });
-  throwIfAborted(request.signal);
+  assertRequestActive(request);
 }
 
 /** Apple's Foundation Models. Android's system model reports usage to Google, so it is not used. */
@@ -80,12 +79,12 @@ export function createSystemModelAdapter(): SystemModel {
     // Guided generation cannot be cancelled, so an abort takes effect when it ends.
     async generateJson(request) {
       const model = await importAppleModel();
-      throwIfAborted(request.signal);
+      assertRequestActive(request);
       const parts = await model.generateText(createMessages(request), {
         maxTokens: request.maxTokenCount,
         schema: request.schema,
       });
-      throwIfAborted(request.signal);
+      assertRequestActive(request);
       return parts.map((part) => (part.type === 'text' ? part.text : '')).join('');
     },
   };

@@ -24,3 +24,7 @@ export interface LanguageModel {
   /** Resolves with unvalidated JSON text, which the token limit may have truncated. */
   generateJson(request: JsonRequest): Promise<string>;
 }
+
+export function assertRequestActive({ signal }: Pick<TextRequest, 'signal'>): void {
+  if (signal.aborted) throw new Error('Model request aborted');
+}
