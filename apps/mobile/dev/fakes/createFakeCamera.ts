@@ -1,13 +1,17 @@
 import { createElement, useEffect, useImperativeHandle, type ComponentType } from 'react';
 
 import type { CameraViewProps } from '../../src/services/camera';
-import type { SamplePhoto } from '../samplePhotos/getSamplePhoto';
+import type { ImageSize } from '../../src/services/imageProcessor';
 import type { FakeDisk } from './createFakeDisk';
 import { createFakeJpeg } from './fakeImage';
 
+export interface CameraScene extends ImageSize {
+  bytes: Uint8Array;
+}
+
 export interface FakeCamera {
   /** What the lens sees. Without it the preview is blank and a picture is a small test pattern. */
-  scene: SamplePhoto | null;
+  scene: CameraScene | null;
   startError: Error | null;
   captureError: Error | null;
   CameraView: ComponentType<CameraViewProps>;
@@ -19,7 +23,7 @@ const SENSOR_SIZE = { width: 3024, height: 4032 };
 export function createFakeCamera(disk: FakeDisk): FakeCamera {
   let pictureCount = 0;
 
-  function getSceneUri({ bytes }: SamplePhoto): string {
+  function getSceneUri({ bytes }: CameraScene): string {
     const path = 'camera/scene.jpg';
     if (!disk.hasFile(path)) disk.writeFile(path, bytes);
     return disk.getUri(path);

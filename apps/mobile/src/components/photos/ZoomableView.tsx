@@ -5,17 +5,13 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
-import { useLayoutSize } from './useLayoutSize';
 import {
-  animateZoom,
-  getZoomTransform,
   panZoomTransform,
   scaleZoomTransform,
-  setZoomTransform,
-  UNZOOMED,
-  type Zoom,
   type ZoomTransform,
-} from './useZoom';
+} from '../../domain/photos/zoomTransform';
+import { useLayoutSize } from './useLayoutSize';
+import { animateZoom, getZoomTransform, setZoomTransform, UNZOOMED, type Zoom } from './useZoom';
 
 const DOUBLE_TAP_SCALE = 3;
 

@@ -5,7 +5,7 @@ import { PHOTO_VIEWS, photoEntries } from '../../database/schema/photos';
 import type { PhotoEntry, PhotoView } from './photo';
 import type { PhotoFilter } from './photoViews';
 
-export type PhotoOrder = 'newestFirst' | 'oldestFirst';
+type PhotoOrder = 'newestFirst' | 'oldestFirst';
 
 const ORDER_COLUMNS = [photoEntries.takenAt, photoEntries.createdAt, photoEntries.id];
 

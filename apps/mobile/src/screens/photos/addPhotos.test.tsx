@@ -139,7 +139,7 @@ describe('the library', () => {
 
     await pressButtons(app, 'Choose from library');
 
-    expect(screen.getByText('broken.jpg is damaged or isn’t a photo.')).toBeOnTheScreen();
+    expect(screen.getByText('broken.jpg is damaged or isn’t a supported photo.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save 4 photos' })).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import {
 import { formatCount } from '../../domain/text/formatCount';
 
 const EXPLANATIONS: Record<ImportFailureReason, string> = {
-  unreadable: 'is damaged or isn’t a photo.',
+  unreadable: 'is damaged or isn’t a supported photo.',
   tooLarge: `is larger than ${MAX_IMPORT_MEGAPIXELS} megapixels. Choose a smaller copy.`,
   storageFull: 'didn’t fit because your storage is full. Free some space and try again.',
   unknown: 'couldn’t be stored. Try again.',

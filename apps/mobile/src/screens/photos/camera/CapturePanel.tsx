@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useSharedState } from '../../../appWindow/sharedState';
 import { useAction } from '../../../appWindow/useAction';
+import { useSetting } from '../../../appWindow/useSetting';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
 import { isStorageFullError } from '../../../domain/storage/isStorageFullError';
-import type { CameraFacing, CameraHandle } from '../../../services/camera';
+import type { CameraHandle } from '../../../services/camera';
 import type { ImageFile } from '../../../services/imageProcessor';
 import { Chip } from '../../../ui/Chip';
 import { layout, space } from '../../../ui/tokens';
@@ -42,10 +43,11 @@ export function CapturePanel({
   onCameraError,
   renderSecondaryControl,
 }: CapturePanelProps): ReactElement {
-  const { CameraView, haptics } = useSharedState();
+  const { CameraView, haptics, settings } = useSharedState();
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
-  const [facing, setFacing] = useState<CameraFacing>('front');
+  // Remembered, because photos taken through the same lens compare best.
+  const facing = useSetting('cameraFacing');
   const [isOutlineShown, setIsOutlineShown] = useState(true);
   const [isOverlayShown, setIsOverlayShown] = useState(true);
   const [isTimerOn, setIsTimerOn] = useState(false);
@@ -60,6 +62,10 @@ export function CapturePanel({
     },
     'The photo couldn’t be taken',
     describeCaptureFailure,
+  );
+  const switchFacing = useAction(
+    () => settings.update({ cameraFacing: facing === 'front' ? 'back' : 'front' }),
+    'The camera couldn’t be switched',
   );
   const countdown = useCountdown(capture.run);
   const isCountingDown = countdown.remainingSeconds !== null;
@@ -118,7 +124,7 @@ export function CapturePanel({
         isCountingDown={isCountingDown}
         isDisabled={!isReady || capture.isRunning}
         onPressShutter={handleShutterPress}
-        onSwitchFacing={() => setFacing(facing === 'front' ? 'back' : 'front')}
+        onSwitchFacing={switchFacing.run}
         leading={renderSecondaryControl(isCountingDown || capture.isRunning)}
       />
     </>

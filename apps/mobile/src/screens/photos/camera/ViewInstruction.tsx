@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppWindow } from '../../../appWindow/appWindow';
 import { PhotoViewIllustration } from '../../../components/photos/PhotoViewIllustration';
 import type { PhotoView } from '../../../domain/photos/photo';
 import { AppText } from '../../../ui/AppText';
@@ -13,23 +14,27 @@ interface ViewInstructionProps {
   isPreviewMirrored: boolean;
 }
 
+/** In a shorter window the instruction shrinks, to leave room for the viewfinder. */
+const MIN_ROOMY_HEIGHT = 700;
+
 export function ViewInstruction({
   photoView,
   isPreviewMirrored,
 }: ViewInstructionProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useAppWindow().height < MIN_ROOMY_HEIGHT;
   const { instruction, detail } = VIEW_GUIDES[photoView];
   return (
     <View accessible aria-live="polite" style={styles.row}>
       <PhotoViewIllustration
         photoView={photoView}
-        width={72}
+        width={isCompact ? 52 : 72}
         lineColor={colors.accent}
         lineWidth={1}
         isMirrored={isPreviewMirrored}
       />
       <View style={styles.texts}>
-        <AppText variant="heading">{instruction}</AppText>
+        <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>{instruction}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {detail}
         </AppText>

@@ -67,7 +67,7 @@ export function Viewfinder({
         {remainingSeconds === null ? (
           <View style={styles.hint}>
             <AppText variant="secondary" align="center" maxFontSizeMultiplier={1.3}>
-              {overlayPhoto ? 'Line up with your last photo' : hint}
+              {overlayPhoto ? 'Match your last photo' : hint}
             </AppText>
           </View>
         ) : (

@@ -24,6 +24,7 @@ const CORNERS: CropCorner[] = [
   { horizontalEdge: 'right', verticalEdge: 'bottom' },
 ];
 
+const HANDLE_SIZE = layout.minTargetSize;
 const MOVE_STEP = 0.05;
 const MOVE_ACTIONS = [
   { name: 'moveLeft', label: 'Move left', x: -MOVE_STEP, y: 0 },
@@ -41,7 +42,11 @@ interface CropEditorProps {
 export function CropEditor({ photo, rect }: CropEditorProps): ReactElement {
   const styles = useStyles();
   const [bounds, handleLayout] = useLayoutSize();
-  const size = fitAspectRatio(bounds, photo.width / photo.height);
+  const imageBounds = {
+    width: Math.max(0, bounds.width - HANDLE_SIZE),
+    height: Math.max(0, bounds.height - HANDLE_SIZE),
+  };
+  const size = fitAspectRatio(imageBounds, photo.width / photo.height);
   const { width, height } = size;
 
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
@@ -63,20 +68,24 @@ export function CropEditor({ photo, rect }: CropEditorProps): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={styles.bounds}>
-      <View style={[styles.image, size]}>
-        <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
-        <Animated.View style={[styles.shade, shadeStyle]}>
-          <GestureDetector gesture={drag}>
-            <View
-              accessible
-              role="img"
-              aria-label="Crop area"
-              accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
-              onAccessibilityAction={({ nativeEvent }) => performMoveAction(nativeEvent.actionName)}
-              style={styles.area}
-            />
-          </GestureDetector>
-        </Animated.View>
+      <View style={styles.stage}>
+        <View style={size}>
+          <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
+          <Animated.View style={[styles.shade, shadeStyle]}>
+            <GestureDetector gesture={drag}>
+              <View
+                accessible
+                role="img"
+                aria-label="Crop area"
+                accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
+                onAccessibilityAction={({ nativeEvent }) =>
+                  performMoveAction(nativeEvent.actionName)
+                }
+                style={styles.area}
+              />
+            </GestureDetector>
+          </Animated.View>
+        </View>
         {CORNERS.map((corner) => (
           <CornerHandle
             key={`${corner.horizontalEdge}-${corner.verticalEdge}`}
@@ -124,16 +133,17 @@ function CornerHandle({
 }
 
 const useStyles = createStyles((colors) => ({
-  bounds: { flex: 1, margin: space.xxl, alignItems: 'center', justifyContent: 'center' },
-  image: { position: 'absolute' },
+  bounds: { flex: 1, margin: space.sm, alignItems: 'center', justifyContent: 'center' },
+  // The padding keeps each handle inside its parent, outside of which it would get no touches.
+  stage: { position: 'absolute', padding: HANDLE_SIZE / 2 },
   shade: { ...StyleSheet.absoluteFill, borderColor: colors.scrim },
   area: { flex: 1, borderWidth: 1.5, borderColor: colors.text },
   handle: {
     position: 'absolute',
-    left: -layout.minTargetSize / 2,
-    top: -layout.minTargetSize / 2,
-    width: layout.minTargetSize,
-    height: layout.minTargetSize,
+    left: 0,
+    top: 0,
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },
