@@ -1,24 +1,27 @@
+import { decode, encode } from 'jpeg-js';
+
 import {
   getRenderedSize,
   ImageDecodeError,
   type ImageProcessor,
+  type ImageSize,
   type JpegOptions,
 } from '../../src/services/imageProcessor';
 import type { FakeDisk } from './createFakeDisk';
-import { decodeFakeImage, encodeFakeImage, type FakeImage } from './fakeImage';
+import { createFakeJpeg, parseFakeJpeg } from './fakeImage';
 
 export interface FakeImageProcessor extends ImageProcessor {
   requests: (JpegOptions & { sourceUri: string })[];
 }
 
+interface RgbaImage extends ImageSize {
+  data: Uint8Array;
+}
+
 /** Coding JPEGs in JavaScript is slow, so the fake keeps at most this many pixels per edge. */
 const MAX_STORED_LONG_EDGE = 256;
 
-function sampleNearestPixels(
-  source: FakeImage,
-  maxLongEdge: number,
-): Omit<FakeImage, 'nominalSize'> {
-  const { width, height } = getRenderedSize(source, { maxLongEdge, quality: 1 });
+function sampleNearestPixels(source: RgbaImage, { width, height }: ImageSize): RgbaImage {
   const data = new Uint8Array(width * height * 4);
   for (let y = 0; y < height; y += 1) {
     const rowOffset = Math.floor((y * source.height) / height) * source.width;
@@ -34,9 +37,11 @@ function sampleNearestPixels(
 export function createFakeImageProcessor(disk: FakeDisk): FakeImageProcessor {
   const requests: FakeImageProcessor['requests'] = [];
 
-  function readImage(sourceUri: string): FakeImage {
+  function readImage(sourceUri: string): { jpeg: Uint8Array; pixels: RgbaImage; size: ImageSize } {
     try {
-      return decodeFakeImage(disk.readFile(disk.getPath(sourceUri)));
+      const { jpeg, nominalSize } = parseFakeJpeg(disk.readFile(disk.getPath(sourceUri)));
+      const pixels = decode(jpeg, { useTArray: true });
+      return { jpeg, pixels, size: nominalSize ?? pixels };
     } catch (cause) {
       throw new ImageDecodeError(`Image decoding failed: sourceUri=${sourceUri}`, { cause });
     }
@@ -46,15 +51,18 @@ export function createFakeImageProcessor(disk: FakeDisk): FakeImageProcessor {
     requests,
     async renderJpeg(sourceUri, options) {
       requests.push({ sourceUri, ...options });
-      const source = readImage(sourceUri);
-      const nominalSize = getRenderedSize(source.nominalSize, options);
-      const pixels = sampleNearestPixels(
-        source,
-        Math.min(options.maxLongEdge, MAX_STORED_LONG_EDGE),
-      );
+      const { jpeg, pixels, size } = readImage(sourceUri);
+      const maxLongEdge = Math.min(options.maxLongEdge, MAX_STORED_LONG_EDGE);
+      const storedSize = getRenderedSize(pixels, { maxLongEdge, quality: options.quality });
+      const storedJpeg =
+        storedSize.width === pixels.width
+          ? jpeg
+          : encode(sampleNearestPixels(pixels, storedSize), options.quality * 100).data;
+
+      const renderedSize = getRenderedSize(size, options);
       const path = `cache/ImageManipulator/${requests.length}.jpg`;
-      disk.writeFile(path, encodeFakeImage({ ...pixels, nominalSize }));
-      return { uri: disk.getUri(path), ...nominalSize };
+      disk.writeFile(path, createFakeJpeg(renderedSize, storedJpeg));
+      return { uri: disk.getUri(path), ...renderedSize };
     },
   };
 }

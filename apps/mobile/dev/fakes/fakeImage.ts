@@ -1,31 +1,45 @@
-import { decode, encode } from 'jpeg-js';
+// A fake image is a small, real JPEG followed by the size that it stands for, as two 32-bit
+// integers. Decoders ignore whatever follows the JPEG's end marker.
+import { encode } from 'jpeg-js';
 
 import type { ImageSize } from '../../src/services/imageProcessor';
 
-/** RGBA pixels that stand for an image of `nominalSize`, which can be far larger than they are. */
-export interface FakeImage extends ImageSize {
-  data: Uint8Array;
-  nominalSize: ImageSize;
+const SIZE_BYTE_COUNT = 8;
+const JPEG_END_MARKER = 0xffd9;
+const PATTERN_EDGE_LENGTH = 16;
+
+/** Gray stripes, which the quality check finds sharp and evenly lit. */
+function encodeTestPattern(): Uint8Array {
+  return encode({
+    width: PATTERN_EDGE_LENGTH,
+    height: PATTERN_EDGE_LENGTH,
+    data: Uint8Array.from({ length: PATTERN_EDGE_LENGTH ** 2 * 4 }, (_, byteIndex) =>
+      Math.floor(byteIndex / 8) % 2 === 0 ? 90 : 170,
+    ),
+  }).data;
 }
 
-/** A real JPEG of the pixels, with the nominal size in a comment. */
-export function encodeFakeImage({ width, height, data, nominalSize }: FakeImage): Uint8Array {
-  const image = { width, height, data, comments: [JSON.stringify(nominalSize)] };
-  return encode(image, 90).data;
+/** A JPEG that the fake image processor treats as being `nominalSize`, however large that is. */
+export function createFakeJpeg(nominalSize: ImageSize, jpeg = encodeTestPattern()): Uint8Array {
+  const bytes = new Uint8Array(jpeg.length + SIZE_BYTE_COUNT);
+  bytes.set(jpeg);
+  const view = new DataView(bytes.buffer);
+  view.setUint32(jpeg.length, nominalSize.width);
+  view.setUint32(jpeg.length + 4, nominalSize.height);
+  return bytes;
 }
 
-/** Accepts any JPEG. Without a comment, its nominal size is its real size. */
-export function decodeFakeImage(bytes: Uint8Array): FakeImage {
-  const { width, height, data, comments } = decode(bytes, { useTArray: true });
-  const nominalSize = comments?.[0] ? (JSON.parse(comments[0]) as ImageSize) : { width, height };
-  return { width, height, data, nominalSize };
-}
-
-/** A small, sharp, evenly lit JPEG that the fake image processor treats as being `nominalSize`. */
-export function createFakeJpeg(nominalSize: ImageSize): Uint8Array {
-  const edgeLength = 16;
-  const data = Uint8Array.from({ length: edgeLength * edgeLength * 4 }, (_, byteIndex) =>
-    Math.floor(byteIndex / 8) % 2 === 0 ? 90 : 170,
-  );
-  return encodeFakeImage({ width: edgeLength, height: edgeLength, data, nominalSize });
+/** The inverse of `createFakeJpeg`. An ordinary JPEG has no nominal size. */
+export function parseFakeJpeg(bytes: Uint8Array): {
+  jpeg: Uint8Array;
+  nominalSize: ImageSize | null;
+} {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (view.getUint16(bytes.length - 2) === JPEG_END_MARKER)
+    return { jpeg: bytes, nominalSize: null };
+  const jpegLength = bytes.length - SIZE_BYTE_COUNT;
+  return {
+    jpeg: bytes.subarray(0, jpegLength),
+    nominalSize: { width: view.getUint32(jpegLength), height: view.getUint32(jpegLength + 4) },
+  };
 }

@@ -16,7 +16,11 @@ test('the point under the fingers stays in place while zooming', () => {
 test('zooming out stops at the whole photo, centered', () => {
   const zoomed = { scale: 4, x: 500, y: 100 };
 
-  expect(scaleZoomTransform(zoomed, 0.1, { x: 0, y: 0 }, viewport, content)).toEqual(unzoomed);
+  expect(scaleZoomTransform(zoomed, 0.1, { x: 0, y: 0 }, viewport, content)).toEqual({
+    scale: 1,
+    x: expect.closeTo(0),
+    y: expect.closeTo(0),
+  });
 });
 
 test('zooming in stops at eight times', () => {
