@@ -50,6 +50,34 @@ CREATE TABLE `cost_plans` (
 	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `lesion_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`lesion_id` text NOT NULL,
+	`type` text NOT NULL,
+	`local_date` text NOT NULL,
+	`note` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`lesion_id`) REFERENCES `lesions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `lesion_events_lesion` ON `lesion_events` (`lesion_id`,`local_date`,`created_at`);--> statement-breakpoint
+CREATE INDEX `lesion_events_date` ON `lesion_events` (`local_date`);--> statement-breakpoint
+CREATE TABLE `lesions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`location` text NOT NULL,
+	`first_noticed_date` text NOT NULL,
+	`note` text NOT NULL,
+	`healed_date` text,
+	`examined_date` text,
+	`is_reminder_on` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `lesions_date` ON `lesions` (`first_noticed_date`);--> statement-breakpoint
+CREATE INDEX `lesions_status` ON `lesions` (`healed_date`,`examined_date`,`first_noticed_date`);--> statement-breakpoint
 CREATE TABLE `photo_alignments` (
 	`first_local_uri` text NOT NULL,
 	`second_local_uri` text NOT NULL,

@@ -1,0 +1,41 @@
+import {
+  LESION_CHANGES,
+  type LESION_OUTCOMES,
+  type lesionEvents,
+  type lesions,
+} from '../../database/schema/lesions';
+import { findTextLengthError } from '../text/findTextLengthError';
+
+export type Lesion = typeof lesions.$inferSelect;
+export type LesionKind = Lesion['kind'];
+export type LesionLocation = Lesion['location'];
+export type LesionEvent = typeof lesionEvents.$inferSelect;
+export type LesionEventType = LesionEvent['type'];
+export type LesionChange = (typeof LESION_CHANGES)[number];
+export type LesionOutcome = (typeof LESION_OUTCOMES)[number];
+
+/** The fields that the user can edit. */
+export type LesionFields = Pick<Lesion, 'kind' | 'location' | 'firstNoticedDate' | 'note'>;
+
+export interface LesionWithEvents extends Lesion {
+  /** Oldest first. */
+  events: LesionEvent[];
+}
+
+export const MAX_LESION_NOTE_LENGTH = 500;
+
+/** A message for the user when `note` cannot be saved. */
+export function findLesionNoteError(note: string): string | undefined {
+  return findTextLengthError(note, MAX_LESION_NOTE_LENGTH);
+}
+
+/** Why and when watching ended, or null while `lesion` is active. */
+export function getClosure(lesion: Lesion): { outcome: LesionOutcome; localDate: string } | null {
+  if (lesion.healedDate) return { outcome: 'healed', localDate: lesion.healedDate };
+  if (lesion.examinedDate) return { outcome: 'examined', localDate: lesion.examinedDate };
+  return null;
+}
+
+export function isLesionChange(type: LesionEventType): type is LesionChange {
+  return LESION_CHANGES.some((change) => change === type);
+}
