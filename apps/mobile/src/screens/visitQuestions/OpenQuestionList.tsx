@@ -67,6 +67,8 @@ export function OpenQuestionList({
         renderItem={renderRow}
         customHandle
         dragActivationDelay={0}
+        // Activation takes a frame, and the default of 5 points would cancel a quick drag within it.
+        dragActivationFailOffset={layout.minTargetSize}
         overDrag="none"
         activeItemScale={1}
         itemEntering={null}
