@@ -182,6 +182,17 @@ describe('saving', () => {
     expect(listStoredFiles(context)).toEqual(listReferencedFiles(context));
   });
 
+  test('does not save a draft that is discarded while an earlier one is being cropped', async () => {
+    const { drafts } = await importSelection(context, [{}, {}]);
+    updateDraft(context, drafts[0].id, { crop: { left: 0, top: 0, right: 0.5, bottom: 1 } });
+
+    const saving = saveDrafts(context, 'main');
+    discardDraft(context, drafts[1].id);
+
+    await expect(saving).rejects.toMatchObject({ name: 'AbortError' });
+    expect(listPhotos(context.database, 'all', 10)).toMatchObject([{ id: drafts[0].id }]);
+  });
+
   test("leaves another window's drafts alone", async () => {
     await createCameraDraft(context, writePicture(), { windowId: 'other', photoView: 'front' });
 

@@ -1,21 +1,30 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/appDatabase';
 import { photoDrafts, photoEntries } from '../../database/schema/photos';
+import { AbortError } from '../operations/abortError';
 import { toPixelRect } from './cropRect';
 import { listDrafts } from './draftRepository';
 import type { PhotoDraft, PhotoFiles } from './photo';
 import { normalizeNote } from './photoDetails';
 import { writePhotoFiles, type PhotoFileContext } from './photoFiles';
 
+/** Aborts if the user discarded or retook `draft` while an image was being cropped. */
 function moveDraftToJournal(
   transaction: Transaction,
-  { id, takenAt, localDate, photoView, note, createdAt, updatedAt }: PhotoDraft,
+  draft: PhotoDraft,
   { localUri, thumbnailUri, width, height }: PhotoFiles,
 ): void {
+  const [current] = transaction
+    .delete(photoDrafts)
+    .where(and(eq(photoDrafts.id, draft.id), eq(photoDrafts.localUri, draft.localUri)))
+    .returning()
+    .all();
+  if (!current) throw new AbortError();
+
+  const { id, takenAt, localDate, photoView, note, createdAt, updatedAt } = current;
   const details = { takenAt, localDate, photoView, note: normalizeNote(note) };
   const files = { localUri, thumbnailUri, width, height };
-  transaction.delete(photoDrafts).where(eq(photoDrafts.id, id)).run();
   transaction
     .insert(photoEntries)
     .values({ id, ...details, ...files, createdAt, updatedAt })
