@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { createApp, type WindowProps } from '../src/createApp';
+import { createCameraScene } from './browser/createCameraScene';
 import { createCanvasImageProcessor } from './browser/createCanvasImageProcessor';
 import { promptForPhotoFiles } from './browser/promptForPhotoFiles';
 import { connectToSyncServer } from './connectToSyncServer';
@@ -8,7 +9,6 @@ import { createFakeContext, type FakeContext } from './fakes/createFakeContext';
 import { createFakeDisk } from './fakes/createFakeDisk';
 import { createFakeServices } from './fakes/createFakeServices';
 import { createFakeSignInButton } from './fakes/createFakeSignInButton';
-import { getSamplePhoto } from './samplePhotos/getSamplePhoto';
 import { applyScenarios } from './scenarios/applyScenarios';
 
 export interface Preview {
@@ -39,7 +39,7 @@ export async function createPreview(query: URLSearchParams): Promise<Preview> {
   });
   services.imageProcessor.renderJpeg = createCanvasImageProcessor(disk).renderJpeg;
   services.photoLibrary.promptUser = promptForPhotoFiles;
-  services.camera.scene = getSamplePhoto('front');
+  services.camera.scene = await createCameraScene();
   if (time) services.clock.setCurrentTime(new Date(time));
 
   const context = await createFakeContext(services);

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PackId } from './content/pack';
+import type { LesionKind } from './domain/lesions/lesion';
 import type { ImportFailure } from './domain/photos/createDrafts';
 import type { PhotoView } from './domain/photos/photo';
 import type { TabName } from './domain/settings/settings';
@@ -14,7 +15,9 @@ export type RootStackParamList = {
   Settings: undefined;
   DeleteAll: undefined;
 
-  Camera: { photoView?: PhotoView; isSet?: boolean; retakeDraftId?: string } | undefined;
+  Camera:
+    | { photoView?: PhotoView; isSet?: boolean; retakeDraftId?: string; lesionId?: string }
+    | undefined;
   ConfirmPhotos: { importFailures?: ImportFailure[] } | undefined;
   CropPhoto: { draftId: string };
   PhotoDetail: { photoId: string };
@@ -23,6 +26,12 @@ export type RootStackParamList = {
   Compare: { olderPhotoId: string; newerPhotoId: string; isWatchedSpot?: boolean };
   AdjustAlignment: { olderPhotoId: string; newerPhotoId: string; isWatchedSpot?: boolean };
   TimeLapse: { photoView: PhotoView };
+
+  LesionDetail: { lesionId: string };
+  LesionEditor: { lesionId?: string; kind?: LesionKind; firstNoticedDate?: string } | undefined;
+  LesionCheckIn: { lesionId: string };
+  CloseLesion: { lesionId: string };
+  PastLesions: undefined;
 
   CareHistory: undefined;
   CareSessionSaved: { sessionId: string };
