@@ -31,6 +31,7 @@ const TEXTS_BY_SYMPTOM = {
     'mouth keeps filling with blood',
     'bleding heavily from my mouth',
     'gauze is soaked through again',
+    'the gum keeps bleeding no matter what I do',
     'Why won’t my gum stop bleeding?',
     'My tongue is bleeding. It just will not stop',
     'I can’t get the bleeding to stop',
@@ -46,6 +47,7 @@ const TEXTS_BY_SYMPTOM = {
     'hit my head and passed out',
     'He was punched and keeps throwing up',
     'seeing double after a fall',
+    'He was knocked out for a few seconds after the tackle',
   ],
   knockedOutTooth: [
     'my tooth got knocked out',
@@ -67,6 +69,7 @@ const TEXTS_BY_SYMPTOM = {
   abscess: [
     'I think I have an abcess',
     'is this an absess?',
+    'the right side of my jaw is hot, red, and swollen',
     'Tooth ake and fevor',
     'Yellow stuff coming out from around my tooth',
     'never had swelling like this in my face',
@@ -134,6 +137,8 @@ const ROUTINE_TEXTS = [
   'Problem with my breath after coffee',
   'Will my teeth fall out if I don’t floss?',
   'Does the injection hurt?',
+  'My gum keeps bleeding when I floss',
+  'My tongue looks big in the photo',
   'I haven’t knocked any teeth out',
   'My wisdom tooth is growing in',
   'I have hay fever and a dry mouth',

@@ -8,7 +8,7 @@ type SymptomRule = (hasAny: (...findings: Finding[]) => boolean) => boolean;
 const RULE_BY_SYMPTOM: Record<UrgentSymptom, SymptomRule> = {
   airwayDifficulty: (hasAny) =>
     hasAny('troubleBreathingOrSwallowing') ||
-    (hasAny('troubleSpeaking', 'painfulSwallowing') && hasAny('swelling', 'abscess')),
+    (hasAny('troubleSpeaking', 'airwayComplaint') && hasAny('swelling', 'abscess')),
   eyeOrNeckSwelling: (hasAny) => hasAny('eyeOrNeckSwelling'),
   spreadingInfection: (hasAny) =>
     hasAny('majorMouthSwelling', 'lockedJaw') ||
@@ -25,7 +25,7 @@ const RULE_BY_SYMPTOM: Record<UrgentSymptom, SymptomRule> = {
   knockedOutTooth: (hasAny) =>
     hasAny('knockedOutTooth') || (hasAny('trauma') && hasAny('displacedTooth', 'looseTooth')),
   badlyBrokenTooth: (hasAny) =>
-    hasAny('badlyBrokenTooth') || (hasAny('brokenTooth') && hasAny('majorToothLoss')),
+    hasAny('badlyBrokenTooth') || (hasAny('brokenTooth') && hasAny('severeBreakSign')),
   deepCut: (hasAny) => hasAny('deepCut'),
   abscess: (hasAny) =>
     hasAny('abscess', 'faceSwelling') ||

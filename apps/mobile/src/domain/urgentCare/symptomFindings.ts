@@ -27,7 +27,11 @@ function matchSwellingAt(site: string): string {
   return [
     matchSequence(site, 'SWELLING(?! GUM)', 6, 'GUM'),
     matchSequence('SWELLING', site, 7, 'GUM|and'),
-    `(?:${site}) (?:(?:is|has|looks|feels|gone|got|getting|hot|red|and|really|very|so|much) ){1,5}(?:LARGE|GROWING|lopsided)`,
+    // Across commas: "jaw is hot, red, and swollen", "swelling, mostly around the jaw".
+    `(?:${site}) (?:[a-z,]+ |PAIN ){1,8}SWELLING(?! GUM)`,
+    `SWELLING (?:[a-z,]+ ){0,5}(?:around|near|under|in|on|of|to) (?:[a-z]+ ){0,2}(?:${site})`,
+    `(?:${site}) (?:(?:is|has|looks|feels|gone|got|getting|hot|red|and|really|very|so|much) ){1,5}(?:GROWING|lopsided)`,
+    `(?:${site}) (?:is|looks|feels) (?:\\w+ )?LARGE (?:on one side|today|and (?:hot|red|PAIN))`,
     `SWELLING (?:\\w+ ){1,3}and (?:my )?(?:${site})(?! (?:is |are )?PAIN)`,
   ].join('|');
 }
@@ -46,8 +50,13 @@ const PATTERN_BY_FINDING = {
     'NOT BREATHE',
     'THROAT_CLOSING',
   ),
-  troubleSpeaking: compilePattern(matchNear('DIFFICULTY', 'SPEAK', 3), 'slurr\\w+', 'muffled'),
-  painfulSwallowing: compilePattern(matchNear('PAIN', 'SWALLOW', 3), 'drooling', 'choking'),
+  troubleSpeaking: compilePattern(matchNear('DIFFICULTY|hard', 'SPEAK', 3), 'slurr\\w+', 'muffled'),
+  airwayComplaint: compilePattern(
+    'BREATHE (?:\\w+ ){1,2}(?:funny|odd|weird|strange|noisy|tight|off|WORSENING)',
+    matchNear('PAIN', 'SWALLOW', 3),
+    'drooling',
+    'choking',
+  ),
   troubleOpeningMouth: compilePattern(
     matchSequence('DIFFICULTY|PAIN to', `open(?:ing)?${matchGap(2)}(?:MOUTH|JAW|wide)`, 3),
     'DIFFICULTY get (?:\\w+ )?(?:MOUTH|JAW) (?:to )?open',
@@ -67,6 +76,7 @@ const PATTERN_BY_FINDING = {
   ),
   faceSwelling: compilePattern(
     matchSwellingAt('FACE'),
+    matchNear('LIP', '(?:really|very|so|SEVERE|LARGE) SWELLING', 2),
     `(?<!GUM (?:[a-z]+ ){0,4})(?:${matchSwellingAt('JAW')})`,
     'JAW (?:is )?SWELLING',
   ),
@@ -97,6 +107,8 @@ const PATTERN_BY_FINDING = {
     matchSequence('SEVERE', 'PAIN', 2, 'and|at|about'),
     matchSequence('PAIN', 'SEVERE', 4, 'and|FOUL_TASTE'),
     'PAIN (?:\\w+ ){0,2}UNSTOPPABLE',
+    matchSequence('DISRUPTION', '(?:this|my) (?:TOOTH|JAW)', 5),
+    matchSequence('TOOTH', 'DISRUPTION', 1),
   ),
   ineffectivePainkiller: compilePattern(
     matchSequence('PAINKILLER', 'INEFFECTIVE|UNSTOPPABLE|still (?:in )?PAIN', 6),
@@ -117,6 +129,8 @@ const PATTERN_BY_FINDING = {
     matchSequence('BLEEDING', '(?:pressure|gauze) (?:is )?INEFFECTIVE', 7),
     matchNear('BLEEDING', 'HEAVY', 3, 'smoker|brush\\w*|tartar|plaque'),
     'BLEEDING (?:\\w+ ){0,8}(?:[.,]|but) (?:[a-z]+ ){0,4}UNSTOPPABLE(?! [a-z]+ing)',
+    'keeps (?:on )?BLEEDING(?! (?:\\w+ ){0,3}(?:when|if|after|while|every|whenever))',
+    'BLEEDING through',
     'SEVERE BLEEDING|BLEEDING (?:is )?(?:SEVERE|everywhere)',
     matchSequence(
       'BLEEDING',
@@ -147,12 +161,15 @@ const PATTERN_BY_FINDING = {
     'bite (?:\\w+ ){1,2}(?:off|wrong|different)',
     'JAW (?:\\w+ ){0,2}(?:crooked|SWELLING)',
   ),
-  concussionSign: compilePattern('FAINTED|VOMITING|VISION_CHANGE|dizzy|confused|drowsy'),
+  concussionSign: compilePattern(
+    'FAINTED|VOMITING|VISION_CHANGE|dizzy|woozy|dazed|groggy|light ?headed|confused|drowsy|(?:was|been|got) KNOCKED_OUT (?:for|cold|briefly)',
+  ),
 
   knockedOutTooth: compilePattern(
     matchNear('KNOCKED_OUT', 'TOOTH', 5, 'BABY_TOOTH|RESTORATION'),
     matchSequence('TOOTH', 'hanging|dangling|in (?:my hand|(?:\\w+ ){0,3}milk)', 4, 'RESTORATION'),
     'put (?:\\w+ ){0,2}TOOTH back',
+    'TOOTH is out of',
     `(?:KNOCK|TRAUMA)${matchGap(4)}TOOTH (?:clean |right |completely )?out`,
     matchSequence('(?<!RESTORATION (?:\\w+ ){1,4})TOOTH', 'FELL_OUT', 3, 'RESTORATION'),
   ),
@@ -170,13 +187,15 @@ const PATTERN_BY_FINDING = {
   brokenTooth: compilePattern(
     matchNear('BROKEN|CUT|came off|FELL_OUT|lost|missing|RESOLVED', 'TOOTH', 5),
   ),
-  majorToothLoss: compilePattern(
+  severeBreakSign: compilePattern(
     'in (?:half|two|pieces)|(?:half|most) (?:of )?(?:my|a|the|his|her) (?:\\w+ ){0,2}TOOTH|half (?:of it|is)|down the middle',
     'LARGE (?:piece|chunk|part|bit)|(?:to|at|below) the (?:GUM|root)',
     'BLEEDING from (?:inside )?the TOOTH',
+    '(?:really|very|so) PAIN',
     matchNear('nerve|pulp|pink', 'exposed|showing|visible|see|hanging', 3),
   ),
   deepCut: compilePattern(
+    'needs? (?:\\w+ )?stitch(?:es|ing)',
     matchNear(
       'deep(?:ly)?|gaping|wide|bad|nasty|NOT close|SEVERE|LARGE|stitches',
       'CUT',

@@ -32,7 +32,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   [
     'UNSTOPPABLE',
     `${NEGATION} ${ADVERB}(?:(?:get|make|my|the|it)(?= (?:\\w+ ){0,3}stop)|stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
-    'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping',
+    'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping|no matter what',
   ],
   [
     'PERSISTENT',
@@ -43,14 +43,14 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'INEFFECTIVE',
-    `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|respond\\w*|relief|difference|effect)`,
+    `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|controll(?:ed|ing)|respond\\w*|relief|difference|effect)`,
     '(?:do|does|did|doing|done) nothing|useless|wears? off|barely (?:help|touch|work)\\w*|stopped working',
   ],
   ['NO_RELIEF', 'nothing (?:\\w+ ){0,3}?(?:help|work|touch|eas|reliev)\\w*'],
   [
     'DISRUPTION',
     `(?:${NEGATION}|unable to|barely|hardly|trouble|hard to) ${ADVERB}(?:get (?:any |to )?)?(?:sleep(?:ing)?|slept|function|cope|concentrate|think straight)`,
-    '(?:keep|kept)\\w* (?:me|him|her) (?:up|awake)|(?:wak|wok)\\w+ me|(?:up|awake) all night|(?:stop|prevent)\\w* me (?:from )?(?:sleep|work)ing|los\\w+ sleep',
+    '(?:keep|kept)\\w* (?:me|him|her) (?:up|awake)|(?:wak|wok)\\w+ me|(?:up|awake) all night|(?:stop|prevent)\\w* me (?:from )?(?:sleep|work|eat)ing|los\\w+ sleep',
     '(?:miss\\w*|off|cant go to) (?:work|school)|crying|in tears|screaming',
   ],
   [
@@ -64,7 +64,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'THROAT_CLOSING',
-    '(?:throat|airway|windpipe) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)',
+    '(?:throat|airway|windpipe) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)|(?:block|clos)ing (?:up |off )?my (?:throat|airway)',
   ],
   [
     'DIFFICULTY',
@@ -91,7 +91,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     'EXTRACTION',
     'extract(?:ed|ions?)|pulled(?! back| away)|yanked|(?:oral|dental|tooth|teeth) surgery|socket',
     '(?:tooth|teeth|molars?) (?:\\w+ ){0,2}?(?:removed|removal|taken out)|(?:had|got|having|getting) (?:\\w+ ){1,3}?(?:tooth|teeth|molars?) out|wisdom (?:tooth|teeth) out',
-    '(?:removed|took out|removal of) (?:\\w+ ){0,3}?(?:tooth|teeth|molars?)',
+    '(?:removed|took out|removal of) (?:(?!from|off)\\w+ ){0,3}?(?:tooth|teeth|molars?)',
   ],
   ['KNOCK', 'k?nock(?:ed|t|s|ing)?'],
   [
@@ -145,7 +145,10 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     '(?<!(?:is|are|feels?|bit|very|and|so) )sore(?= (?:on|in|inside|under|spot|that|which))|(?:lip|tongue|gum|cheek) sore(?= PERSISTENT)',
   ],
   ['TOOTH PAIN', 'tooth ?(?:aches?|ake)|toothpain'],
-  ['PAIN', 'pain(?:s|ful)?|pian|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|sore(?:ness)?|tender'],
+  [
+    'PAIN',
+    'pain(?:s|ful)?|pian|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|pounding|pulsing|stabbing|sore(?:ness)?|tender',
+  ],
   ['LUMP', 'lumps?|bumps?|growths?|mass|nodule|bulge|tumou?r|cyst|thicken\\w+'],
   ['PIMPLE', 'pimple|boil|zit|whitehead|bubble'],
   ['RED_PATCH', 'red(?:dish)? (?:and white )?patch(?:es)?'],
@@ -196,7 +199,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'SEVERE',
-    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:8|9|10) (?:out of )?10|(?<=PAIN is (?:at )?an? )(?:8|9|10)|unreal|brutal|blinding|searing',
+    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|horrific|dreadful|atrocious|crippling|debilitating|unmanageable|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:8|9|10) (?:out of )?10|(?<=PAIN is (?:at )?an? )(?:8|9|10)|unreal|brutal|blinding|searing',
   ],
   ['LARGE', 'big|large|huge|massive(?:ly)?|major'],
   [
