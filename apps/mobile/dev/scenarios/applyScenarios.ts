@@ -5,7 +5,6 @@ import { backupScenarios } from './backupScenarios';
 import { careSessionScenarios } from './careSessionScenarios';
 import { lesionScenarios } from './lesionScenarios';
 import { modelAssetScenarios } from './modelAssetScenarios';
-import { packScenarios } from './packScenarios';
 import { photoComparisonScenarios } from './photoComparisonScenarios';
 import { photoScenarios } from './photoScenarios';
 import { proScenarios } from './proScenarios';
@@ -21,7 +20,6 @@ export const SCENARIOS: Scenarios = {
   ...photoComparisonScenarios,
   ...careSessionScenarios,
   ...timelineScenarios,
-  ...packScenarios,
   ...visitPlanningScenarios,
   ...modelAssetScenarios,
   ...readingScenarios,
