@@ -4,10 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppWindow } from '../../appWindow/appWindow';
-import { useSharedState } from '../../appWindow/sharedState';
-import { useCurrentDate } from '../../appWindow/useClockValue';
-import { formatDayCount } from '../../domain/dates/formatDayCount';
-import { countDaysBetween } from '../../domain/dates/localDate';
+import { usePairCaption } from '../../components/photos/usePairCaption';
 import type { AlignmentStatus } from '../../domain/photoAlignment/alignmentRepository';
 import type { ComparedPair } from '../../domain/photoComparison/comparedPair';
 import type { PairSide } from '../../domain/photos/photoPair';
@@ -47,21 +44,14 @@ export function PairCaptions({
   onAdjust,
 }: PairCaptionsProps): ReactElement {
   const styles = useStyles();
-  const { dateFormatter } = useSharedState();
-  const currentDate = useCurrentDate();
+  const getCaption = usePairCaption(pair.newer);
   const minCaptionWidth = useAppWindow().width >= MIN_CENTERED_WINDOW_WIDTH ? CAPTION_WIDTH : 0;
-  const dayCount = countDaysBetween(pair.older.localDate, pair.newer.localDate);
   const isAligned = alignment.status === 'automatic' || alignment.status === 'manual';
   const isStopped = alignment.status === 'unanalyzed' && alignment.hasAnalysisFailed;
   const statusLabel = STATUS_LABELS[isStopped ? 'asTaken' : alignment.status];
 
   function renderCaption(side: PairSide): ReactElement {
-    const photo = pair[side];
-    const date = dateFormatter.formatRelativeDate(photo.localDate, currentDate);
-    const detail =
-      side === 'older' && dayCount > 0
-        ? `${formatDayCount(dayCount)} earlier`
-        : dateFormatter.formatTime(photo.takenAt);
+    const { date, detail } = getCaption(pair[side]);
     const isSelected = side === selectedSide;
     return (
       <AppPressable

@@ -2,12 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useSharedState } from '../../../appWindow/sharedState';
-import { useCurrentDate } from '../../../appWindow/useClockValue';
+import { usePairCaption } from '../../../components/photos/usePairCaption';
 import { PhotoImage } from '../../../components/photos/PhotoImage';
 import { usePhotoLabel } from '../../../components/photos/usePhotoLabel';
-import { formatDayCount } from '../../../domain/dates/formatDayCount';
-import { countDaysBetween } from '../../../domain/dates/localDate';
 import type { PhotoEntry } from '../../../domain/photos/photo';
 import type { PairSide, PhotoPair } from '../../../domain/photos/photoPair';
 import { PHOTO_VIEW_LABELS } from '../../../domain/photos/photoViews';
@@ -39,8 +36,7 @@ export function PairPhotos({
   onAddPhoto,
 }: PairPhotosProps): ReactElement {
   const styles = useStyles();
-  const { dateFormatter } = useSharedState();
-  const currentDate = useCurrentDate();
+  const getCaption = usePairCaption(newer);
   const getPhotoLabel = usePhotoLabel();
   // Both frames take the shape of the taller photo, so that both photos fill their width.
   const aspectRatio = Math.min(
@@ -48,19 +44,14 @@ export function PairPhotos({
   );
 
   function renderSide(side: PairSide, photo: PhotoEntry): ReactElement {
-    const date = dateFormatter.formatRelativeDate(photo.localDate, currentDate);
-    const dayCount = countDaysBetween(photo.localDate, newer.localDate);
-    const time =
-      dayCount > 0
-        ? `${formatDayCount(dayCount)} earlier`
-        : dateFormatter.formatTime(photo.takenAt);
+    const { date, detail } = getCaption(photo);
     const caption = (
       <>
         <AppText variant="bodyStrong">
           {isViewShown ? `${date} · ${PHOTO_VIEW_LABELS[photo.photoView]}` : date}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          {time}
+          {detail}
         </AppText>
       </>
     );
@@ -75,7 +66,7 @@ export function PairPhotos({
           <AppPressable
             role="radio"
             aria-checked={side === selectedSide}
-            aria-label={`${SIDE_LABELS[side]}: ${date}, ${time}`}
+            aria-label={`${SIDE_LABELS[side]}: ${date}, ${detail}`}
             accessibilityHint="The next date you pick replaces this photo"
             onPress={() => onSelectSide(side)}
             style={styles.caption}
