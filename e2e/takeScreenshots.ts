@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Page } from 'playwright-core';
 
 import exportPreview from './support/exportPreview';
+import { findLayoutDefects } from './support/findLayoutDefects';
 import { startPreviewBrowser, type PreviewBrowser } from './support/previewBrowser';
 import type { ScreenshotCase } from './support/screenshotCase';
 import {
@@ -36,10 +37,11 @@ async function captureCase(
   }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: filePath });
+  errors.push(...(await findLayoutDefects(page)));
   errors.push(...(await page.pageErrors({ filter: 'since-navigation' })));
 
-  for (const error of errors) {
-    console.error(`Screenshot case failed: path=${filePath}\n${String(error)}`);
+  if (errors.length > 0) {
+    console.error(`Screenshot case failed: path=${filePath}\n${errors.map(String).join('\n')}`);
     process.exitCode = 1;
   }
 }

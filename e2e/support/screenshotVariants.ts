@@ -17,6 +17,13 @@ export const SCREENSHOT_VARIANTS: ScreenshotVariant[] = [
   { name: 'small', device: SMALL_PHONE, colorScheme: 'light', isMainStateOnly: true },
   { name: 'tablet', device: TABLET, colorScheme: 'light', isMainStateOnly: true },
   {
+    name: 'landscape',
+    // The smallest iPad, whose height is the tightest.
+    device: { ...TABLET, width: 1133, height: 744 },
+    colorScheme: 'dark',
+    isMainStateOnly: true,
+  },
+  {
     name: 'largeText',
     // Taller than any phone of this width, to show more of what the user would scroll through.
     device: { ...SMALL_PHONE, height: 1100 },

@@ -2,7 +2,7 @@ import sharp, { type OverlayOptions } from 'sharp';
 
 import type { Device } from './previewBrowser';
 
-const MAX_SHEET_WIDTH = 2100;
+const MAX_SHEET_WIDTH = 2320;
 const GAP = 20;
 const CAPTION_HEIGHT = 36;
 

@@ -4,19 +4,13 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../appWindow/useSetting';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { useTheme } from '../ui/theme';
-import { backupRoutes } from './routes/backupRoutes';
 import { Stack } from './routes/defineRoute';
-import { careSessionRoutes } from './routes/careSessionRoutes';
 import { lesionRoutes } from './routes/lesionRoutes';
-import { modelAssetRoutes } from './routes/modelAssetRoutes';
-import { packRoutes } from './routes/packRoutes';
+import { paneRoutes } from './routes/paneRoutes';
 import { photoComparisonRoutes } from './routes/photoComparisonRoutes';
 import { photoRoutes } from './routes/photoRoutes';
-import { proRoutes } from './routes/proRoutes';
 import { readingRoutes } from './routes/readingRoutes';
-import { settingsRoutes } from './routes/settingsRoutes';
-import { syncRoutes } from './routes/syncRoutes';
-import { visitPlanningRoutes } from './routes/visitPlanningRoutes';
+import { LearnSplitScreen } from './splitScreens';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
@@ -31,18 +25,12 @@ export function RootNavigator(): ReactElement {
         {isDisclaimerAccepted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
+            <Stack.Screen name="Learn" component={LearnSplitScreen} />
+            {paneRoutes}
             {photoRoutes}
             {photoComparisonRoutes}
-            {careSessionRoutes}
-            {packRoutes}
-            {visitPlanningRoutes}
-            {modelAssetRoutes}
             {readingRoutes}
-            {syncRoutes}
-            {backupRoutes}
-            {proRoutes}
             {lesionRoutes}
-            {settingsRoutes}
           </>
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunScreen} />

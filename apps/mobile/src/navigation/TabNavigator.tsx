@@ -10,8 +10,8 @@ import type { TabParamList } from '../routeTypes';
 import { AskScreen } from '../screens/ask/AskScreen';
 import { DoScreen } from '../screens/careSessions/DoScreen';
 import { YouScreen } from '../screens/photos/YouScreen';
-import { MoreScreen } from '../screens/settings/MoreScreen';
 import { RecordScreen } from '../screens/timeline/RecordScreen';
+import { MoreSplitScreen } from './splitScreens';
 import { TabBar } from './TabBar';
 import { useNotificationTaps } from './useNotificationTaps';
 import { usePrivacyPolicyRequests } from './usePrivacyPolicyRequests';
@@ -47,7 +47,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Do" component={DoScreen} />
       <Tab.Screen name="Record" component={RecordScreen} />
       {isAskVisible && <Tab.Screen name="Ask" component={AskScreen} />}
-      <Tab.Screen name="More" component={MoreScreen} />
+      <Tab.Screen name="More" component={MoreSplitScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
+import { createStyles } from './theme';
 import { space } from './tokens';
 import type { Tone } from './tones';
 
@@ -24,6 +25,8 @@ export interface ListRowProps extends PressProps {
   /** A control of its own, outside the pressable area, so that screen readers can reach it. */
   accessory?: ReactNode;
   hasChevron?: boolean;
+  /** Marks the row whose screen is open in the pane beside the list. */
+  isSelected?: boolean;
   /** Rendered under the subtitle. */
   children?: ReactNode;
 }
@@ -39,9 +42,11 @@ export function ListRow({
   accessory,
   children,
   onPress,
+  isSelected,
   hasChevron = Boolean(onPress) && !trailing && !accessory,
   ...pressProps
 }: ListRowProps): ReactElement {
+  const styles = useStyles();
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -70,9 +75,15 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isSelected && styles.selected]}>
       {onPress ? (
-        <AppPressable {...pressProps} feedback="highlight" onPress={onPress} style={styles.row}>
+        <AppPressable
+          aria-selected={isSelected}
+          {...pressProps}
+          feedback="highlight"
+          onPress={onPress}
+          style={styles.row}
+        >
           {content}
         </AppPressable>
       ) : (
@@ -83,8 +94,9 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   container: { flexDirection: 'row' },
+  selected: { backgroundColor: colors.surfaceSelected },
   row: {
     flex: 1,
     minHeight: 52,
@@ -99,4 +111,4 @@ const styles = StyleSheet.create({
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '58%', gap: 1 },
   value: { flexShrink: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingEnd: space.md },
-});
+}));

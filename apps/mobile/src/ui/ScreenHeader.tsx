@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useIsPaneRoot } from './paneRoot';
 import { layout, space } from './tokens';
 
 interface ScreenHeaderProps {
@@ -26,10 +27,11 @@ export function ScreenHeader({
   backKind = 'back',
   trailing,
 }: ScreenHeaderProps): ReactElement {
+  const isPaneRoot = useIsPaneRoot();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {onBack && <IconButton {...backButtons[backKind]} onPress={onBack} />}
+        {onBack && !isPaneRoot && <IconButton {...backButtons[backKind]} onPress={onBack} />}
       </View>
       <AppText
         role="heading"

@@ -42,7 +42,7 @@ export function Toggle({ label, caption, isOn, onChange, isDisabled }: TogglePro
 const styles = StyleSheet.create({
   toggle: {
     minHeight: layout.minTargetSize,
-    maxWidth: 130,
+    maxWidth: 112,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
