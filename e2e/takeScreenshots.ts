@@ -20,6 +20,11 @@ const OUTPUT_DIRECTORY = path.resolve('output/screenshots');
 const ACTION_TIMEOUT_MS = 20_000;
 const ANIMATION_DURATION_MS = 500;
 
+function isCapturedIn(variant: ScreenshotVariant, screenshotCase: ScreenshotCase): boolean {
+  if (screenshotCase.isTabletOnly) return variant.isTablet === true;
+  return !variant.isMainStateOnly || screenshotCase.isMainState === true;
+}
+
 /** A failed case is reported and still captured, since the picture usually shows the cause. */
 async function captureCase(
   page: Page,
@@ -55,7 +60,7 @@ async function captureFeature(
   const screenshots: Screenshot[] = [];
   let page: Page | undefined;
   for (const screenshotCase of cases) {
-    if (variant.isMainStateOnly && !screenshotCase.isMainState) continue;
+    if (!isCapturedIn(variant, screenshotCase)) continue;
     const { name } = screenshotCase;
     const filePath = path.join(OUTPUT_DIRECTORY, feature, `${name}.${variant.name}.png`);
     const options = { ...screenshotCase, ...variant };

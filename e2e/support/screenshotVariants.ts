@@ -5,6 +5,7 @@ export interface ScreenshotVariant {
   device: Device;
   colorScheme: 'light' | 'dark';
   isMainStateOnly: boolean;
+  isTablet?: boolean;
   hasLargeText?: boolean;
 }
 
@@ -15,13 +16,14 @@ export const SCREENSHOT_VARIANTS: ScreenshotVariant[] = [
   { name: 'light', device: PHONE, colorScheme: 'light', isMainStateOnly: false },
   { name: 'dark', device: PHONE, colorScheme: 'dark', isMainStateOnly: false },
   { name: 'small', device: SMALL_PHONE, colorScheme: 'light', isMainStateOnly: true },
-  { name: 'tablet', device: TABLET, colorScheme: 'light', isMainStateOnly: true },
+  { name: 'tablet', device: TABLET, colorScheme: 'light', isMainStateOnly: true, isTablet: true },
   {
     name: 'landscape',
     // The smallest iPad, whose height is the tightest.
     device: { ...TABLET, width: 1133, height: 744 },
     colorScheme: 'dark',
     isMainStateOnly: true,
+    isTablet: true,
   },
   {
     name: 'largeText',

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { cloneElement, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppWindow } from '../appWindow/appWindow';
@@ -41,10 +41,14 @@ interface SplitViewProps {
  */
 export function SplitView({ list, defaultTarget }: SplitViewProps): ReactElement {
   const { isWide } = useAppWindow();
+  const routes = paneRoutes.map((route) =>
+    route.key === defaultTarget.name
+      ? cloneElement(route, { initialParams: defaultTarget.params } as object)
+      : route,
+  );
   return (
     <Stack.Navigator
       initialRouteName={defaultTarget.name}
-      initialRouteParams={defaultTarget.params}
       screenOptions={({ route }) => ({
         headerShown: false,
         ...(isSelectionKey(route.key) && { animation: 'none', gestureEnabled: !isWide }),
@@ -59,7 +63,7 @@ export function SplitView({ list, defaultTarget }: SplitViewProps): ReactElement
         />
       )}
     >
-      {paneRoutes}
+      {routes}
     </Stack.Navigator>
   );
 }

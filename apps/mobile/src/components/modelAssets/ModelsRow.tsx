@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Cpu from 'lucide-react-native/icons/cpu';
 import type { ReactElement } from 'react';
 
@@ -6,13 +5,12 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { summarizeDownloads } from '../../domain/modelAssets/summarizeDownloads';
 import { formatCount } from '../../domain/text/formatCount';
-import { ListRow } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { RouteRow } from '../splitView/RouteRow';
 import { getStateLabel } from './downloadText';
 import { useSizeFormatter } from './useSizeFormatter';
 
 export function ModelsRow(): ReactElement {
-  const navigation = useNavigation();
   const snapshot = useSnapshot(useSharedState().modelAssets);
   const { formatSize, formatProgress } = useSizeFormatter();
 
@@ -30,13 +28,8 @@ export function ModelsRow(): ReactElement {
   }
 
   return (
-    <ListRow
-      title="Models"
-      subtitle={getSubtitle()}
-      icon={Cpu}
-      onPress={() => navigation.navigate('Models')}
-    >
+    <RouteRow title="Models" subtitle={getSubtitle()} icon={Cpu} target={{ name: 'Models' }}>
       {hasProgress && <ProgressBar label="Model download" progress={summary.progress} />}
-    </ListRow>
+    </RouteRow>
   );
 }

@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactElement } from 'react';
 
 import { URGENT_HELP_TITLE } from '../../content/urgentHelp';
 import { IconTile } from '../../ui/IconTile';
-import { ListRow } from '../../ui/ListRow';
+import { RouteRow } from '../splitView/RouteRow';
 
 export function UrgentHelpRow(): ReactElement {
-  const { navigate } = useNavigation();
   return (
-    <ListRow
+    <RouteRow
       leading={<IconTile icon={Siren} tone="danger" />}
       title={URGENT_HELP_TITLE}
-      onPress={() => navigate('UrgentHelp')}
+      target={{ name: 'UrgentHelp' }}
     />
   );
 }

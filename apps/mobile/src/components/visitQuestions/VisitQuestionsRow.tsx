@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 
@@ -9,10 +8,9 @@ import {
   countOpenQuestions,
   getNextVisitDate,
 } from '../../domain/visitQuestions/visitQuestionQueries';
-import { ListRow } from '../../ui/ListRow';
+import { RouteRow } from '../splitView/RouteRow';
 
 export function VisitQuestionsRow(): ReactElement {
-  const { navigate } = useNavigation();
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const questionCount = useQuery(countOpenQuestions);
@@ -27,11 +25,11 @@ export function VisitQuestionsRow(): ReactElement {
     details.push(`${questionCount > 0 ? 'visit' : 'Visit'} ${day}`);
   }
   return (
-    <ListRow
+    <RouteRow
       icon={ListChecks}
       title="Visit questions"
       subtitle={details.join(' · ')}
-      onPress={() => navigate('VisitQuestions')}
+      target={{ name: 'VisitQuestions' }}
     />
   );
 }

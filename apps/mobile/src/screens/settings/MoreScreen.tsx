@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Settings from 'lucide-react-native/icons/settings';
@@ -6,17 +5,16 @@ import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { ModelsRow } from '../../components/modelAssets/ModelsRow';
+import { RouteRow } from '../../components/splitView/RouteRow';
 import { UrgentHelpRow } from '../../components/urgentCare/UrgentHelpRow';
 import { VisitQuestionsRow } from '../../components/visitQuestions/VisitQuestionsRow';
 import { Card } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { TabHeader } from '../../ui/TabHeader';
 import { NewWindowRow } from './NewWindowRow';
 
 export function MoreScreen(): ReactElement {
-  const { navigate } = useNavigation();
   const { windowManager } = useSharedState();
   return (
     <Screen>
@@ -28,17 +26,13 @@ export function MoreScreen(): ReactElement {
       </Card>
       <SectionHeader title="Planning" />
       <Card>
-        <ListRow icon={Calculator} title="What-if cost" onPress={() => navigate('CostEstimate')} />
+        <RouteRow icon={Calculator} title="What-if cost" target={{ name: 'CostEstimate' }} />
       </Card>
       <SectionHeader title="On this phone" />
       <Card>
         <ModelsRow />
-        <ListRow
-          icon={HeartPulse}
-          title="Health sharing"
-          onPress={() => navigate('HealthSharing')}
-        />
-        <ListRow icon={Settings} title="Settings" onPress={() => navigate('Settings')} />
+        <RouteRow icon={HeartPulse} title="Health sharing" target={{ name: 'HealthSharing' }} />
+        <RouteRow icon={Settings} title="Settings" target={{ name: 'Settings' }} />
         {windowManager.canOpenWindows() && <NewWindowRow />}
       </Card>
     </Screen>
