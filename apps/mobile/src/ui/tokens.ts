@@ -23,6 +23,12 @@ const lightColors = {
   pressedOverlay: '#12201F14',
   onAccentOverlay: '#FFFFFF26',
   scrim: '#06100F80',
+  mouthLip: '#E9A9A6',
+  mouthCheek: '#FBE6E1',
+  mouthGum: '#F4C4BF',
+  mouthThroat: '#9C5558',
+  mouthLine: '#A9625F',
+  mouthTooth: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
@@ -50,6 +56,12 @@ const darkColors: Colors = {
   pressedOverlay: '#ECF2F014',
   onAccentOverlay: '#06302C1F',
   scrim: '#000000A6',
+  mouthLip: '#8A5357',
+  mouthCheek: '#3F2D2E',
+  mouthGum: '#6E4447',
+  mouthThroat: '#221517',
+  mouthLine: '#C99693',
+  mouthTooth: '#E4DEDA',
 };
 
 /** Neutral grays, so that the surroundings of a photo do not tint the gums. */
