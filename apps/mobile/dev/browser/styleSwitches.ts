@@ -6,7 +6,7 @@ const SWITCH_RULES = `
   ${SWITCH} > div:first-of-type { height: 100% !important; border-radius: 16px !important }
   ${SWITCH} > div:last-of-type {
     width: 27px !important; height: 27px !important; margin: 0 !important;
-    left: 2px !important; background-color: white !important;
+    top: 2px; left: 2px !important; background-color: white !important;
   }
   ${SWITCH}:has(> :checked) > div:last-of-type { left: 22px !important }
 `;
