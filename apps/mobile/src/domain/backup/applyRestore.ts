@@ -1,0 +1,95 @@
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../../database/appDatabase';
+import { pendingFiles, photoEntries } from '../../database/schema/photos';
+import { createYieldPoint } from '../photoAlignment/createYieldPoint';
+import { deletePendingFiles, markFilesPending } from '../photos/pendingFiles';
+import type { PhotoEntry } from '../photos/photo';
+import { commitAndDeleteFiles } from '../photos/photoFiles';
+import { prepareInsertion, unmarkReferencedFiles } from './backupRepository';
+import { BATCH_SIZE, type BackupContext, type BackupTask } from './backupTask';
+import type { RestorePlan } from './planRestore';
+import type { StagedBackup } from './stageBackup';
+
+/**
+ * Moves the missing files into the journal as pending files, then adds the missing rows and
+ * releases those files in one transaction. Until it commits, a failure, a cancellation or the
+ * launch after a process kill deletes the files again.
+ */
+export async function applyRestore(
+  context: BackupContext,
+  backup: StagedBackup,
+  plan: RestorePlan,
+  task: BackupTask,
+): Promise<void> {
+  const insertions: ((transaction: Transaction) => void)[] = [];
+  for (const [table, records] of plan.newRecords) {
+    if (records.length > 0) insertions.push(await prepareInsertion(table, records, task));
+  }
+
+  try {
+    await restoreFiles(context, backup, plan, task);
+    await task.yieldToEventLoop();
+    commitAndDeleteFiles(context, (transaction) => {
+      for (const insertRows of insertions) insertRows(transaction);
+      const replacedPhotos = plan.relinkedPhotos.flatMap((photo) =>
+        relinkPhoto(transaction, photo),
+      );
+      unmarkReferencedFiles(transaction);
+      return replacedPhotos;
+    });
+  } finally {
+    await deleteUncommittedFiles(context, plan);
+  }
+}
+
+async function restoreFiles(
+  { database, documentFiles }: BackupContext,
+  backup: StagedBackup,
+  { fileRestores }: RestorePlan,
+  task: BackupTask,
+): Promise<void> {
+  for (const [index, { path, sourcePath }] of fileRestores.entries()) {
+    await task.yieldToEventLoop();
+    if (index % BATCH_SIZE === 0) {
+      const paths = fileRestores.slice(index, index + BATCH_SIZE).map((file) => file.path);
+      database.write((transaction) => markFilesPending(transaction, paths));
+    }
+    const sourceUri = backup.getFileUri(sourcePath);
+    if (sourcePath === path) await documentFiles.moveFile(sourceUri, path);
+    else await documentFiles.copyFile(sourceUri, path);
+    task.reportProgress('restoring', (index + 1) / fileRestores.length);
+  }
+}
+
+/** Returns the row as it was, or no row if the photo has been deleted meanwhile. */
+function relinkPhoto(transaction: Transaction, photo: PhotoEntry): PhotoEntry[] {
+  const { id, localUri, thumbnailUri, width, height } = photo;
+  const isPhoto = eq(photoEntries.id, id);
+  const previousRows = transaction.select().from(photoEntries).where(isPhoto).all();
+  transaction
+    .update(photoEntries)
+    .set({ localUri, thumbnailUri, width, height })
+    .where(isPhoto)
+    .run();
+  return previousRows;
+}
+
+/** After a commit, only the files of photos that were deleted during the restore are pending. */
+async function deleteUncommittedFiles(
+  context: BackupContext,
+  { fileRestores }: RestorePlan,
+): Promise<void> {
+  const yieldToEventLoop = createYieldPoint(new AbortController().signal);
+  const restoredPaths = new Set(fileRestores.map(({ path }) => path));
+  try {
+    const rows = context.database.select().from(pendingFiles).all();
+    const paths = rows.map(({ path }) => path).filter((path) => restoredPaths.has(path));
+    for (let start = 0; start < paths.length; start += BATCH_SIZE) {
+      deletePendingFiles(context, paths.slice(start, start + BATCH_SIZE));
+      await yieldToEventLoop();
+    }
+  } catch {
+    // The files stay pending for the next launch, and the restore's own outcome is what counts.
+  }
+}

@@ -1,0 +1,133 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { photoDrafts } from '../../database/schema/photos';
+import type { PhotoEntry } from '../photos/photo';
+import { readRecords } from './backupRepository';
+import { BACKUP_TABLES, getPhotoRecords, PHOTO_TABLE, type RecordsByTable } from './backupTables';
+import { mapBatches, type BackupContext, type BackupTask } from './backupTask';
+import { getRecordKey, type BackupRecord, type BackupTable } from './defineBackupTable';
+import { planPhotoFiles, type PhotoFilePlan } from './planPhotoFiles';
+import type { StagedBackup } from './stageBackup';
+
+export interface RestoreSummary {
+  createdAt: Date;
+  /** By table name. For photos, `addedCount` includes entries that only get their file back. */
+  counts: Record<string, { totalCount: number; addedCount: number }>;
+  /** Photos whose image the restore brings back. */
+  restoredPhotoCount: number;
+  /** Photos whose image is neither in the archive nor on this device. */
+  missingPhotoCount: number;
+  /** False when this device has photos that the backup lacks. */
+  hasEveryLocalPhoto: boolean;
+}
+
+export interface RestorePlan extends Pick<PhotoFilePlan, 'fileRestores' | 'relinkedPhotos'> {
+  newRecords: RecordsByTable;
+  summary: RestoreSummary;
+}
+
+/** Compares a backup with the journal. It changes nothing. */
+export async function planRestore(
+  context: BackupContext,
+  backup: StagedBackup,
+  task: BackupTask,
+): Promise<RestorePlan> {
+  const { database } = context;
+  const localPhotos = (await readRecords(
+    database,
+    PHOTO_TABLE,
+    PHOTO_TABLE.columns,
+    task,
+  )) as PhotoEntry[];
+  const localPhotosById = new Map(localPhotos.map((photo) => [photo.id, photo]));
+  const photos = excludeFileConflicts(context, getPhotoRecords(backup.records), localPhotos);
+  const candidates = new Map(backup.records).set(PHOTO_TABLE, photos);
+  const newRecords = await findNewRecords(context, candidates, task);
+
+  const { fileRestores, relinkedPhotos, addedPhotoCount, ...photoCounts } = await planPhotoFiles(
+    context,
+    backup,
+    photos.map((photo) => ({ photo, localPhoto: localPhotosById.get(photo.id) })),
+    task,
+  );
+
+  const counts: RestoreSummary['counts'] = {};
+  for (const [table, records] of newRecords) {
+    counts[table.name] = {
+      totalCount: backup.records.get(table)?.length ?? 0,
+      addedCount: table === PHOTO_TABLE ? addedPhotoCount : records.length,
+    };
+  }
+  const backupImageIds = new Set(
+    photos.filter(({ localUri }) => backup.hasFile(localUri)).map(({ id }) => id),
+  );
+  const summary = {
+    createdAt: backup.createdAt,
+    counts,
+    ...photoCounts,
+    hasEveryLocalPhoto: localPhotos.every(({ id }) => backupImageIds.has(id)),
+  };
+  return { newRecords, fileRestores, relinkedPhotos, summary };
+}
+
+/** Leaves out photos whose files belong to a draft or to another photo on this device. */
+function excludeFileConflicts(
+  { database }: BackupContext,
+  photos: PhotoEntry[],
+  localPhotos: PhotoEntry[],
+): PhotoEntry[] {
+  const ownerIdsByPath = new Map<string, string | null>();
+  for (const { id, localUri, thumbnailUri } of localPhotos) {
+    ownerIdsByPath.set(localUri, id).set(thumbnailUri, id);
+  }
+  for (const { localUri, thumbnailUri } of database.select().from(photoDrafts).all()) {
+    ownerIdsByPath.set(localUri, null).set(thumbnailUri, null);
+  }
+  return photos.filter(({ id, localUri, thumbnailUri }) =>
+    [localUri, thumbnailUri].every(
+      (path) => !ownerIdsByPath.has(path) || ownerIdsByPath.get(path) === id,
+    ),
+  );
+}
+
+async function findNewRecords(
+  { database }: BackupContext,
+  candidates: RecordsByTable,
+  task: BackupTask,
+): Promise<RecordsByTable> {
+  const newRecords: RecordsByTable = new Map();
+  const keysByTable = new Map<SQLiteTable, Set<string>>();
+  for (const table of BACKUP_TABLES) {
+    const localRecords = await readRecords(database, table, table.keyColumns, task);
+    const keys = new Set(await mapBatches(localRecords, task, (row) => getRecordKey(table, row)));
+    keysByTable.set(table.table, keys);
+
+    const records = await mapBatches(candidates.get(table) ?? [], task, (record) => {
+      const key = getRecordKey(table, record);
+      const newRecord = keys.has(key) ? null : resolveReferences(table, record, keysByTable);
+      if (newRecord) keys.add(key);
+      return newRecord;
+    });
+    newRecords.set(
+      table,
+      records.filter((record) => record !== null),
+    );
+  }
+  return newRecords;
+}
+
+/** Treats an absent parent as a deleted one: the reference is cleared or, if required, the record. */
+function resolveReferences(
+  { references }: BackupTable,
+  record: BackupRecord,
+  keysByTable: Map<SQLiteTable, Set<string>>,
+): BackupRecord | null {
+  let resolvedRecord = record;
+  for (const { fieldName, isRequired, parentTable } of references) {
+    const parentKey = record[fieldName];
+    if (typeof parentKey === 'string' && keysByTable.get(parentTable)?.has(parentKey)) continue;
+    if (isRequired) return null;
+    resolvedRecord = { ...resolvedRecord, [fieldName]: null };
+  }
+  return resolvedRecord;
+}
