@@ -12,6 +12,7 @@ import { createClockAdapter } from './src/adapters/createClockAdapter';
 import { createCuePlayerAdapter } from './src/adapters/createCuePlayerAdapter';
 import { createDatabaseDriverAdapter } from './src/adapters/createDatabaseDriverAdapter';
 import { createDeviceInfoAdapter } from './src/adapters/createDeviceInfoAdapter';
+import { createDocumentPickerAdapter } from './src/adapters/createDocumentPickerAdapter';
 import { createFileStoreAdapter } from './src/adapters/createFileStoreAdapter';
 import { createHapticsAdapter } from './src/adapters/createHapticsAdapter';
 import { createHealthConnectAdapter } from './src/adapters/createHealthConnectAdapter';
@@ -60,6 +61,7 @@ const { WindowRoot } = createApp({
   DatePicker: DatePickerAdapter,
   deviceInfo: createDeviceInfoAdapter(),
   documentFiles,
+  documentPicker: createDocumentPickerAdapter(),
   haptics: createHapticsAdapter(),
   healthStore: isIos ? createHealthKitAdapter() : createHealthConnectAdapter(),
   imageProcessor: createImageProcessorAdapter(),

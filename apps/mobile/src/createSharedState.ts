@@ -1,6 +1,7 @@
 import type { SharedState } from './appWindow/sharedState';
 import { createAppLockController } from './domain/appLock/appLockController';
 import { createAskController } from './domain/ask/askController';
+import { createBackupController } from './domain/backup/backupController';
 import { createCareTimerController } from './domain/careSessions/careTimerController';
 import { createDataDeletionController } from './domain/dataDeletion/dataDeletionController';
 import type { DomainContext } from './domain/domainContext';
@@ -22,6 +23,7 @@ export function createSharedState(context: DomainContext): SharedState {
     ...context,
     appLock: createAppLockController(context),
     ask: createAskController({ ...context, inferenceQueue, packSearch, systemModelAvailability }),
+    backup: createBackupController(context),
     careTimer: createCareTimerController(context, healthSharing),
     healthSharing,
     inferenceQueue,

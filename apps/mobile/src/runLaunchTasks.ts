@@ -21,6 +21,7 @@ export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
     () => failInterruptedReadings(database),
     () => stopInterruptedAskItems(database),
     () => cacheFiles.deletePath(SHARED_FILES_DIRECTORY),
+    sharedState.backup.deleteWorkFiles,
     // Decides whether the app can reopen on Ask.
     () => settings.getSnapshot().onDeviceAnswers && systemModelAvailability.refreshAvailability(),
   ]);

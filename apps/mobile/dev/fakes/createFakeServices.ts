@@ -11,6 +11,7 @@ import { createFakeCuePlayer } from './createFakeCuePlayer';
 import { createFakeDatabaseDriver } from './createFakeDatabaseDriver';
 import { createFakeDeviceInfo } from './createFakeDeviceInfo';
 import { createFakeDisk, type FakeDisk } from './createFakeDisk';
+import { createFakeDocumentPicker } from './createFakeDocumentPicker';
 import { createFakeFileStore } from './createFakeFileStore';
 import { createFakeHaptics } from './createFakeHaptics';
 import { createFakeHealthStore } from './createFakeHealthStore';
@@ -68,6 +69,7 @@ export async function createFakeServices({
     DatePicker: FakeDatePicker,
     deviceInfo: createFakeDeviceInfo(disk, platform),
     documentFiles: createFakeFileStore(disk, 'documents'),
+    documentPicker: createFakeDocumentPicker(disk),
     haptics: createFakeHaptics(),
     healthStore: createFakeHealthStore(platform),
     imageProcessor: createFakeImageProcessor(disk),

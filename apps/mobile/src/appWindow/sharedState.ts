@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 import type { AppLockController } from '../domain/appLock/appLockController';
 import type { AskController } from '../domain/ask/askController';
+import type { BackupController } from '../domain/backup/backupController';
 import type { CareTimerController } from '../domain/careSessions/careTimerController';
 import type { DataDeletionController } from '../domain/dataDeletion/dataDeletionController';
 import type { DomainContext } from '../domain/domainContext';
@@ -18,6 +19,7 @@ import { useRequiredContext } from './useRequiredContext';
 export interface SharedState extends DomainContext {
   appLock: AppLockController;
   ask: AskController;
+  backup: BackupController;
   careTimer: CareTimerController;
   dataDeletion: DataDeletionController;
   healthSharing: HealthSharingController;

@@ -10,6 +10,7 @@ import type { CuePlayer } from './cuePlayer';
 import type { DatabaseDriver } from './databaseDriver';
 import type { DatePicker } from './datePicker';
 import type { DeviceInfo } from './deviceInfo';
+import type { DocumentPicker } from './documentPicker';
 import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { HealthStore } from './healthStore';
@@ -51,6 +52,7 @@ export interface Services {
   DatePicker: DatePicker;
   deviceInfo: DeviceInfo;
   documentFiles: FileStore;
+  documentPicker: DocumentPicker;
   haptics: Haptics;
   healthStore: HealthStore;
   imageProcessor: ImageProcessor;

@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 import { askItems } from '../../database/schema/ask';
 import { careSessions } from '../../database/schema/careSessions';
 import { costItems, costPlans } from '../../database/schema/costEstimate';
+import { lesionEvents, lesions } from '../../database/schema/lesions';
 import { photoAlignments } from '../../database/schema/photoAlignments';
 import { readings, VISION_LABELS } from '../../database/schema/photoReadings';
 import { photoEntries } from '../../database/schema/photos';
@@ -32,6 +33,10 @@ export const PHOTO_TABLE = defineBackupTable('photos', photoEntries, {
 
 /** Each table comes after the tables that it refers to. */
 export const BACKUP_TABLES: readonly BackupTable[] = [
+  defineBackupTable('lesions', lesions, {
+    fieldSchemas: { firstNoticedDate: localDate, healedDate: localDate, examinedDate: localDate },
+  }),
+  defineBackupTable('lesionEvents', lesionEvents, { fieldSchemas: { localDate } }),
   PHOTO_TABLE,
   defineBackupTable('photoAlignments', photoAlignments, {
     rowFilter: isNotNull(photoAlignments.manualTransform),

@@ -1,3 +1,4 @@
+import type { BackupController } from '../backup/backupController';
 import type { CareTimerController } from '../careSessions/careTimerController';
 import type { DomainContext } from '../domainContext';
 import type { HealthSharingController } from '../healthSharing/healthSharingController';
@@ -9,6 +10,7 @@ import type { SyncController } from '../sync/syncController';
 import { clearPendingDeletion, removeFeatureKeys, type DeletionOptions } from './pendingDeletion';
 
 export interface DeletionContext extends DomainContext {
+  backup: BackupController;
   careTimer: CareTimerController;
   healthSharing: HealthSharingController;
   modelAssets: ModelAssetController;
@@ -39,6 +41,7 @@ export async function deleteAllData(
     await context.cacheCleaner.clearCaches();
     await context.reminders.reset();
     context.healthSharing.reset();
+    context.backup.reset();
 
     // Whoever turned sync off must not find it on again.
     settings.reset(settings.getSnapshot().syncOn ? {} : { syncOn: false });
