@@ -18,6 +18,11 @@ const restrictImports = (extraPaths) => [
         importNames: ['Alert', 'ActionSheetIOS', 'Dimensions', 'useWindowDimensions'],
         message: FOLLOWS_ONE_WINDOW,
       },
+      {
+        name: 'react-native',
+        importNames: ['Animated', 'LayoutAnimation'],
+        message: 'It ignores Reduce Motion. Use react-native-reanimated.',
+      },
       ...['lucide-react-native', 'date-fns', 'zod'].map((name) => ({
         name,
         allowTypeImports: true,

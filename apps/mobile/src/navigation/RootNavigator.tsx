@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useSetting } from '../appWindow/useSetting';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { useTheme } from '../ui/theme';
-import { Stack } from './routes/defineRoute';
+import { defineRoute, Stack } from './routes/defineRoute';
 import { lesionRoutes } from './routes/lesionRoutes';
 import { paneRoutes } from './routes/paneRoutes';
 import { photoComparisonRoutes } from './routes/photoComparisonRoutes';
@@ -12,9 +12,20 @@ import { photoRoutes } from './routes/photoRoutes';
 import { readingRoutes } from './routes/readingRoutes';
 import { LearnSplitScreen } from './splitScreens';
 import { TabNavigator } from './TabNavigator';
+import { useMotionSafeRoutes } from './useMotionSafeRoutes';
+
+const ROOT_ROUTES = [
+  defineRoute('Learn', LearnSplitScreen),
+  ...paneRoutes,
+  ...photoRoutes,
+  ...photoComparisonRoutes,
+  ...readingRoutes,
+  ...lesionRoutes,
+];
 
 export function RootNavigator(): ReactElement {
   const isDisclaimerAccepted = useSetting('disclaimerAcceptedAt') !== null;
+  const routes = useMotionSafeRoutes(ROOT_ROUTES);
   const { colors, isDark } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -25,12 +36,7 @@ export function RootNavigator(): ReactElement {
         {isDisclaimerAccepted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-            <Stack.Screen name="Learn" component={LearnSplitScreen} />
-            {paneRoutes}
-            {photoRoutes}
-            {photoComparisonRoutes}
-            {readingRoutes}
-            {lesionRoutes}
+            {routes}
           </>
         ) : (
           <Stack.Screen name="FirstRun" component={FirstRunScreen} />

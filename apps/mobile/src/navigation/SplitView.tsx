@@ -16,6 +16,7 @@ import { PaneRootKeyContext } from '../ui/paneRoot';
 import { createStyles } from '../ui/theme';
 import { Stack } from './routes/defineRoute';
 import { paneRoutes } from './routes/paneRoutes';
+import { useMotionSafeRoutes } from './useMotionSafeRoutes';
 
 const SELECTION_KEY_PREFIX = 'selection:';
 
@@ -41,9 +42,9 @@ interface SplitViewProps {
  */
 export function SplitView({ list, defaultTarget }: SplitViewProps): ReactElement {
   const { isWide } = useAppWindow();
-  const routes = paneRoutes.map((route) =>
+  const routes = useMotionSafeRoutes(paneRoutes).map((route) =>
     route.key === defaultTarget.name
-      ? cloneElement(route, { initialParams: defaultTarget.params } as object)
+      ? cloneElement(route, { initialParams: defaultTarget.params })
       : route,
   );
   return (
@@ -113,7 +114,13 @@ function Panes({ list, defaultTarget, detail, detailState, dispatch }: PanesProp
 const useStyles = createStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   // Leaves the detail pane 320 points beside the rail in the narrowest wide window.
-  listPane: { width: '46%', maxWidth: 400, borderEndWidth: 1, borderColor: colors.divider },
+  listPane: {
+    width: '38%',
+    minWidth: 290,
+    maxWidth: 380,
+    borderEndWidth: 1,
+    borderColor: colors.divider,
+  },
   fill: { flex: 1 },
   hidden: { display: 'none' },
 }));

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from './announcements';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -39,16 +40,12 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background, defaultIcon } = bannerTones[tone];
+  useAnnouncement(tone === 'info' ? null : [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon ?? defaultIcon} color={foreground} />
       <View style={styles.body}>
-        <View
-          accessible
-          role={tone === 'info' ? undefined : 'alert'}
-          aria-live="polite"
-          style={styles.texts}
-        >
+        <View accessible role={tone === 'info' ? undefined : 'alert'} style={styles.texts}>
           {title ? (
             <AppText variant="bodyStrong" color={foreground}>
               {title}

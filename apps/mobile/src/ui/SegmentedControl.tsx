@@ -10,7 +10,8 @@ interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Null while nothing is selected. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -11,6 +11,8 @@ import { Overlay } from './Overlay';
 import { createStyles } from './theme';
 import { layout, motion, space } from './tokens';
 import { useIsScreenFocused } from './useIsScreenFocused';
+
+const SHEET_RADIUS = 28;
 
 interface SheetProps {
   title: string;
@@ -20,25 +22,27 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted and its screen is focused. */
+/** Open while it is mounted and its screen is focused: at the bottom, or centered in a wide window. */
 export function Sheet({ title, onClose, children, footer }: SheetProps): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCentered = useSafeAreaFrame().width >= layout.minWideWidth;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isScreenFocused = useIsScreenFocused();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   if (!isScreenFocused) {
     return null;
   }
   return (
-    <Overlay label={title} position="flex-end" onDismiss={onClose}>
+    <Overlay label={title} position={isCentered ? 'center' : 'flex-end'} onDismiss={onClose}>
       <Animated.View
         entering={FadeInDown.duration(motion.standard)}
         style={[
           styles.sheet,
-          {
-            marginTop: insets.top + space.md,
-            paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
-          },
+          { marginTop: insets.top + space.md },
+          isCentered
+            ? [styles.centeredSheet, { marginBottom: bottomInset + space.md }]
+            : { paddingBottom: bottomInset },
         ]}
       >
         <View style={styles.header}>
@@ -71,9 +75,15 @@ const useStyles = createStyles((colors) => ({
     width: '100%',
     maxWidth: 520,
     alignSelf: 'center',
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
     backgroundColor: colors.background,
+  },
+  centeredSheet: {
+    paddingBottom: space.sm,
+    borderRadius: SHEET_RADIUS,
+    borderWidth: 1,
+    borderColor: colors.divider,
   },
   header: {
     flexDirection: 'row',

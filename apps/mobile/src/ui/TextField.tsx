@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { createStyles, useTheme } from './theme';
 import { radius, space, typography } from './tokens';
@@ -45,6 +46,7 @@ export function TextField({
   const isOverLimit = characterCount > characterLimit;
   const isCounterVisible = characterCount >= characterLimit * COUNTER_THRESHOLD;
   const message = error ?? hint;
+  useAnnouncement(error ? `${label}: ${error}` : null);
 
   return (
     <View style={[styles.field, style]}>
@@ -90,7 +92,6 @@ export function TextField({
         <View style={styles.footer}>
           <AppText
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             variant="caption"
             color={error ? 'danger' : 'textSecondary'}
             style={styles.message}

@@ -112,6 +112,8 @@ export const layout = {
   screenMargin: space.xl,
   minTargetSize: 44,
   maxContentWidth: 680,
+  /** The window width from which the tablet layouts apply. */
+  minWideWidth: 700,
 } as const;
 
 /** Durations in milliseconds. */

@@ -66,7 +66,7 @@ export function DownloadStatus({
       {hasProgress && (
         <View style={styles.progress}>
           <View style={styles.line}>
-            <AppText variant="label" aria-live="polite" style={styles.text}>
+            <AppText variant="label" style={styles.text}>
               {getStateLabel(summary)}
             </AppText>
             <AppText variant="label" color="accent" isTabular aria-hidden>

@@ -14,6 +14,7 @@ import { DownloadButton } from './DownloadButton';
 import { DownloadCard } from './DownloadCard';
 import { DownloadStatus } from './DownloadStatus';
 import { HUB_NOTICE, STAY_IN_APP_NOTICE } from './downloadText';
+import { useDownloadAnnouncements } from './useDownloadAnnouncements';
 import { useSizeFormatter } from './useSizeFormatter';
 
 /** Downloads the models in `kinds` as one. Renders nothing once they are all ready. */
@@ -24,6 +25,7 @@ export function GetModelCard({ kinds }: { kinds: readonly ModelKind[] }): ReactE
 
   const assets = kinds.map((kind) => snapshot[kind]);
   const summary = summarizeDownloads(assets);
+  useDownloadAnnouncements('Model', summary);
   if (summary.state === 'ready') return null;
 
   const hasStarted = summary.state !== 'notDownloaded';

@@ -9,10 +9,13 @@ import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { getContinueTarget } from '../../domain/sync/continueNote';
+import { useAnnouncement } from '../../ui/announcements';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { createStyles } from '../../ui/theme';
 import { motion } from '../../ui/tokens';
+
+const OFFER_TITLE = 'Continue where you left off';
 
 /** A bar under a tab's content. It takes up its own space, so it never covers a control. */
 export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): ReactElement | null {
@@ -23,6 +26,7 @@ export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): Reac
   const insets = useSafeAreaInsets();
   // In a narrow window the tab bar is below this bar and takes the inset.
   const paddingBottom = useAppWindow().isWide ? insets.bottom : 0;
+  useAnnouncement(note && OFFER_TITLE);
   if (note === null) return null;
 
   const { tab, photoId } = getContinueTarget(database, note, isAskVisible);
@@ -35,13 +39,12 @@ export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): Reac
 
   return (
     <Animated.View
-      aria-live="polite"
       entering={FadeInDown.duration(motion.standard)}
       style={[styles.bar, { paddingBottom }]}
     >
       <ListRow
         icon={ArrowRight}
-        title="Continue where you left off"
+        title={OFFER_TITLE}
         subtitle={photoId === null ? `Open the ${tab} tab` : 'Open your photo'}
         onPress={acceptOffer}
         accessory={

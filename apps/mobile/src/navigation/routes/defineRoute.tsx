@@ -17,10 +17,15 @@ export const TASK_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+export type RouteElement = ReactElement<{
+  options?: NativeStackNavigationOptions;
+  initialParams?: object;
+}>;
+
 export function defineRoute<Name extends keyof RootStackParamList>(
   name: Name,
   component: ComponentType<ScreenProps<Name>>,
   options?: NativeStackNavigationOptions,
-): ReactElement {
+): RouteElement {
   return <Stack.Screen key={name} name={name} component={component} options={options} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDialogs } from '../../appWindow/dialogs';
@@ -17,6 +17,7 @@ import { AddVisitQuestionButton } from '../../components/visitQuestions/AddVisit
 import { PACKS } from '../../content/packCatalog';
 import type { AskItem } from '../../database/schema/ask';
 import { formatDateTime } from '../../domain/dates/formatDateTime';
+import { useAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -49,6 +50,12 @@ export function AskItemCard({ item, isRetryDisabled, onRetry }: AskItemCardProps
   const packs = isStreaming
     ? []
     : item.packIds.flatMap((packId) => PACKS.filter(({ id }) => id === packId));
+
+  // The answer is spoken once, when it ends. It keeps the id because the list recycles its cards.
+  const [streamedItemId, setStreamedItemId] = useState<string | null>(null);
+  if (isStreaming && streamedItemId !== item.id) setStreamedItemId(item.id);
+  const hasStreamEnded = !isStreaming && streamedItemId === item.id;
+  useAnnouncement(hasStreamEnded ? (incompleteNote ?? item.answer) : null);
 
   const deleteItem = useAction(async () => {
     const isConfirmed = await confirm({
@@ -83,7 +90,6 @@ export function AskItemCard({ item, isRetryDisabled, onRetry }: AskItemCardProps
             <AppText
               variant="secondary"
               color={item.failureReason === 'modelError' ? 'danger' : 'textSecondary'}
-              aria-live="polite"
             >
               {incompleteNote}
             </AppText>

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Siren from 'lucide-react-native/icons/siren';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
@@ -23,6 +24,7 @@ const PAGE_SIZE = 20;
 export function AskScreen(): ReactElement {
   const navigation = useNavigation();
   const { ask } = useSharedState();
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<AskItem>>(null);
   const [maxItemCount, setMaxItemCount] = useState(PAGE_SIZE);
   const items = useQuery(listAskItems, maxItemCount);
@@ -32,7 +34,7 @@ export function AskScreen(): ReactElement {
     const answerSaved = ask.askQuestion(question);
     onQuestionSaved?.();
     Keyboard.dismiss();
-    listRef.current?.scrollToOffset({ offset: 0, animated: true });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     return answerSaved;
   }, 'Couldn’t save this question');
 

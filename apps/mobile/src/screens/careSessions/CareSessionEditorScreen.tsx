@@ -27,6 +27,7 @@ import { deleteCareSession, getCareSession } from '../../domain/careSessions/car
 import { formatDuration } from '../../domain/careSessions/careSessionText';
 import { getFirstRecentDate } from '../../domain/careSessions/listRecentCareDays';
 import type { ScreenProps } from '../../routeTypes';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -75,6 +76,11 @@ function SessionEditor({ session, initialForm }: SessionEditorProps): ReactEleme
   const [form, setForm] = useState(initialForm);
   const [error, setError] = useState<CareSessionFormError | null>(null);
   const { allowLeaving } = useUnsavedChangesGuard(!isDeepEqual(form, initialForm));
+  const streakNote =
+    getSessionStatus(form) === 'completed'
+      ? 'This session counts toward your streak.'
+      : 'Two minutes with Brush and Between teeth counts toward your streak.';
+  useChangeAnnouncement(streakNote);
 
   function updateForm(changes: Partial<CareSessionForm>): void {
     setForm((previous) => ({ ...previous, ...changes }));
@@ -151,10 +157,8 @@ function SessionEditor({ session, initialForm }: SessionEditorProps): ReactEleme
       </Card>
       <SectionHeader title="What you did" />
       <CareStepsCard steps={form} onToggleStep={(step) => updateForm({ [step]: !form[step] })} />
-      <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
-        {getSessionStatus(form) === 'completed'
-          ? 'This session counts toward your streak.'
-          : 'Two minutes with Brush and Between teeth counts toward your streak.'}
+      <AppText variant="caption" color="textSecondary" align="center">
+        {streakNote}
       </AppText>
       {session && (
         <Card>

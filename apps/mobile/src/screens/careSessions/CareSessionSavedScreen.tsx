@@ -15,6 +15,7 @@ import { listRecentCareDays } from '../../domain/careSessions/listRecentCareDays
 import { toggleSavedStep } from '../../domain/careSessions/toggleSavedStep';
 import { formatCount } from '../../domain/text/formatCount';
 import type { ScreenProps } from '../../routeTypes';
+import { useAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
@@ -43,6 +44,8 @@ function SavedSession({ session }: { session: CareSession }): ReactElement {
   const isDayCompleted = days.some(
     (day) => day.localDate === session.localDate && day.status === 'completed',
   );
+  const message = getSavedMessage(session, streaks, isDayCompleted);
+  useAnnouncement(message);
 
   const toggleStep = useAction((step: CareStep) => {
     toggleSavedStep(sharedState, healthSharing, session, step);
@@ -62,8 +65,8 @@ function SavedSession({ session }: { session: CareSession }): ReactElement {
         <AppText role="heading" variant="title" align="center">
           {getSessionTitle(session)}
         </AppText>
-        <AppText color="textSecondary" align="center" aria-live="polite">
-          {getSavedMessage(session, streaks, isDayCompleted)}
+        <AppText color="textSecondary" align="center">
+          {message}
         </AppText>
       </View>
       <StatsCard

@@ -8,6 +8,7 @@ import type {
 } from '../../domain/costEstimate/calculateCostEstimate';
 import type { AmountFormatter } from '../../domain/costEstimate/createAmountFormatter';
 import { listBreakdownLines } from '../../domain/costEstimate/formatCostEstimate';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Card, Divider } from '../../ui/Card';
@@ -38,10 +39,12 @@ export function EstimateCard({
   const fitsDisplaySize =
     width > CARD_INSETS_WIDTH + outOfPocket.length * DISPLAY_WIDTH_PER_CHARACTER;
   const breakdownLines = listBreakdownLines(estimate, limits);
+  const summary = `Estimated out-of-pocket: ${outOfPocket}`;
+  useChangeAnnouncement(summary);
 
   return (
     <Card isPadded style={styles.card}>
-      <View accessible aria-live="polite" aria-label={`Estimated out-of-pocket: ${outOfPocket}`}>
+      <View accessible aria-label={summary}>
         <AppText variant="secondary" color="textSecondary">
           Estimated out-of-pocket
         </AppText>

@@ -11,6 +11,7 @@ import { useSnapshot } from '../../appWindow/useSnapshot';
 import { DownloadButton } from '../../components/modelAssets/DownloadButton';
 import { DownloadCard } from '../../components/modelAssets/DownloadCard';
 import { DownloadStatus } from '../../components/modelAssets/DownloadStatus';
+import { useDownloadAnnouncements } from '../../components/modelAssets/useDownloadAnnouncements';
 import { useSizeFormatter } from '../../components/modelAssets/useSizeFormatter';
 import type { ModelKind } from '../../domain/modelAssets/modelManifest';
 import { AppText } from '../../ui/AppText';
@@ -32,6 +33,7 @@ export function ModelCard({ kind, purpose }: { kind: ModelKind; purpose: string 
   const { name, icon } = APPEARANCES[kind];
   const isReady = asset.state === 'ready';
   const isUnfinished = !isReady && asset.state !== 'notDownloaded';
+  useDownloadAnnouncements(name, asset);
 
   const deletion = useAction(async () => {
     const confirmation = isReady

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { ActivityNote } from '../../components/inference/ActivityNote';
@@ -45,7 +46,9 @@ export function RunningReading({
     };
     runReading(sharedState, { id, localUri }, options).then(
       (readingId) => {
-        if (readingId) onSaved(readingId);
+        if (!readingId) return;
+        AccessibilityInfo.announceForAccessibility('The reading has ended');
+        onSaved(readingId);
       },
       (error: unknown) => setIsSaveFailed(!isAbortError(error)),
     );
