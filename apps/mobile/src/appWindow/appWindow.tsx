@@ -1,9 +1,8 @@
 import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { layout } from '../ui/tokens';
 import { useRequiredContext } from './useRequiredContext';
-
-const MIN_WIDE_WIDTH = 700;
 
 export interface AppWindow {
   windowId: string;
@@ -24,12 +23,13 @@ interface AppWindowProviderProps {
 export function AppWindowProvider({ windowId, children }: AppWindowProviderProps): ReactElement {
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const appWindow = useMemo(
-    () => size && { windowId, ...size, isWide: size.width >= MIN_WIDE_WIDTH },
+    () => size && { windowId, ...size, isWide: size.width >= layout.minWideWidth },
     [windowId, size],
   );
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setSize({ width: layout.width, height: layout.height });
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    setSize({ width, height });
   }
 
   return (
