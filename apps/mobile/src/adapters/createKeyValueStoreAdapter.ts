@@ -4,7 +4,11 @@ import type { KeyValueStore } from '../services/keyValueStore';
 
 export function createKeyValueStoreAdapter(): KeyValueStore {
   // Not encrypted: a key that stays on the device would make a restored backup unreadable.
-  const storage = createMMKV({ id: 'journal' });
+  const storage = createMMKV({
+    id: 'journal',
+    // By default a checksum error discards every key, which turns app lock off and sync on.
+    recoveryStrategy: 'recover-on-error',
+  });
   return {
     getString: (key) => storage.getString(key) ?? null,
     setString: (key, value) => storage.set(key, value),

@@ -2,8 +2,7 @@ import type { LifecycleState } from '../../services/appLifecycle';
 import type { AuthenticationResult } from '../../services/authenticator';
 import type { DomainContext } from '../domainContext';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
-
-const GRACE_PERIOD_MS = 120_000;
+import { createGracePeriod, type GracePeriod } from './gracePeriod';
 
 export interface AppLockSnapshot {
   isLocked: boolean;
@@ -17,11 +16,8 @@ export interface AppLockController extends SnapshotSource<AppLockSnapshot> {
   unlock(): Promise<void>;
   /** Turning the lock on or off takes one successful prompt. */
   setLockOn(isOn: boolean): Promise<AuthenticationResult>;
-  /**
-   * Leaving the app locks it at once, except during `task`: on Android a picker or share sheet
-   * that the app itself opened also sends it to the background.
-   */
-  runWithGracePeriod<Result>(task: () => Result): Promise<Awaited<Result>>;
+  /** Leaving the app locks it at once, unless `task` has just opened a system screen. */
+  runWithGracePeriod: GracePeriod['runTask'];
   dismissResult(): void;
 }
 
@@ -31,26 +27,16 @@ export function createAppLockController(context: AppLockContext): AppLockControl
   const { appLifecycle, authenticator, clock, settings } = context;
   const isLockOn = (): boolean => settings.getSnapshot().isAppLockOn;
   const store = createSnapshotStore<AppLockSnapshot>({ isLocked: isLockOn(), lastResult: null });
-  let graceTaskCount = 0;
-  let graceStart: { timeMs: number; monotonicMs: number } | null = null;
+  const gracePeriod = createGracePeriod(clock);
   let isPrompting = false;
   // A prompt makes the app inactive and then active, which must not open another prompt.
   let shouldPromptWhenActive = isLockOn();
-
-  async function runWithGracePeriod<Result>(task: () => Result): Promise<Awaited<Result>> {
-    graceTaskCount += 1;
-    try {
-      return await task();
-    } finally {
-      graceTaskCount -= 1;
-    }
-  }
 
   async function promptUser(message: string): Promise<AuthenticationResult> {
     if (isPrompting) return 'cancelled';
     isPrompting = true;
     try {
-      return await runWithGracePeriod(() => authenticator.authenticate(message));
+      return await authenticator.authenticate(message);
     } catch {
       return 'failed';
     } finally {
@@ -70,26 +56,24 @@ export function createAppLockController(context: AppLockContext): AppLockControl
     store.setSnapshot({ isLocked: true, lastResult: null });
   }
 
-  // The monotonic clock can stop while the device sleeps, and the wall clock can be set back.
-  function hasGracePeriodEnded(): boolean {
-    if (!graceStart) return false;
-    const wallClockMs = Math.abs(clock.getCurrentTime().getTime() - graceStart.timeMs);
-    return Math.max(wallClockMs, clock.getMonotonicMs() - graceStart.monotonicMs) > GRACE_PERIOD_MS;
+  /** Delete All turns the lock off without a prompt. */
+  function unlockIfLockIsOff(): void {
+    if (isLockOn()) return;
+    gracePeriod.stop();
+    shouldPromptWhenActive = false;
+    if (store.getSnapshot().isLocked) store.setSnapshot({ isLocked: false, lastResult: null });
   }
 
   function handleLifecycleState(state: LifecycleState): void {
     if (!isLockOn()) return;
     if (state === 'background') {
-      if (graceTaskCount === 0) lock();
-      else
-        graceStart ??= {
-          timeMs: clock.getCurrentTime().getTime(),
-          monotonicMs: clock.getMonotonicMs(),
-        };
+      // On Android the prompt's passcode screen is another activity too.
+      if (isPrompting || gracePeriod.isOpeningSystemScreen()) gracePeriod.start();
+      else lock();
       return;
     }
-    if (hasGracePeriodEnded()) lock();
-    graceStart = null;
+    const hasGracePeriodExpired = gracePeriod.stop();
+    if (hasGracePeriodExpired) lock();
     if (state === 'active' && shouldPromptWhenActive) {
       shouldPromptWhenActive = false;
       void unlock();
@@ -100,6 +84,8 @@ export function createAppLockController(context: AppLockContext): AppLockControl
     getSnapshot: store.getSnapshot,
     subscribe: store.subscribe,
     start() {
+      settings.subscribe(unlockIfLockIsOff);
+      unlockIfLockIsOff();
       appLifecycle.subscribe(handleLifecycleState);
       handleLifecycleState(appLifecycle.getState());
     },
@@ -111,7 +97,7 @@ export function createAppLockController(context: AppLockContext): AppLockControl
       }
       return result;
     },
-    runWithGracePeriod,
+    runWithGracePeriod: gracePeriod.runTask,
     dismissResult: () => store.setSnapshot({ ...store.getSnapshot(), lastResult: null }),
   };
 }

@@ -1,4 +1,4 @@
-import type { ContinueNote } from '@dental-photo-journal/sync-protocol';
+import { continueNoteSchema, type ContinueNote } from '@dental-photo-journal/sync-protocol';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import type { DomainContext } from '../domainContext';
@@ -17,9 +17,11 @@ export function createContinueNote(
   { clock, database }: Pick<DomainContext, 'clock' | 'database'>,
   tab: TabName,
 ): ContinueNote {
+  // The note is stored until it is sent, and an invalid stored value fails the next launch.
+  const photoId = continueNoteSchema.shape.lastPhotoId.safeParse(getLatestPhoto(database)?.id);
   return {
     tab,
-    lastPhotoId: getLatestPhoto(database)?.id ?? null,
+    lastPhotoId: photoId.data ?? null,
     updatedAt: clock.getCurrentTime().toISOString(),
   };
 }

@@ -8,6 +8,7 @@ import {
   stallRequest,
   waitForUpload,
 } from '../../../test/launchSyncDevice';
+import { photoEntries } from '../../database/schema/photos';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { getContinueTarget } from './continueNote';
 import { getPreferences } from './preferences';
@@ -192,6 +193,16 @@ describe('preferences', () => {
     expect([sentValues]).toEqual(listServerValues(device));
   });
 
+  test('a phone restored from a device backup lists no values as sent', async () => {
+    const device = await launchSyncDevice();
+    await device.changeSettings({ colorScheme: 'dark' });
+    device.keychain.items.clear();
+
+    const { sentValues } = (await device.relaunch()).getSnapshot();
+
+    expect(sentValues).toEqual({ prefs: null, continue: null });
+  });
+
   test('removing the synced values keeps the local ones', async () => {
     const device = await launchSyncDevice();
     await device.changeSettings({ colorScheme: 'dark', lastTab: 'Do' });
@@ -256,6 +267,18 @@ describe('the Continue note', () => {
     expect(listServerValues(device)).toEqual([
       { continue: { tab: 'Record', lastPhotoId: photo.id, updatedAt } },
     ]);
+  });
+
+  test('omits a photo id that is not a UUID', async () => {
+    const device = await launchSyncDevice();
+    seedPhoto(device, {});
+    device.database.write((transaction) =>
+      transaction.update(photoEntries).set({ id: 'gum-1' }).run(),
+    );
+
+    await device.changeSettings({ lastTab: 'Record' });
+
+    expect(listServerValues(device)).toMatchObject([{ continue: { lastPhotoId: null } }]);
   });
 
   test.each(['relaunch', 'returnToForeground'])(

@@ -52,12 +52,17 @@ async function runWithDeviceToken<Result>(
   task: (request: SyncRequest) => Promise<Result>,
 ): Promise<Result | null> {
   const deviceToken = (await credentials.load()).device.token;
-  if (deviceToken === null) return null;
+  if (deviceToken === null) {
+    // A device backup restores the sync state to a new phone, but not the token.
+    state.clearSentValues();
+    return null;
+  }
   try {
     return await task({ deviceToken, signal });
   } catch (error) {
     if (!isSyncError(error, 'unauthorized')) throw error;
     state.update({ isSuspended: true, pendingNote: null });
+    state.clearSentValues();
     await credentials.updateDevice({ token: null, isLinked: false });
     return null;
   }

@@ -32,6 +32,10 @@ describe('the device token', () => {
       expect([device.getDeviceToken(), device.getSnapshot().status]).toEqual([null, 'notLinked']);
     });
 
+    test('takes the list of sent values with it', () => {
+      expect(device.getSnapshot().sentValues).toEqual({ prefs: null, continue: null });
+    });
+
     test('is not replaced by navigating or launching', async () => {
       await device.changeSettings({ lastTab: 'More' });
       const relaunchedDevice = await device.relaunch();

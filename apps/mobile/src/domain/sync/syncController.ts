@@ -238,6 +238,11 @@ export function createSyncController(context: SyncControllerContext): SyncContro
   }
 
   function start(): void {
+    // A pending Delete All may have reset the settings since this controller was created.
+    preferences.takeEditedNames();
+    previousSettings = settings.getSnapshot();
+    publishSnapshot();
+
     credentials.subscribe(publishSnapshot);
     state.subscribe(publishSnapshot);
     settings.subscribe(handleSettingsChange);

@@ -37,6 +37,7 @@ const INITIAL_SYNC_STATE: SyncState = {
 export interface SyncStateStore extends SnapshotSource<SyncState> {
   update(changes: Partial<SyncState>): void;
   recordEdit(names: readonly PreferenceName[]): void;
+  clearSentValues(): void;
   /** For sign-out. Keeps unsent edits, and which notes the user has already seen. */
   forgetAccount(): void;
   reset(): void;
@@ -61,6 +62,12 @@ export function createSyncStateStore(keyValueStore: KeyValueStore): SyncStateSto
     recordEdit(names) {
       const editedNames = new Set([...getSnapshot().editedPreferenceNames, ...names]);
       update({ editedPreferenceNames: [...editedNames], isSuspended: false });
+    },
+    clearSentValues() {
+      const { sentValues } = getSnapshot();
+      if (sentValues.prefs || sentValues.continue) {
+        update({ sentValues: INITIAL_SYNC_STATE.sentValues });
+      }
     },
     forgetAccount() {
       const { pendingNote, sentValues, isSuspended } = INITIAL_SYNC_STATE;

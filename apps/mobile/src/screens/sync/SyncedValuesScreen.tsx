@@ -32,7 +32,7 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
   const { status, sentValues } = useSnapshot(syncController);
   const { showToast } = useToast();
   const hasSentValues = sentValues.prefs !== null || sentValues.continue !== null;
-  const canRemoveValues = hasSentValues && status !== 'off' && status !== 'notLinked';
+  const canRemoveValues = hasSentValues && status !== 'off';
 
   const removeValues = useAction(
     async () => {
@@ -59,6 +59,9 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
         Each request also carries a random code that stands for this device. It contains no name or
         e-mail.
       </AppText>
+      {hasSentValues && status === 'off' && (
+        <Banner message="These values are still on the server. To remove them, turn sync on and come back here." />
+      )}
       {canRemoveValues && (
         <Button
           label="Remove from the server"
