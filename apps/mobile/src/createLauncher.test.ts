@@ -4,7 +4,9 @@ import { createFakeContext } from '../dev/fakes/createFakeContext';
 import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
 import { seedPhoto, seedPhotoHistory } from '../dev/scenarios/seedPhotos';
 import { createLauncher } from './createLauncher';
+import { writePendingDeletion } from './domain/dataDeletion/pendingDeletion';
 import { getLatestPhoto } from './domain/photos/photoRepository';
+import { acceptDisclaimer } from './domain/settings/acceptDisclaimer';
 
 const DAMAGES = {
   'a database that does not open': ({ databaseDriver }) => {
@@ -75,6 +77,33 @@ test('with app lock on, the raw export needs a successful prompt', async () => {
   await launcher.exportRawFiles();
 
   expect(shareSheet.sharedFiles).toEqual([]);
+});
+
+describe('with a Delete All that was interrupted', () => {
+  const interruptDeletion = ({ keyValueStore }) =>
+    writePendingDeletion(keyValueStore, { shouldRemoveModels: false });
+
+  test('a damaged database does not keep it from finishing', async () => {
+    const { launcher } = await launchAfter((services) => {
+      damageDatabase(services);
+      interruptDeletion(services);
+    });
+
+    expect(launcher.getSnapshot().sharedState?.dataDeletion.getSnapshot()).toBe('idle');
+  });
+
+  test('the return to default settings is not synced as an edit', async () => {
+    const { launcher, syncBackend } = await launchAfter((services) => {
+      services.keyValueStore.setString('settings', '{"colorScheme":"dark","lastTab":"More"}');
+      interruptDeletion(services);
+    });
+    const { sharedState } = launcher.getSnapshot();
+
+    acceptDisclaimer(sharedState);
+    await sharedState.syncController.syncNow();
+
+    expect(syncBackend.requests).toEqual([]);
+  });
 });
 
 test('the journal opens on a full disk', async () => {

@@ -3,6 +3,7 @@ import { createSharedState } from './createSharedState';
 import { openDatabase } from './database/openDatabase';
 import { confirmDeviceOwner } from './domain/appLock/confirmDeviceOwner';
 import { discardUnreadableData } from './domain/dataDeletion/discardUnreadableData';
+import { readPendingDeletion } from './domain/dataDeletion/pendingDeletion';
 import { createDomainContext } from './domain/domainContext';
 import { createSnapshotStore, type SnapshotSource } from './domain/operations/snapshotStore';
 import { exportRawFiles } from './domain/recovery/exportRawFiles';
@@ -42,13 +43,15 @@ export function createLauncher(services: Services): Launcher {
     },
     async discardStoredData() {
       if (!(await confirmDeviceOwner(services))) return;
-      discardUnreadableData(services);
+      discardUnreadableData(services.keyValueStore);
       await launch();
     },
   };
 }
 
 async function openSharedState(services: Services): Promise<SharedState> {
+  // A damaged database cannot be emptied, and would keep Delete All from ever finishing.
+  if (readPendingDeletion(services.keyValueStore)) services.databaseDriver.deleteFiles();
   const { database, close } = await openDatabase(services.databaseDriver);
   try {
     const sharedState = createSharedState(createDomainContext(services, database));

@@ -4,7 +4,8 @@ import { createFakeSyncBackend } from '../dev/fakes/createFakeSyncBackend';
 import { createFakeAppLifecycle } from '../dev/fakes/createFakeAppLifecycle';
 import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
 import { createFakeNetworkMonitor } from '../dev/fakes/createFakeNetworkMonitor';
-import { createSyncController, UPLOAD_DEBOUNCE_MS } from '../src/domain/sync/syncController';
+import { UPLOAD_DEBOUNCE_MS } from '../src/domain/sync/exchangeRunner';
+import { createSyncController } from '../src/domain/sync/syncController';
 
 // These helpers need Jest's fake timers.
 

@@ -92,6 +92,19 @@ describe('bad input', () => {
     expect(await server.getValue('prefs', token)).toBeNull();
   });
 
+  test.each([syncPaths.prefs, syncPaths.device, syncPaths.account])(
+    'DELETE %s with a field in its body gets 400 and removes nothing',
+    async (url) => {
+      const token = await server.registerDevice();
+      await server.send('PUT', syncPaths.prefs, token, samplePreferences);
+
+      const response = await server.send('DELETE', url, token, { key: 'continue' });
+
+      expect(response.statusCode).toBe(400);
+      expect(await server.getValue('prefs', token)).toEqual(samplePreferences);
+    },
+  );
+
   test('a key other than prefs and continue gets 404', async () => {
     const token = await server.registerDevice();
 

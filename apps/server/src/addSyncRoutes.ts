@@ -13,7 +13,7 @@ import type { AccountRepository } from './database/accountRepository';
 import { calculateSha256, deriveNonce, getDeviceToken } from './deviceToken';
 import { ApiError } from './errors';
 
-const registrationSchema = z.optional(z.strictObject({}));
+const emptyBodySchema = z.optional(z.strictObject({}));
 
 interface SyncRouteOptions {
   repository: AccountRepository;
@@ -24,17 +24,21 @@ interface SyncRouteOptions {
 export function addSyncRoutes(server: FastifyInstance, options: SyncRouteOptions): void {
   const { repository, resolveAccountId, registrationsPerHour } = options;
 
+  function addDeleteRoute(path: string, remove: (tokenHash: string) => Promise<boolean>): void {
+    server.delete(path, async (request, reply) => {
+      const tokenHash = getTokenHash(request);
+      parseBody(emptyBodySchema, request);
+      return sendWriteResult(reply, await remove(tokenHash));
+    });
+  }
+
   const rateLimit = { max: registrationsPerHour, timeWindow: '1 hour' };
   server.put(syncPaths.device, { config: { rateLimit } }, async (request, reply) => {
     const tokenHash = getTokenHash(request);
-    parseBody(registrationSchema, request);
+    parseBody(emptyBodySchema, request);
     await repository.registerDevice(tokenHash);
     return reply.code(204).send();
   });
-
-  server.delete(syncPaths.device, async (request, reply) =>
-    sendWriteResult(reply, await repository.unlinkDevice(getTokenHash(request))),
-  );
 
   server.put(syncPaths.link, async (request, reply) => {
     const nonce = deriveNonce(getDeviceToken(request));
@@ -42,9 +46,8 @@ export function addSyncRoutes(server: FastifyInstance, options: SyncRouteOptions
     return sendWriteResult(reply, await repository.linkDevice(getTokenHash(request), accountId));
   });
 
-  server.delete(syncPaths.account, async (request, reply) =>
-    sendWriteResult(reply, await repository.deleteAccount(getTokenHash(request))),
-  );
+  addDeleteRoute(syncPaths.device, (tokenHash) => repository.unlinkDevice(tokenHash));
+  addDeleteRoute(syncPaths.account, (tokenHash) => repository.deleteAccount(tokenHash));
 
   for (const key of SYNC_KEYS) {
     server.get(syncPaths[key], async (request) => {
@@ -59,9 +62,7 @@ export function addSyncRoutes(server: FastifyInstance, options: SyncRouteOptions
       return sendWriteResult(reply, await repository.setValue(tokenHash, key, value));
     });
 
-    server.delete(syncPaths[key], async (request, reply) =>
-      sendWriteResult(reply, await repository.setValue(getTokenHash(request), key, null)),
-    );
+    addDeleteRoute(syncPaths[key], (tokenHash) => repository.setValue(tokenHash, key, null));
   }
 }
 

@@ -177,6 +177,40 @@ describe('leaves nothing behind when it runs during', () => {
   });
 });
 
+describe('with a fault that persists', () => {
+  const listPhotoPaths = ({ disk }) => disk.listPaths('documents/photos');
+
+  test('a second attempt finishes on a disk that the photos had filled', async () => {
+    const app = await launchWithData();
+    app.databaseDriver.onStatement = (statement) => {
+      if (statement === 'VACUUM' && listPhotoPaths(app).length > 0) throw new Error('disk is full');
+    };
+    await deleteAll(app);
+
+    await app.dataDeletion.finishPendingDeletion();
+
+    expect(app.dataDeletion.getSnapshot()).toBe('idle');
+  });
+
+  test('a keychain that fails does not keep the rows and photos', async () => {
+    const app = await launchWithData();
+    app.keychain.setItem = () => Promise.reject(new Error('Keystore unavailable'));
+
+    await deleteAll(app);
+
+    expect([describeStorage(app).populatedTables, listPhotoPaths(app)]).toEqual([[], []]);
+  });
+
+  test('a step that fails is reported', async () => {
+    const app = await launchWithData();
+    app.cacheCleaner.clearCaches = () => Promise.reject(new Error('Permission denied'));
+
+    await deleteAll(app);
+
+    expect(app.dataDeletion.getSnapshot()).toBe('failed');
+  });
+});
+
 describe('after a storage fault and a relaunch', () => {
   /** Calls `onCall` before every SQL statement and every change to a file, key or keychain item. */
   function interceptStorageCalls(app, onCall) {

@@ -31,21 +31,38 @@ export async function deleteAllData(
   context.careTimer.reset();
   modelAssets.reset();
   await context.operations.runExclusively(async () => {
-    await context.syncController.reset();
-
-    database.deleteAllRows();
-    database.purgeDeletedContent();
-
-    context.documentFiles.deletePath(PHOTO_DIRECTORY);
-    if (options.shouldRemoveModels) for (const kind of MODEL_KINDS) modelAssets.deleteModel(kind);
-    await context.cacheCleaner.clearCaches();
-    await context.reminders.reset();
-    context.healthSharing.reset();
-    context.backup.reset();
+    await attemptAllSteps([
+      () => context.syncController.reset(),
+      () => database.deleteAllRows(),
+      () => database.purgeDeletedContent(),
+      () => context.documentFiles.deletePath(PHOTO_DIRECTORY),
+      () =>
+        options.shouldRemoveModels && MODEL_KINDS.forEach((kind) => modelAssets.deleteModel(kind)),
+      () => context.cacheCleaner.clearCaches(),
+      () => context.reminders.reset(),
+      () => context.healthSharing.reset(),
+      () => context.backup.reset(),
+    ]);
 
     // Whoever turned sync off must not find it on again.
     settings.reset(settings.getSnapshot().syncOn ? {} : { syncOn: false });
     removeFeatureKeys(keyValueStore);
     clearPendingDeletion(keyValueStore);
   });
+}
+
+/**
+ * Runs `steps` in order, and rejects with the first failure only after the last step. On a full
+ * disk the database steps fail until the photos are gone.
+ */
+async function attemptAllSteps(steps: (() => unknown)[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const step of steps) {
+    try {
+      await step();
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  if (errors.length > 0) throw errors[0];
 }

@@ -6,20 +6,13 @@ import type { DomainContext } from '../domainContext';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createContinueNote } from './continueNote';
 import { createCredentialStore, mergeIdentity } from './credentials';
-import {
-  generateDeviceToken,
-  linkDevice,
-  retireDeviceToken,
-  sendQueuedRequests,
-} from './deviceToken';
+import { generateDeviceToken, linkDevice, retireDeviceToken } from './deviceToken';
+import { createExchangeRunner, type Exchange } from './exchangeRunner';
 import { downloadValues, removeValues, uploadChanges } from './exchangeValues';
 import { createPreferenceTracker } from './preferenceTracker';
 import { createSerialQueue } from './serialQueue';
-import type { SyncContext } from './syncContext';
 import { createSyncStateStore, type SyncState } from './syncState';
-import { getSyncStatus, isSyncAllowed, type ExchangeStatus, type SyncStatus } from './syncStatus';
-
-export const UPLOAD_DEBOUNCE_MS = 2000;
+import { getSyncStatus, isSyncAllowed, type SyncStatus } from './syncStatus';
 
 export interface SyncSnapshot {
   status: SyncStatus;
@@ -62,8 +55,6 @@ type SyncControllerContext = Pick<
   | 'syncBackend'
 >;
 
-type ServerTask = (syncContext: SyncContext, signal: AbortSignal) => Promise<void>;
-
 export function createSyncController(context: SyncControllerContext): SyncController {
   const { appLifecycle, networkMonitor, randomSource, settings, signInProvider } = context;
   const backend = context.syncBackend;
@@ -73,11 +64,10 @@ export function createSyncController(context: SyncControllerContext): SyncContro
   const syncContext = backend && { backend, credentials, preferences, randomSource, state };
   // All keychain and server work goes through this queue, so no two tasks interleave.
   const queue = createSerialQueue();
+  const runner = createExchangeRunner(context, syncContext, queue);
 
   let previousSettings = settings.getSnapshot();
-  let exchangeStatus: ExchangeStatus = 'upToDate';
   let continueOffer: ContinueNote | null = null;
-  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
   let resetCount = 0;
 
   const createSnapshot = (): SyncSnapshot => ({
@@ -86,7 +76,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
       settings: settings.getSnapshot(),
       credentials: credentials.getSnapshot(),
       state: state.getSnapshot(),
-      exchangeStatus,
+      exchangeStatus: runner.getSnapshot(),
     }),
     identity: credentials.getSnapshot()?.identity ?? null,
     continueOffer,
@@ -95,66 +85,14 @@ export function createSyncController(context: SyncControllerContext): SyncContro
   const { getSnapshot, setSnapshot, subscribe } = createSnapshotStore(createSnapshot());
   const publishSnapshot = (): void => setSnapshot(createSnapshot());
 
-  function setExchangeStatus(status: ExchangeStatus): void {
-    exchangeStatus = status;
-    publishSnapshot();
-  }
-
-  /** Resolves with whether `task` ran to its end. After a failure local values stay pending. */
-  function runExchange(task: ServerTask): Promise<boolean> {
-    return queue.run(async (signal) => {
-      if (!syncContext || signal.aborted || !isSyncAllowed(settings.getSnapshot())) return false;
-      if (networkMonitor.getConnectionType() === 'offline') {
-        setExchangeStatus('offline');
-        return false;
-      }
-      setExchangeStatus('syncing');
-      try {
-        await task(syncContext, signal);
-        setExchangeStatus('upToDate');
-        return true;
-      } catch {
-        setExchangeStatus('failed');
-        return false;
-      }
-    });
-  }
-
-  /** The only requests that are allowed with sync off. Those that fail stay queued. */
-  function retryQueuedRequests(): void {
-    if (!syncContext) return;
-    queue.run((signal) => sendQueuedRequests(syncContext, signal)).catch(() => undefined);
-  }
-
-  const exchangeAllValues: ServerTask = async (taskContext, signal) => {
+  const exchangeAllValues: Exchange = async (taskContext, signal) => {
     continueOffer = await downloadValues(taskContext, signal);
     await uploadChanges(taskContext, signal);
   };
 
   async function syncNow(): Promise<void> {
-    retryQueuedRequests();
-    await runExchange(exchangeAllValues);
-  }
-
-  function cancelScheduledUpload(): void {
-    clearTimeout(uploadTimer);
-    uploadTimer = undefined;
-  }
-
-  function uploadNow(): void {
-    cancelScheduledUpload();
-    void runExchange(uploadChanges);
-  }
-
-  function scheduleUpload(): void {
-    cancelScheduledUpload();
-    if (!backend || !isSyncAllowed(settings.getSnapshot())) return;
-    uploadTimer = setTimeout(uploadNow, UPLOAD_DEBOUNCE_MS);
-  }
-
-  function abortExchanges(): void {
-    cancelScheduledUpload();
-    queue.abortAll();
+    runner.retryQueuedRequests();
+    await runner.runExchange(exchangeAllValues);
   }
 
   function dismissContinueOffer(): void {
@@ -174,22 +112,22 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     // Delete All's return to the default settings is not an edit.
     if (editedNames.length > 0 && current.disclaimerAcceptedAt !== null) {
       state.recordEdit(editedNames);
-      scheduleUpload();
+      runner.scheduleUpload();
     }
     if (hasNavigated && isSyncAllowed(current) && !state.getSnapshot().isSuspended) {
       dismissContinueOffer();
       state.update({ pendingNote: createContinueNote(context, current.lastTab) });
-      scheduleUpload();
+      runner.scheduleUpload();
     }
     if (isSyncAllowed(current) && !wasAllowed) {
       state.update({ isSuspended: false });
       void syncNow();
     }
     if (!isSyncAllowed(current) && wasAllowed) {
-      abortExchanges();
+      runner.abortExchanges();
       continueOffer = null;
       if (state.getSnapshot().pendingNote) state.update({ pendingNote: null });
-      retryQueuedRequests();
+      runner.retryQueuedRequests();
     }
     publishSnapshot();
   }
@@ -201,7 +139,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     const credential = await signInProvider.signIn(getRawNonce(deviceToken));
     if (credential === null || resetCount !== initialResetCount) return 'cancelled';
 
-    abortExchanges();
+    runner.abortExchanges();
     await queue.run(async () => {
       const { identity } = await credentials.load();
       await credentials.setIdentity(mergeIdentity(identity, credential.identity));
@@ -210,7 +148,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
 
     settings.update({ syncOn: true });
     const link = { provider: signInProvider.name, idToken: credential.idToken };
-    await runExchange(async (taskContext, signal) => {
+    await runner.runExchange(async (taskContext, signal) => {
       await linkDevice(taskContext, link, { deviceToken, signal });
       await exchangeAllValues(taskContext, signal);
     });
@@ -218,16 +156,16 @@ export function createSyncController(context: SyncControllerContext): SyncContro
   }
 
   async function leaveAccount(method: 'unlinkDevice' | 'deleteAccount'): Promise<void> {
-    abortExchanges();
+    runner.abortExchanges();
     await queue.run(async () => {
       await retireDeviceToken(credentials, method);
       await credentials.setIdentity(null);
       continueOffer = null;
-      exchangeStatus = 'upToDate';
+      runner.resetStatus();
       if (method === 'deleteAccount') state.reset();
       else state.forgetAccount();
     });
-    retryQueuedRequests();
+    runner.retryQueuedRequests();
   }
 
   async function signOutIfRevoked(): Promise<void> {
@@ -245,17 +183,18 @@ export function createSyncController(context: SyncControllerContext): SyncContro
 
     credentials.subscribe(publishSnapshot);
     state.subscribe(publishSnapshot);
+    runner.subscribe(publishSnapshot);
     settings.subscribe(handleSettingsChange);
     backend?.store.subscribe((key, value) => {
       state.update({ sentValues: { ...state.getSnapshot().sentValues, [key]: value } });
     });
     networkMonitor.subscribe((connectionType) => {
-      if (connectionType !== 'offline' && exchangeStatus === 'offline') void syncNow();
+      if (connectionType !== 'offline' && runner.getSnapshot() === 'offline') void syncNow();
     });
     appLifecycle.subscribe((lifecycleState) => {
       if (lifecycleState === 'active') void syncNow();
       // Timers do not fire in the background, and the user may be reaching for the other device.
-      if (lifecycleState === 'background' && uploadTimer !== undefined) uploadNow();
+      if (lifecycleState === 'background') runner.flushUpload();
     });
 
     // When the check fails the user stays signed in, and it runs again at the next launch.
@@ -274,7 +213,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     signOut: () => leaveAccount('unlinkDevice'),
     dismissContinueOffer,
     async removeSyncedValues() {
-      if (!(await runExchange(removeValues))) throw new SyncError('unreachable');
+      if (!(await runner.runExchange(removeValues))) throw new SyncError('unreachable');
     },
     reset() {
       resetCount += 1;

@@ -23,7 +23,7 @@ export function DataDeletionGate({ children }: { children: ReactNode }): ReactNo
           icon={TriangleAlert}
           tone="danger"
           title="Delete All did not finish"
-          message="Some of your data may still be on this device. Try again; the app also tries each time it opens."
+          message="Some of your data may still be on this device. Try again. If that does not help, close the app and open it again."
         >
           <Button label="Try again" onPress={() => void dataDeletion.finishPendingDeletion()} />
         </EmptyState>

@@ -96,6 +96,15 @@ describe('What sync sends', () => {
     expect(screen.getByLabelText('Last tab: Record')).toBeOnTheScreen();
   });
 
+  test('with sync off, says how to remove the values', async () => {
+    const app = await openSettings(['signedIn']);
+    await app.user.press(screen.getByRole('switch', { name: /^Sync/ }));
+
+    await pressButton(app, /^What sync sends/);
+
+    expect(screen.getByText(/To remove them, turn sync on/)).toBeOnTheScreen();
+  });
+
   test('removes the values from the server', async () => {
     const app = await openSettings(['signedIn']);
     await pressButton(app, /^What sync sends/);
