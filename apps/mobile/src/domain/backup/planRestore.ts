@@ -17,6 +17,7 @@ export interface RestoreSummary {
   restoredPhotoCount: number;
   /** Photos whose image is neither in the archive nor on this device. */
   missingPhotoCount: number;
+  hasChanges: boolean;
   /** False when this device has photos that the backup lacks. */
   hasEveryLocalPhoto: boolean;
 }
@@ -65,6 +66,8 @@ export async function planRestore(
     createdAt: backup.createdAt,
     counts,
     ...photoCounts,
+    hasChanges:
+      fileRestores.length > 0 || Object.values(counts).some(({ addedCount }) => addedCount > 0),
     hasEveryLocalPhoto: localPhotos.every(({ id }) => backupImageIds.has(id)),
   };
   return { newRecords, fileRestores, relinkedPhotos, summary };

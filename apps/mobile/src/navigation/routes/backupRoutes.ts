@@ -1,3 +1,6 @@
 import type { ReactElement } from 'react';
 
-export const backupRoutes: ReactElement[] = [];
+import { BackupScreen } from '../../screens/backup/BackupScreen';
+import { defineRoute } from './defineRoute';
+
+export const backupRoutes: ReactElement[] = [defineRoute('Backup', BackupScreen)];

@@ -1,0 +1,116 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { toLocalDate } from '../../domain/dates/localDate';
+import type { RestoreSummary } from '../../domain/backup/planRestore';
+import { formatCount } from '../../domain/text/formatCount';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { space } from '../../ui/tokens';
+
+interface RestoreReportProps {
+  status: 'reviewing' | 'restored';
+  summary: RestoreSummary;
+}
+
+/** The tables that the user would count, in the order shown. */
+const TABLE_LABELS = {
+  photos: 'Photos',
+  lesions: 'Watched spots',
+  careSessions: 'Care sessions',
+  readings: 'Readings',
+  askItems: 'Ask answers',
+  visitQuestions: 'Visit questions',
+  costItems: 'Treatment costs',
+};
+
+/** What a backup holds and what it adds, before and after the restore. */
+export function RestoreReport({ status, summary }: RestoreReportProps): ReactElement {
+  const { dateFormatter } = useSharedState();
+  const { createdAt, counts, missingPhotoCount, hasChanges } = summary;
+  const isReviewing = status === 'reviewing';
+  const [title, message] = describeRestore(isReviewing, summary);
+  const date = dateFormatter.formatDate(toLocalDate(createdAt), 'full');
+
+  const rows = Object.entries(TABLE_LABELS).flatMap(([tableName, label]) => {
+    const { totalCount = 0, addedCount = 0 } = counts[tableName] ?? {};
+    if (totalCount === 0) return [];
+    const existingCount = totalCount - addedCount;
+    return (
+      <ListRow
+        key={tableName}
+        title={label}
+        subtitle={addedCount > 0 && existingCount > 0 ? `${existingCount} already here` : undefined}
+        value={addedCount > 0 ? `${addedCount} ${isReviewing ? 'to add' : 'added'}` : 'Nothing new'}
+      />
+    );
+  });
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <IconTile icon={isReviewing && hasChanges ? ArchiveRestore : Check} size={56} />
+        <AppText role="heading" variant="title" align="center" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message ?? `Backup from ${date}, ${dateFormatter.formatTime(createdAt)}`}
+        </AppText>
+      </View>
+      {isReviewing && hasChanges && (
+        <Banner
+          icon={RotateCcw}
+          message="Anything you deleted since this backup will return. Nothing on this device is replaced."
+        />
+      )}
+      {missingPhotoCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(missingPhotoCount, 'picture')} missing from this backup`}
+          message="Dates and notes are kept. Restoring another backup can fill in the picture."
+        />
+      )}
+      {rows.length > 0 && <Card>{rows}</Card>}
+    </>
+  );
+}
+
+export function RestoreActions({ status, summary }: RestoreReportProps): ReactElement {
+  const { backup } = useSharedState();
+  if (status === 'restored' || !summary.hasChanges) {
+    return <Button label="Done" onPress={backup.dismissActivity} />;
+  }
+  return (
+    <ButtonRow>
+      <Button label="Cancel" variant="secondary" onPress={backup.dismissActivity} />
+      <Button label="Restore" onPress={backup.confirmRestore} />
+    </ButtonRow>
+  );
+}
+
+function describeRestore(
+  isReviewing: boolean,
+  { restoredPhotoCount, missingPhotoCount, hasChanges }: RestoreSummary,
+): [title: string, message?: string] {
+  if (isReviewing) return [hasChanges ? 'Ready to restore' : 'Nothing new to restore'];
+  if (restoredPhotoCount + missingPhotoCount === 0) return ['Journal restored'];
+  const photos = formatCount(restoredPhotoCount + missingPhotoCount, 'photo');
+  return [
+    'Journal restored',
+    missingPhotoCount > 0 ? `${restoredPhotoCount} of ${photos} restored` : `${photos} restored`,
+  ];
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: space.xs, marginVertical: space.sm },
+  title: { marginTop: space.sm },
+});
