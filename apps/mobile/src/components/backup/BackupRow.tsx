@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
-import { ListRow } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { RouteRow } from '../splitView/RouteRow';
 import { STAGE_LABELS } from './stageLabels';
 import { useBackupStatus } from './useBackupStatus';
 
 export function BackupRow(): ReactElement {
-  const navigation = useNavigation();
   const activity = useSnapshot(useSharedState().backup, (snapshot) => snapshot.activity);
   const { savedDateLabel } = useBackupStatus();
 
@@ -32,16 +30,16 @@ export function BackupRow(): ReactElement {
   }
 
   return (
-    <ListRow
+    <RouteRow
+      target={{ name: 'Backup' }}
       title="Backup"
       subtitle={getSubtitle()}
       icon={Archive}
       tone={activity.status === 'failed' ? 'warning' : undefined}
-      onPress={() => navigation.navigate('Backup')}
     >
       {activity.status === 'running' && (
         <ProgressBar label={STAGE_LABELS[activity.stage]} progress={activity.percent / 100} />
       )}
-    </ListRow>
+    </RouteRow>
   );
 }

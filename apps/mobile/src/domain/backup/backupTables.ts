@@ -23,6 +23,8 @@ const strings = z.array(z.string());
 
 export const PHOTO_TABLE = defineBackupTable('photos', photoEntries, {
   fieldSchemas: {
+    // Sync sends the latest photo's id, and accepts only a UUID.
+    id: z.uuid(),
     localDate,
     localUri: photoPathSchema,
     thumbnailUri: photoPathSchema,
