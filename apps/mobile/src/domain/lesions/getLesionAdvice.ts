@@ -2,7 +2,7 @@
 // they differ, the earlier advice holds. No rule ever says that a lesion is harmless.
 import { countDaysBetween, shiftLocalDate } from '../dates/localDate';
 import { detectUrgentSymptoms } from '../urgentCare/detectUrgentSymptoms';
-import type { Lesion, LesionEventType, LesionWithEvents } from './lesion';
+import type { Lesion, LesionWithEvents } from './lesion';
 
 /** NIDCR's two weeks, which is shorter than the NHS's three. */
 const MAX_WATCH_DAY_COUNT = 14;
@@ -26,7 +26,7 @@ export function getDayNumber({ firstNoticedDate }: Lesion, localDate: string): n
   return Math.max(0, countDaysBetween(firstNoticedDate, localDate)) + 1;
 }
 
-export function isWorsening(type: LesionEventType): boolean {
+export function isWorsening(type: string): boolean {
   return WORSENING_CHANGES.some((change) => change === type);
 }
 

@@ -36,6 +36,6 @@ export function getClosure(lesion: Lesion): { outcome: LesionOutcome; localDate:
   return null;
 }
 
-export function isLesionChange(type: LesionEventType): type is LesionChange {
+export function isLesionChange(type: string): type is LesionChange {
   return LESION_CHANGES.some((change) => change === type);
 }

@@ -7,48 +7,51 @@ import type { Lesion, LesionEvent, LesionWithEvents } from './lesion';
 const IS_ACTIVE = and(isNull(lesions.healedDate), isNull(lesions.examinedDate));
 const IS_CLOSED = or(isNotNull(lesions.healedDate), isNotNull(lesions.examinedDate));
 
-function listEvents(database: DatabaseReader, lesionIds: string[]): LesionEvent[] {
-  if (lesionIds.length === 0) return [];
-  return database
+function attachEvents(database: DatabaseReader, rows: Lesion[]): LesionWithEvents[] {
+  if (rows.length === 0) return [];
+  const lesionIds = rows.map(({ id }) => id);
+  const events = database
     .select()
     .from(lesionEvents)
     .where(inArray(lesionEvents.lesionId, lesionIds))
     .orderBy(lesionEvents.localDate, lesionEvents.createdAt)
     .all();
+  return rows.map((row) => ({
+    ...row,
+    events: events.filter(({ lesionId }) => lesionId === row.id),
+  }));
 }
 
 export function getLesion(database: DatabaseReader, lesionId: string): LesionWithEvents | null {
-  const lesion = database.select().from(lesions).where(eq(lesions.id, lesionId)).get();
-  return lesion ? { ...lesion, events: listEvents(database, [lesionId]) } : null;
+  const rows = database.select().from(lesions).where(eq(lesions.id, lesionId)).all();
+  return attachEvents(database, rows)[0] ?? null;
 }
 
 /** The longest-standing first. */
 export function listActiveLesions(database: DatabaseReader): LesionWithEvents[] {
-  const activeLesions = database
+  const rows = database
     .select()
     .from(lesions)
     .where(IS_ACTIVE)
     .orderBy(lesions.firstNoticedDate, lesions.createdAt)
     .all();
-  const events = listEvents(
-    database,
-    activeLesions.map(({ id }) => id),
-  );
-  return activeLesions.map((lesion) => ({
-    ...lesion,
-    events: events.filter(({ lesionId }) => lesionId === lesion.id),
-  }));
+  return attachEvents(database, rows);
 }
 
 /** The most recently noticed first. */
-export function listClosedLesions(database: DatabaseReader, limit: number): Lesion[] {
-  return database
+export function listClosedLesions(database: DatabaseReader, limit: number): LesionWithEvents[] {
+  const rows = database
     .select()
     .from(lesions)
     .where(IS_CLOSED)
     .orderBy(desc(lesions.firstNoticedDate))
     .limit(limit)
     .all();
+  return attachEvents(database, rows);
+}
+
+export function hasClosedLesions(database: DatabaseReader): boolean {
+  return database.select({ id: lesions.id }).from(lesions).where(IS_CLOSED).get() !== undefined;
 }
 
 export function listLesionsNoticedOn(database: DatabaseReader, localDate: string): Lesion[] {

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
+import { findLesionNoteError, MAX_LESION_NOTE_LENGTH } from '../../domain/lesions/lesion';
+import { TextField } from '../../ui/TextField';
+
+interface LesionNoteFieldProps {
+  note: string;
+  placeholder: string;
+  onChange: (note: string) => void;
+}
+
+export function LesionNoteField({
+  note,
+  placeholder,
+  onChange,
+}: LesionNoteFieldProps): ReactElement {
+  return (
+    <>
+      <TextField
+        label="Note (optional)"
+        placeholder={placeholder}
+        multiline
+        value={note}
+        onChangeText={onChange}
+        characterLimit={MAX_LESION_NOTE_LENGTH}
+        error={findLesionNoteError(note)}
+      />
+      <UrgentHelpCard text={note} />
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useAppWindow } from '../../appWindow/appWindow';
+import { useSharedState } from '../../appWindow/sharedState';
+import { LESION_LOCATIONS } from '../../database/schema/lesions';
+import type { LesionLocation } from '../../domain/lesions/lesion';
+import { LOCATION_TEXTS } from '../../domain/lesions/lesionText';
+import { findLocationAt, MAP_SIZE } from '../../domain/lesions/mouthRegions';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { CheckRow } from '../../ui/CheckRow';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { layout, space } from '../../ui/tokens';
+import { MouthIllustration } from './MouthIllustration';
+
+interface LocationPickerProps {
+  location: LesionLocation | null;
+  onChange: (location: LesionLocation) => void;
+}
+
+const MAX_MAP_WIDTH = 290;
+
+/** The mouth map, and a list of the same locations for screen readers and imprecise taps. */
+export function LocationPicker({ location, onChange }: LocationPickerProps): ReactElement {
+  const { haptics } = useSharedState();
+  const windowWidth = useAppWindow().width;
+  const [isListOpen, setIsListOpen] = useState(false);
+  const mapWidth = Math.min(MAX_MAP_WIDTH, windowWidth - 2 * (layout.screenMargin + space.sm));
+  const mapScale = MAP_SIZE.width / mapWidth;
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .onStart(({ x, y }) => {
+      haptics.playHaptic('selection');
+      onChange(
+        findLocationAt({
+          x: x * mapScale - MAP_SIZE.width / 2,
+          y: y * mapScale - MAP_SIZE.height / 2,
+        }),
+      );
+    });
+
+  return (
+    <>
+      <Card>
+        <View style={styles.map}>
+          <View aria-hidden style={styles.sides}>
+            <View style={styles.side}>
+              <Icon icon={ArrowLeft} size={16} color="accent" />
+              <AppText variant="label" color="accent" style={styles.sideLabel}>
+                Your left
+              </AppText>
+            </View>
+            <View style={styles.side}>
+              <AppText variant="label" color="accent" align="right" style={styles.sideLabel}>
+                Your right
+              </AppText>
+              <Icon icon={ArrowRight} size={16} color="accent" />
+            </View>
+          </View>
+          <GestureDetector gesture={tap}>
+            <View
+              accessible
+              collapsable={false}
+              role="img"
+              aria-label="Mouth map, as in a mirror: your left is on the left"
+            >
+              <MouthIllustration selectedLocation={location} width={mapWidth} />
+            </View>
+          </GestureDetector>
+        </View>
+        <ListRow
+          title={location ? LOCATION_TEXTS[location].label : 'Tap the place on the map'}
+          subtitle={location ? 'Change it on the map or from a list' : 'Or choose from a list'}
+          aria-live="polite"
+          trailing={<Icon icon={List} color="accent" />}
+          onPress={() => setIsListOpen(true)}
+        />
+      </Card>
+      {isListOpen && (
+        <Sheet title="Where is it?" onClose={() => setIsListOpen(false)}>
+          <AppText variant="secondary" color="textSecondary">
+            Left and right are your own.
+          </AppText>
+          <Card>
+            {LESION_LOCATIONS.map((option) => (
+              <CheckRow
+                key={option}
+                role="radio"
+                title={LOCATION_TEXTS[option].label}
+                isChecked={option === location}
+                onChange={() => {
+                  onChange(option);
+                  setIsListOpen(false);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { alignItems: 'center', paddingVertical: space.md },
+  sides: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.lg,
+    paddingHorizontal: space.md,
+    // The labels sit in the corners that the oval mouth leaves empty.
+    marginBottom: -space.md,
+  },
+  side: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  sideLabel: { flexShrink: 1 },
+});
