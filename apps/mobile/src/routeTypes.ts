@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PackId } from './content/pack';
-import type { LesionKind } from './domain/lesions/lesion';
+import type { LesionKind, LesionOutcome } from './domain/lesions/lesion';
 import type { ImportFailure } from './domain/photos/createDrafts';
 import type { PhotoView } from './domain/photos/photo';
 import type { TabName } from './domain/settings/settings';
@@ -27,10 +27,10 @@ export type RootStackParamList = {
   AdjustAlignment: { olderPhotoId: string; newerPhotoId: string; isWatchedSpot?: boolean };
   TimeLapse: { photoView: PhotoView };
 
-  LesionDetail: { lesionId: string };
+  LesionDetail: { lesionId: string; shouldAddPhoto?: boolean };
   LesionEditor: { lesionId?: string; kind?: LesionKind; firstNoticedDate?: string } | undefined;
   LesionCheckIn: { lesionId: string };
-  CloseLesion: { lesionId: string };
+  CloseLesion: { lesionId: string; outcome: LesionOutcome };
   PastLesions: undefined;
 
   CareHistory: undefined;

@@ -13,6 +13,7 @@ export interface PhotoSeed {
   daysAgo?: number;
   takenAt?: Date;
   note?: string;
+  lesionId?: string;
   /** Of the sample illustration. Defaults to the newest. */
   variantIndex?: number;
 }
@@ -42,6 +43,7 @@ export function seedPhotos(context: SeedContext, seeds: readonly PhotoSeed[]): P
       takenAt,
       localDate: toLocalDate(takenAt),
       photoView,
+      lesionId: seed.lesionId ?? null,
       localUri,
       thumbnailUri,
       width: sample.width,

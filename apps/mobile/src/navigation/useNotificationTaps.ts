@@ -3,8 +3,11 @@ import { useEffect } from 'react';
 
 import { useSharedState } from '../appWindow/sharedState';
 import { useWindowState } from '../appWindow/useWindowState';
+import { parseLesionNotificationId } from '../domain/lesions/lesionReminders';
 
 function getNavigationAction(notificationId: string): NavigationAction {
+  const lesionId = parseLesionNotificationId(notificationId);
+  if (lesionId) return StackActions.push('LesionDetail', { lesionId });
   const isCareReminder = notificationId === 'morning' || notificationId === 'evening';
   return StackActions.popTo('Tabs', { screen: isCareReminder ? 'Do' : 'You' });
 }

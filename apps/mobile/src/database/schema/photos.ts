@@ -1,6 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { timestampColumns } from '../columns';
+import { lesions } from './lesions';
 
 export const PHOTO_VIEWS = ['front', 'upper', 'lower', 'left', 'right', 'other'] as const;
 
@@ -10,6 +11,8 @@ const photoColumns = {
   takenAt: integer('taken_at', { mode: 'timestamp_ms' }).notNull(),
   localDate: text('local_date').notNull(),
   photoView: text('photo_view', { enum: PHOTO_VIEWS }).notNull(),
+  /** A lesion's photos pair only with each other. Deleting it leaves them in the journal. */
+  lesionId: text('lesion_id').references(() => lesions.id, { onDelete: 'set null' }),
   /** Relative to the documents directory, as is `thumbnailUri`. */
   localUri: text('local_uri').notNull(),
   thumbnailUri: text('thumbnail_uri').notNull(),
@@ -20,8 +23,14 @@ const photoColumns = {
 };
 
 export const photoEntries = sqliteTable('photo_entries', photoColumns, (table) => [
-  index('photo_entries_order').on(table.takenAt, table.createdAt, table.id),
-  index('photo_entries_view').on(table.photoView, table.takenAt, table.createdAt, table.id),
+  index('photo_entries_order').on(table.lesionId, table.takenAt, table.createdAt, table.id),
+  index('photo_entries_view').on(
+    table.photoView,
+    table.lesionId,
+    table.takenAt,
+    table.createdAt,
+    table.id,
+  ),
   index('photo_entries_date').on(table.localDate),
 ]);
 

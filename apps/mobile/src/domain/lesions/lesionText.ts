@@ -6,6 +6,7 @@ import {
   type LesionEventType,
   type LesionKind,
   type LesionLocation,
+  type LesionOutcome,
   type LesionWithEvents,
 } from './lesion';
 
@@ -49,6 +50,11 @@ export const EVENT_LABELS: Record<LesionEventType | 'noticed', string> = {
   healed: 'Healed',
   examined: 'Seen by a dentist',
   reopened: 'Watching again',
+};
+
+export const OUTCOME_TITLES: Record<LesionOutcome, string> = {
+  healed: 'It has healed',
+  examined: 'A dentist has seen it',
 };
 
 export const DENTIST_MESSAGES: Record<DentistReason, string> = {

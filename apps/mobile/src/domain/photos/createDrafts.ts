@@ -9,7 +9,7 @@ import { isAbortError, throwIfAborted } from '../operations/abortError';
 import { isStorageFullError } from '../storage/isStorageFullError';
 import { getCaptureRect } from './cropRect';
 import { getDraft } from './draftRepository';
-import type { PhotoDraft } from './photo';
+import type { PhotoDraft, PhotoSubject } from './photo';
 import { writePhotoFiles, type ImageEdit, type PhotoFileContext } from './photoFiles';
 import { resolveImportDate } from './resolveImportDate';
 import { deleteTemporaryFile } from './temporaryFiles';
@@ -20,7 +20,7 @@ export const MAX_IMPORT_MEGAPIXELS = 110;
 export type DraftContext = PhotoFileContext & Pick<DomainContext, 'cacheFiles'>;
 
 /** The window that owns a new draft, and what the photo is of. */
-export type DraftTarget = Pick<PhotoDraft, 'windowId' | 'photoView'>;
+export type DraftTarget = Pick<PhotoDraft, 'windowId'> & PhotoSubject;
 
 export type ImportFailureReason = 'unreadable' | 'tooLarge' | 'storageFull' | 'unknown';
 

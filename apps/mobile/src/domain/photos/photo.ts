@@ -4,6 +4,12 @@ export type PhotoEntry = typeof photoEntries.$inferSelect;
 export type PhotoDraft = typeof photoDrafts.$inferSelect;
 export type PhotoView = PhotoEntry['photoView'];
 
+/** What a new photo is of. */
+export interface PhotoSubject {
+  photoView: PhotoView;
+  lesionId?: string;
+}
+
 /** The stored files of a photo or a draft, and the size of the full image. */
 export type PhotoFiles = Pick<PhotoEntry, 'localUri' | 'thumbnailUri' | 'width' | 'height'>;
 

@@ -1,9 +1,9 @@
-import { and, asc, between, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { PHOTO_VIEWS, photoEntries } from '../../database/schema/photos';
-import type { PhotoEntry, PhotoView } from './photo';
-import type { PhotoFilter } from './photoViews';
+import type { PhotoEntry, PhotoSubject, PhotoView } from './photo';
+import type { PhotoFilter, PhotoSeries } from './photoViews';
 
 type PhotoOrder = 'newestFirst' | 'oldestFirst';
 
@@ -11,8 +11,10 @@ const ORDER_COLUMNS = [photoEntries.takenAt, photoEntries.createdAt, photoEntrie
 
 const NO_LIMIT = -1;
 
-function matchFilter(filter: PhotoFilter): SQL | undefined {
-  return filter === 'all' ? undefined : eq(photoEntries.photoView, filter);
+function matchFilter(filter: PhotoSeries): SQL | undefined {
+  if (typeof filter === 'object') return eq(photoEntries.lesionId, filter.lesionId);
+  const hasView = filter === 'all' ? undefined : eq(photoEntries.photoView, filter);
+  return and(isNull(photoEntries.lesionId), hasView);
 }
 
 function matchOlderThan({ takenAt, createdAt, id }: PhotoEntry): SQL {
@@ -44,13 +46,17 @@ export function comparePhotoOrder(first: PhotoEntry, second: PhotoEntry): number
   );
 }
 
+export function getPhotoSeries({ photoView, lesionId }: PhotoEntry | PhotoSubject): PhotoSeries {
+  return lesionId ? { lesionId } : photoView;
+}
+
 export function getPhoto(database: DatabaseReader, photoId: string): PhotoEntry | null {
   return database.select().from(photoEntries).where(eq(photoEntries.id, photoId)).get() ?? null;
 }
 
 export function listPhotos(
   database: DatabaseReader,
-  filter: PhotoFilter,
+  filter: PhotoSeries,
   limit: number,
   order: PhotoOrder = 'newestFirst',
 ): PhotoEntry[] {
@@ -58,7 +64,12 @@ export function listPhotos(
 }
 
 /** Oldest first. */
-export function listPhotoIds(database: DatabaseReader, filter: PhotoFilter): string[] {
+export function listLesionPhotos(database: DatabaseReader, lesionId: string): PhotoEntry[] {
+  return listPhotos(database, { lesionId }, NO_LIMIT, 'oldestFirst');
+}
+
+/** Oldest first. */
+export function listPhotoIds(database: DatabaseReader, filter: PhotoSeries): string[] {
   return database
     .select({ id: photoEntries.id })
     .from(photoEntries)
@@ -70,16 +81,16 @@ export function listPhotoIds(database: DatabaseReader, filter: PhotoFilter): str
 
 export function getLatestPhoto(
   database: DatabaseReader,
-  filter: PhotoFilter = 'all',
+  filter: PhotoSeries = 'all',
 ): PhotoEntry | null {
   return listPhotos(database, filter, 1)[0] ?? null;
 }
 
-/** The photo just before `photo`, by default among the photos of its own view. */
+/** The photo just before `photo`, by default among the photos of its own series. */
 export function getPreviousPhoto(
   database: DatabaseReader,
   photo: PhotoEntry,
-  filter: PhotoFilter = photo.photoView,
+  filter: PhotoSeries = getPhotoSeries(photo),
 ): PhotoEntry | null {
   const condition = and(matchFilter(filter), matchOlderThan(photo));
   return selectPhotos(database, condition, 1, 'newestFirst')[0] ?? null;

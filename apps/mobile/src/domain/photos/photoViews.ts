@@ -1,8 +1,11 @@
 import { PHOTO_VIEWS } from '../../database/schema/photos';
-import type { PhotoView } from './photo';
+import type { PhotoEntry, PhotoView } from './photo';
 
-/** Selects the photos that are paired with each other. */
+/** Selects among the photos that belong to no lesion. */
 export type PhotoFilter = PhotoView | 'all';
+
+/** The photos that are paired with each other. */
+export type PhotoSeries = PhotoFilter | { lesionId: string };
 
 export const PHOTO_VIEW_LABELS: Record<PhotoFilter, string> = {
   all: 'All',
@@ -13,6 +16,11 @@ export const PHOTO_VIEW_LABELS: Record<PhotoFilter, string> = {
   right: 'Right',
   other: 'Other',
 };
+
+/** "Front", or "Spot" for a lesion's photo. */
+export function getSubjectLabel(subject: Pick<PhotoEntry, 'photoView' | 'lesionId'>): string {
+  return subject.lesionId ? 'Spot' : PHOTO_VIEW_LABELS[subject.photoView];
+}
 
 export const ALL_PHOTO_VIEWS: readonly PhotoView[] = PHOTO_VIEWS;
 

@@ -22,8 +22,8 @@ function moveDraftToJournal(
     .all();
   if (!current) throw new AbortError();
 
-  const { id, takenAt, localDate, photoView, note, createdAt, updatedAt } = current;
-  const details = { takenAt, localDate, photoView, note: normalizeNote(note) };
+  const { id, takenAt, localDate, photoView, lesionId, note, createdAt, updatedAt } = current;
+  const details = { takenAt, localDate, photoView, lesionId, note: normalizeNote(note) };
   const files = { localUri, thumbnailUri, width, height };
   transaction
     .insert(photoEntries)

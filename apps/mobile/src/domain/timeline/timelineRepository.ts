@@ -43,7 +43,8 @@ function selectDates(
   filter: TimelineFilter,
   { from, through, after, before, order = 'newestFirst', limit }: DateSelection,
 ): string[] {
-  const datesOfSources = listTimelineSources(filter).flatMap(({ localDateColumn: column }) => {
+  const columns = listTimelineSources(filter).flatMap((source) => source.localDateColumns);
+  const datesOfSources = columns.flatMap((column) => {
     const query = database
       .selectDistinct({ localDate: column })
       .from(column.table)

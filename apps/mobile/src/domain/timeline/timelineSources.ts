@@ -5,13 +5,19 @@ import type { AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { careSessions, type CareSession } from '../../database/schema/careSessions';
+import { lesionEvents, lesions } from '../../database/schema/lesions';
 import { photoEntries } from '../../database/schema/photos';
 import { listCareSessionsBetween } from '../careSessions/careSessionRepository';
+import { getStartOfLocalDate } from '../dates/localDate';
+import type { Lesion, LesionEventType } from '../lesions/lesion';
+import { listLesionEventsOn, listLesionsNoticedOn } from '../lesions/lesionRepository';
 import type { PhotoEntry } from '../photos/photo';
 import { comparePhotoOrder } from '../photos/photoRepository';
 
 export type TimelineEvent = { id: string; time: Date } & (
-  { kind: 'photos'; photos: PhotoEntry[] } | { kind: 'care'; session: CareSession }
+  | { kind: 'photos'; photos: PhotoEntry[] }
+  | { kind: 'care'; session: CareSession }
+  | { kind: 'lesions'; lesion: Lesion; type: LesionEventType | 'noticed' }
 );
 
 export type TimelineKind = TimelineEvent['kind'];
@@ -19,14 +25,19 @@ export type TimelineFilter = TimelineKind | 'all';
 
 interface TimelineSource {
   kind: TimelineKind;
-  /** Must be the first column of an index, or paging reads the whole table. */
-  localDateColumn: AnySQLiteColumn<{ data: string; notNull: true }>;
+  /** Each must be the first column of an index, or paging reads the whole table. */
+  localDateColumns: AnySQLiteColumn<{ data: string; notNull: true }>[];
   listEvents: (database: DatabaseReader, localDate: string) => TimelineEvent[];
 }
 
 const timelineSources: readonly TimelineSource[] = [
-  { kind: 'photos', localDateColumn: photoEntries.localDate, listEvents: listPhotoEvents },
-  { kind: 'care', localDateColumn: careSessions.localDate, listEvents: listCareEvents },
+  { kind: 'photos', localDateColumns: [photoEntries.localDate], listEvents: listPhotoEvents },
+  { kind: 'care', localDateColumns: [careSessions.localDate], listEvents: listCareEvents },
+  {
+    kind: 'lesions',
+    localDateColumns: [lesions.firstNoticedDate, lesionEvents.localDate],
+    listEvents: listLesionEvents,
+  },
 ];
 
 export function listTimelineSources(filter: TimelineFilter): TimelineSource[] {
@@ -54,4 +65,25 @@ function listCareEvents(database: DatabaseReader, localDate: string): TimelineEv
     time: session.startedAt,
     session,
   }));
+}
+
+/** The time at which a lesion was first noticed is unknown, so it starts its day. */
+function listLesionEvents(database: DatabaseReader, localDate: string): TimelineEvent[] {
+  const noticedEvents = listLesionsNoticedOn(database, localDate).map((lesion): TimelineEvent => ({
+    kind: 'lesions',
+    id: lesion.id,
+    time: getStartOfLocalDate(localDate),
+    lesion,
+    type: 'noticed',
+  }));
+  const laterEvents = listLesionEventsOn(database, localDate).map(
+    ({ lesion, event }): TimelineEvent => ({
+      kind: 'lesions',
+      id: event.id,
+      time: event.createdAt,
+      lesion,
+      type: event.type,
+    }),
+  );
+  return [...noticedEvents, ...laterEvents];
 }

@@ -11,7 +11,7 @@ import { DateField } from '../../components/forms/DateField';
 import { findLesionNoteError, type LesionOutcome } from '../../domain/lesions/lesion';
 import { closeLesion, getLastEntryDate } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
-import { formatLesionTitle } from '../../domain/lesions/lesionText';
+import { formatLesionTitle, OUTCOME_TITLES } from '../../domain/lesions/lesionText';
 import type { ScreenProps } from '../../routeTypes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -22,16 +22,14 @@ import { LesionNoteField } from './LesionNoteField';
 
 const OUTCOME_TEXTS: Record<
   LesionOutcome,
-  { title: string; message: string; dateLabel: string; placeholder: string }
+  { message: string; dateLabel: string; placeholder: string }
 > = {
   healed: {
-    title: 'It has healed',
     message: 'Choose this only when it’s completely gone. You can reopen it if it comes back.',
     dateLabel: 'Date healed',
     placeholder: 'Anything that seemed to help',
   },
   examined: {
-    title: 'A dentist has seen it',
     message: 'Follow their advice from here. You can reopen it if it changes.',
     dateLabel: 'Date seen',
     placeholder: 'What the dentist said',
@@ -56,7 +54,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
 
   if (!lesion) return <Screen>{null}</Screen>;
 
-  const { title, message, dateLabel, placeholder } = OUTCOME_TEXTS[outcome];
+  const { message, dateLabel, placeholder } = OUTCOME_TEXTS[outcome];
   return (
     <Screen
       header={
@@ -75,7 +73,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
       }
     >
       <AppText role="heading" variant="title">
-        {title}
+        {OUTCOME_TITLES[outcome]}
       </AppText>
       <AppText color="textSecondary">{message}</AppText>
       <Card>

@@ -12,7 +12,7 @@ import {
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { replacePairPhoto, type PairSide } from '../../domain/photos/photoPair';
 import { listPhotoIds } from '../../domain/photos/photoRepository';
-import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import { getSubjectLabel } from '../../domain/photos/photoViews';
 import type { ScreenProps } from '../../routeTypes';
 import { IconButton } from '../../ui/IconButton';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -54,7 +54,8 @@ function PairComparison({ pair, navigation, route }: PairComparisonProps): React
   const [isSharing, setIsSharing] = useState(false);
   // Fixed at opening, so that the filmstrip keeps its photos while the pair changes.
   const [filter] = useState(() => getPairFilter(pair));
-  const photoIds = useQuery(listPhotoIds, filter);
+  const { lesionId } = pair.newer;
+  const photoIds = useQuery(listPhotoIds, lesionId ? { lesionId } : filter);
   const alignment = usePairAlignment(pair);
 
   function selectPhoto(photo: PhotoEntry): void {
@@ -76,7 +77,7 @@ function PairComparison({ pair, navigation, route }: PairComparisonProps): React
       header={
         <>
           <ScreenHeader
-            title={filter === 'all' ? 'Compare' : PHOTO_VIEW_LABELS[filter]}
+            title={filter === 'all' ? 'Compare' : getSubjectLabel(pair.newer)}
             onBack={navigation.goBack}
             trailing={
               <IconButton

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 
+import { WatchSpotOffer } from '../../components/lesions/WatchSpotOffer';
 import type { Reading } from '../../database/schema/photoReadings';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { AppText } from '../../ui/AppText';
@@ -26,6 +27,7 @@ export function SavedReading({ photo, reading, onRetry }: SavedReadingProps): Re
     return (
       <>
         <NoticedLabels labels={reading.visionLabels} />
+        <WatchSpotOffer photo={photo} labels={reading.visionLabels} />
         <ReadingFailure reason={reading.failureReason ?? 'modelError'} onRetry={onRetry} />
       </>
     );
@@ -41,7 +43,12 @@ export function SavedReading({ photo, reading, onRetry }: SavedReadingProps): Re
         <Button
           icon={Camera}
           label="Retake photo"
-          onPress={() => navigation.navigate('Camera', { photoView: photo.photoView })}
+          onPress={() =>
+            navigation.navigate('Camera', {
+              photoView: photo.photoView,
+              lesionId: photo.lesionId ?? undefined,
+            })
+          }
         />
       </EmptyState>
     );
@@ -63,6 +70,7 @@ export function SavedReading({ photo, reading, onRetry }: SavedReadingProps): Re
           </AppText>
         </>
       )}
+      <WatchSpotOffer photo={photo} labels={reading.visionLabels} />
       <ReadingAdvice reading={reading} />
     </>
   );

@@ -10,7 +10,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { createCameraDraft, retakeDraft } from '../../domain/photos/createDrafts';
 import { listDrafts } from '../../domain/photos/draftRepository';
 import type { PhotoView } from '../../domain/photos/photo';
-import { getLatestPhoto } from '../../domain/photos/photoRepository';
+import { getLatestPhoto, getPhotoSeries } from '../../domain/photos/photoRepository';
 import { PHOTO_SET_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
 import type { ScreenProps } from '../../routeTypes';
 import type { ImageFile } from '../../services/imageProcessor';
@@ -23,15 +23,16 @@ import { ThemeProvider } from '../../ui/theme';
 import { CaptureModeChips } from './camera/CaptureModeChips';
 import { CapturePanel } from './camera/CapturePanel';
 import { SetProgress } from './camera/SetProgress';
-import { ImportProgressDialog } from './ImportProgressDialog';
-import { usePhotoImport } from './usePhotoImport';
+import { ImportProgressDialog } from '../../components/photos/ImportProgressDialog';
+import { usePhotoImport } from '../../components/photos/usePhotoImport';
 
 /** Takes one photo, a guided set of five, or a new image for an existing draft. */
 export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): ReactElement {
-  const { photoView = 'front', isSet = false, retakeDraftId } = route.params ?? {};
+  const { photoView = 'front', isSet = false, retakeDraftId, lesionId } = route.params ?? {};
+  const subject = { photoView, lesionId };
   const context = useSharedState();
   const { windowId } = useAppWindow();
-  const previousPhoto = useQuery(getLatestPhoto, photoView);
+  const previousPhoto = useQuery(getLatestPhoto, getPhotoSeries(subject));
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [cameraError, setCameraError] = useState<Error | null>(null);
   const { openLibrary, progress } = usePhotoImport((importFailures) =>
@@ -58,7 +59,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
 
   async function storePicture(picture: ImageFile): Promise<void> {
     if (retakeDraftId) await retakeDraft(context, picture, retakeDraftId);
-    else await createCameraDraft(context, picture, { windowId, photoView });
+    else await createCameraDraft(context, picture, { ...subject, windowId });
     advanceCapture();
   }
 
@@ -80,17 +81,18 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
         icon={Images}
         label="Choose from library"
         isDisabled={isBusy}
-        onPress={() => openLibrary(photoView)}
+        onPress={() => openLibrary(subject)}
       />
     );
   }
 
   const viewLabel = PHOTO_VIEW_LABELS[photoView];
   const setTitle = `${viewLabel} · ${viewIndex + 1} of ${PHOTO_SET_VIEWS.length}`;
+  const singleTitle = lesionId ? 'Spot photo' : `${viewLabel} view`;
   const header = (
     <>
       <ScreenHeader
-        title={isSet ? setTitle : `${viewLabel} view`}
+        title={isSet ? setTitle : singleTitle}
         backKind="close"
         onBack={isSet ? finishCapture : () => navigation.goBack()}
         trailing={
@@ -105,7 +107,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
         }
       />
       {isSet && <SetProgress viewIndex={viewIndex} />}
-      {!isSet && !retakeDraftId && !cameraError && (
+      {!isSet && !retakeDraftId && !lesionId && !cameraError && (
         <CaptureModeChips
           photoView={photoView}
           onSelectView={selectView}
@@ -129,7 +131,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
             <Button
               label="Choose from library"
               variant="text"
-              onPress={() => openLibrary(photoView)}
+              onPress={() => openLibrary(subject)}
             />
           </EmptyState>
         ) : (

@@ -10,7 +10,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { discardDraft, listDrafts, updateDraft } from '../../domain/photos/draftRepository';
 import type { PhotoDetails, PhotoDraft } from '../../domain/photos/photo';
 import { findNoteError } from '../../domain/photos/photoDetails';
-import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import { getSubjectLabel } from '../../domain/photos/photoViews';
 import { saveDrafts } from '../../domain/photos/saveDrafts';
 import type { ScreenProps } from '../../routeTypes';
 import { Banner } from '../../ui/Banner';
@@ -23,10 +23,10 @@ import { DraftPreview } from './confirm/DraftPreview';
 import { QualityAdvice } from './confirm/QualityAdvice';
 import { useDraftNotes } from './confirm/useDraftNotes';
 import { useLeavePrompt } from './confirm/useLeavePrompt';
-import { describeImportFailures } from './describeImportFailures';
+import { describeImportFailures } from '../../components/photos/describeImportFailures';
 import { PhotoDetailsFields } from './PhotoDetailsFields';
 import { PhotoTile } from './PhotoTile';
-import { useCloseWhenGone } from './useCloseWhenGone';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const DATE_WARNINGS: Record<NonNullable<PhotoDraft['dateIssue']>, string> = {
   missing: 'This photo has no date, so we suggest today. Change it if the photo is older.',
@@ -120,9 +120,9 @@ export function ConfirmPhotosScreen({
             <PhotoTile
               key={candidate.id}
               photo={candidate}
-              caption={PHOTO_VIEW_LABELS[candidate.photoView]}
+              caption={getSubjectLabel(candidate)}
               warning={candidate.dateIssue && 'No date'}
-              aria-label={`Photo ${index + 1}, ${PHOTO_VIEW_LABELS[candidate.photoView]}${candidate.dateIssue ? ', no date' : ''}`}
+              aria-label={`Photo ${index + 1}, ${getSubjectLabel(candidate)}${candidate.dateIssue ? ', no date' : ''}`}
               isSelected={candidate.id === draft.id}
               onPress={() => setSelectedId(candidate.id)}
             />
@@ -133,7 +133,11 @@ export function ConfirmPhotosScreen({
         draft={draft}
         onCrop={() => navigation.navigate('CropPhoto', { draftId: draft.id })}
         onRetake={() =>
-          navigation.push('Camera', { photoView: draft.photoView, retakeDraftId: draft.id })
+          navigation.push('Camera', {
+            photoView: draft.photoView,
+            lesionId: draft.lesionId ?? undefined,
+            retakeDraftId: draft.id,
+          })
         }
       />
       <QualityAdvice localUri={draft.localUri} />

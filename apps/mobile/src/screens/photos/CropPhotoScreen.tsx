@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
 import { CropEditor } from './crop/CropEditor';
 import { Toolbar } from './Toolbar';
-import { useCloseWhenGone } from './useCloseWhenGone';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const RESIZE_STEP = 0.05;
 

@@ -16,7 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { radius } from '../../ui/tokens';
 import { PhotoDetailsFields } from './PhotoDetailsFields';
-import { useCloseWhenGone } from './useCloseWhenGone';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const EDITABLE_FIELDS = ['photoView', 'localDate', 'note'] as const;
 

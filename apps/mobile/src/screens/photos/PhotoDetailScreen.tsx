@@ -12,6 +12,7 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
 import { useQuery } from '../../appWindow/useQuery';
+import { PhotoLesionRow } from '../../components/lesions/PhotoLesionRow';
 import { PastReadings } from '../../components/photoReadings/PastReadings';
 import { ReadPhotoButton } from '../../components/photoReadings/ReadPhotoButton';
 import { PhotoImage } from '../../components/photos/PhotoImage';
@@ -21,7 +22,7 @@ import { deletePhoto, editPhotoImage } from '../../domain/photos/editPhoto';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import type { ImageEdit } from '../../domain/photos/photoFiles';
 import { getPhoto } from '../../domain/photos/photoRepository';
-import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import { getSubjectLabel } from '../../domain/photos/photoViews';
 import { sharePhoto } from '../../domain/photos/sharePhoto';
 import type { ScreenProps } from '../../routeTypes';
 import { AppPressable } from '../../ui/AppPressable';
@@ -35,7 +36,7 @@ import { CompareWithPreviousRow } from './detail/CompareWithPreviousRow';
 import { PhotoSummary } from './detail/PhotoSummary';
 import { PhotoMat } from './PhotoMat';
 import { Toolbar } from './Toolbar';
-import { useCloseWhenGone } from './useCloseWhenGone';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 type PhotoDetailProps = ScreenProps<'PhotoDetail'>;
 
@@ -77,7 +78,7 @@ function PhotoDetail({
     <Screen
       header={
         <ScreenHeader
-          title={PHOTO_VIEW_LABELS[photo.photoView]}
+          title={getSubjectLabel(photo)}
           onBack={() => navigation.goBack()}
           trailing={
             hasFile && <IconButton icon={Share} label="Save or share" onPress={share.run} />
@@ -120,6 +121,7 @@ function PhotoDetail({
         onEdit={() => navigation.navigate('EditPhoto', { photoId: photo.id })}
       />
       <UrgentHelpCard text={photo.note} />
+      {photo.lesionId && <PhotoLesionRow lesionId={photo.lesionId} />}
       {hasFile && <CompareWithPreviousRow photo={photo} />}
       {hasFile && <ReadPhotoButton photo={photo} />}
       <PastReadings photoId={photo.id} />

@@ -3,8 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { DateField } from '../../components/forms/DateField';
+import { PhotoLesionRow } from '../../components/lesions/PhotoLesionRow';
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
-import { MAX_PHOTO_NOTE_LENGTH, type PhotoDetails } from '../../domain/photos/photo';
+import {
+  MAX_PHOTO_NOTE_LENGTH,
+  type PhotoDetails,
+  type PhotoEntry,
+} from '../../domain/photos/photo';
 import { findNoteError } from '../../domain/photos/photoDetails';
 import { ALL_PHOTO_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
 import { AppText } from '../../ui/AppText';
@@ -17,14 +22,14 @@ import { space } from '../../ui/tokens';
 const VIEW_OPTIONS = ALL_PHOTO_VIEWS.map((value) => ({ value, label: PHOTO_VIEW_LABELS[value] }));
 
 interface PhotoDetailsFieldsProps {
-  details: PhotoDetails;
+  details: PhotoDetails & Pick<PhotoEntry, 'lesionId'>;
   onChange: (changes: Partial<PhotoDetails>) => void;
   /** Says why the date is only a proposal. */
   dateWarning?: string | null;
 }
 
 export function PhotoDetailsFields({
-  details: { photoView, localDate, note },
+  details: { photoView, lesionId, localDate, note },
   onChange,
   dateWarning,
 }: PhotoDetailsFieldsProps): ReactElement {
@@ -40,17 +45,21 @@ export function PhotoDetailsFields({
           onChange={(value) => onChange({ localDate: value })}
         />
       </Card>
-      <View style={styles.field}>
-        <AppText variant="label" color="textSecondary" style={styles.label}>
-          View
-        </AppText>
-        <SegmentedControl
-          label="View"
-          options={VIEW_OPTIONS}
-          value={photoView}
-          onChange={(value) => onChange({ photoView: value })}
-        />
-      </View>
+      {lesionId ? (
+        <PhotoLesionRow lesionId={lesionId} isLinked={false} />
+      ) : (
+        <View style={styles.field}>
+          <AppText variant="label" color="textSecondary" style={styles.label}>
+            View
+          </AppText>
+          <SegmentedControl
+            label="View"
+            options={VIEW_OPTIONS}
+            value={photoView}
+            onChange={(value) => onChange({ photoView: value })}
+          />
+        </View>
+      )}
       <TextField
         label="Note (optional)"
         placeholder="Anything you noticed or felt"

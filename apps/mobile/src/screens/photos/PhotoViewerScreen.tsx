@@ -13,7 +13,7 @@ import { AppText } from '../../ui/AppText';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
-import { useCloseWhenGone } from './useCloseWhenGone';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { dateFormatter } = useSharedState();

@@ -1,14 +1,14 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Camera from 'lucide-react-native/icons/camera';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { useAction } from '../../appWindow/useAction';
-import { useAsyncRead } from '../../appWindow/useAsyncRead';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
 import { TimeField } from '../../components/forms/TimeField';
+import { NotificationsOffBanner } from '../../components/reminders/NotificationsOffBanner';
+import { useNotificationPermission } from '../../components/reminders/useNotificationPermission';
 import {
   REMINDER_IDS,
   type ReminderId,
@@ -16,7 +16,6 @@ import {
 } from '../../domain/reminders/reminderSettings';
 import type { ScreenProps } from '../../routeTypes';
 import { AppText } from '../../ui/AppText';
-import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -30,11 +29,9 @@ const REMINDER_ROWS = {
 };
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
-  const { linkOpener, localNotifications, reminders } = useSharedState();
+  const { reminders } = useSharedState();
   const reminderSettings = useSnapshot(reminders);
-  const permission = useAsyncRead(
-    useCallback(() => localNotifications.getPermission(), [localNotifications]),
-  );
+  const permission = useNotificationPermission();
 
   const updateReminder = useAction(
     async (id: ReminderId, changes: Partial<ReminderSettings['photoDay']>) => {
@@ -43,19 +40,10 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
     },
     'The reminder wasn’t changed',
   );
-  const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings didn’t open');
 
   return (
     <Screen header={<ScreenHeader title="Reminders" onBack={() => navigation.goBack()} />}>
-      {permission.value === 'denied' && (
-        <Banner
-          tone="warning"
-          icon={BellOff}
-          title="Notifications are off"
-          message="Reminders can’t appear until you allow notifications for this app."
-          action={{ label: 'Open Settings', onPress: openSettings.run }}
-        />
-      )}
+      {permission.isDenied && <NotificationsOffBanner />}
       {REMINDER_IDS.map((id) => {
         const { isOn, hour, minute } = reminderSettings[id];
         return (

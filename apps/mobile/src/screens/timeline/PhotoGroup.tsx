@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedState } from '../../appWindow/sharedState';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import type { PhotoEntry } from '../../domain/photos/photo';
-import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import { getSubjectLabel } from '../../domain/photos/photoViews';
 import { formatCount } from '../../domain/text/formatCount';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
@@ -28,7 +28,7 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
   const [visibleCount, setVisibleCount] = useState(INITIAL_PHOTO_COUNT);
   const hiddenCount = photos.length - visibleCount;
   const note = photos.find((photo) => photo.note !== '')?.note;
-  const viewLabels = new Set(photos.map((photo) => PHOTO_VIEW_LABELS[photo.photoView]));
+  const viewLabels = new Set(photos.map(getSubjectLabel));
 
   return (
     <View style={styles.group}>
@@ -36,7 +36,7 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
         {photos.slice(0, visibleCount).map((photo) => (
           <AppPressable
             key={photo.id}
-            aria-label={`${PHOTO_VIEW_LABELS[photo.photoView]} photo, ${dateFormatter.formatTime(photo.takenAt)}`}
+            aria-label={`${getSubjectLabel(photo)} photo, ${dateFormatter.formatTime(photo.takenAt)}`}
             onPress={() => {
               navigation.navigate('PhotoDetail', { photoId: photo.id });
             }}

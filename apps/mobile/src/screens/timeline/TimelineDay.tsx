@@ -6,6 +6,7 @@ import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import { CareSessionRow } from '../../components/careSessions/CareSessionRow';
 import { useDailySugar } from '../../components/healthSharing/useDailySugar';
+import { LesionEventRow } from '../../components/lesions/LesionEventRow';
 import type { DateFormatter } from '../../domain/dates/dateFormatter';
 import { countDaysBetween } from '../../domain/dates/localDate';
 import { listDayEvents } from '../../domain/timeline/timelineRepository';
@@ -46,6 +47,8 @@ function renderEvent(event: TimelineEvent): ReactElement {
       return <PhotoGroup photos={event.photos} time={event.time} />;
     case 'care':
       return <CareSessionRow session={event.session} />;
+    case 'lesions':
+      return <LesionEventRow lesion={event.lesion} type={event.type} />;
   }
 }
 

@@ -1,5 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 
 import type { TimelineKind } from '../../domain/timeline/timelineSources';
 import type { IconComponent } from '../../ui/Icon';
@@ -24,5 +25,11 @@ export const kindPresentations: Record<TimelineKind, KindPresentation> = {
     icon: Check,
     emptyTitle: 'No care sessions here',
     emptyMessage: 'Sessions that you finish on the Do tab appear here by day.',
+  },
+  lesions: {
+    label: 'Spots',
+    icon: LocateFixed,
+    emptyTitle: 'No spots here',
+    emptyMessage: 'Spots that you watch on the You tab appear here with their check-ins.',
   },
 };

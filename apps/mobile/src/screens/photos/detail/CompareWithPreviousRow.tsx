@@ -23,7 +23,11 @@ export function CompareWithPreviousRow({ photo }: { photo: PhotoEntry }): ReactE
         subtitle={dateFormatter.formatDate(previousPhoto.localDate, 'full')}
         hasChevron
         onPress={() =>
-          navigation.navigate('Compare', { olderPhotoId: previousPhoto.id, newerPhotoId: photo.id })
+          navigation.navigate('Compare', {
+            olderPhotoId: previousPhoto.id,
+            newerPhotoId: photo.id,
+            isWatchedSpot: photo.lesionId !== null,
+          })
         }
       />
     </Card>

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useQuery } from '../../../appWindow/useQuery';
+import { WatchingSection } from '../../../components/lesions/WatchingSection';
 import { ReadPhotoButton } from '../../../components/photoReadings/ReadPhotoButton';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
 import { getPairOverview, replacePairPhoto, type PairSide } from '../../../domain/photos/photoPair';
@@ -106,6 +107,7 @@ export function JournalOverview({
         </ButtonRow>
       </Card>
       <ReadPhotoButton photo={newer} isDateShown />
+      <WatchingSection />
       <SectionHeader title="More ways to add" />
       <Card>
         <ListRow

@@ -11,7 +11,7 @@ import { listDrafts } from '../../../domain/photos/draftRepository';
 import { recoverDrafts } from '../../../domain/photos/recoverDrafts';
 import { formatCount } from '../../../domain/text/formatCount';
 import { Banner } from '../../../ui/Banner';
-import { describeImportFailures } from '../describeImportFailures';
+import { describeImportFailures } from '../../../components/photos/describeImportFailures';
 
 /** Leads back to the window's drafts, including those recovered after a process kill. */
 export function UnsavedDraftsBanner({ isHidden }: { isHidden: boolean }): ReactElement | null {

@@ -10,7 +10,7 @@ import {
   type ImportFailure,
 } from '../../domain/photos/createDrafts';
 import { listDrafts } from '../../domain/photos/draftRepository';
-import type { PhotoView } from '../../domain/photos/photo';
+import type { PhotoSubject } from '../../domain/photos/photo';
 import { describeImportFailures } from './describeImportFailures';
 
 export interface ImportProgress {
@@ -20,7 +20,7 @@ export interface ImportProgress {
 }
 
 interface PhotoImport {
-  openLibrary: (photoView: PhotoView) => void;
+  openLibrary: (subject: PhotoSubject) => void;
   /** Null while no selection is being imported. */
   progress: ImportProgress | null;
 }
@@ -32,7 +32,7 @@ export function usePhotoImport(onImported: (failures: ImportFailure[]) => void):
   const { showMessage } = useDialogs();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
-  const { run: openLibrary } = useAction(async (photoView: PhotoView) => {
+  const { run: openLibrary } = useAction(async (subject: PhotoSubject) => {
     const photos = await context.photoLibrary.pickPhotos(MAX_IMPORT_COUNT);
     if (photos.length === 0) return;
 
@@ -44,7 +44,7 @@ export function usePhotoImport(onImported: (failures: ImportFailure[]) => void):
     const failures = await importPhotos(
       context,
       photos,
-      { windowId, photoView },
+      { ...subject, windowId },
       { signal: controller.signal, onProgress },
     ).finally(() => setProgress(null));
 

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useSharedState } from '../../../appWindow/sharedState';
-import { useAction } from '../../../appWindow/useAction';
-import { useWindowState } from '../../../appWindow/useWindowState';
+import { useSharedState } from '../../appWindow/sharedState';
+import { useAction } from '../../appWindow/useAction';
+import { useWindowState } from '../../appWindow/useWindowState';
 
 interface CameraAccess {
   isDenied: boolean;

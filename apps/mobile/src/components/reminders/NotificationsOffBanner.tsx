@@ -1,0 +1,20 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+
+import { useSharedState } from '../../appWindow/sharedState';
+import { useAction } from '../../appWindow/useAction';
+import { Banner } from '../../ui/Banner';
+
+export function NotificationsOffBanner(): ReactElement {
+  const { linkOpener } = useSharedState();
+  const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings didn’t open');
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title="Notifications are off"
+      message="Reminders can’t appear until you allow notifications for this app."
+      action={{ label: 'Open Settings', onPress: openSettings.run }}
+    />
+  );
+}
