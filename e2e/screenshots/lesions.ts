@@ -1,0 +1,103 @@
+import type { Page } from 'playwright-core';
+
+import { openTab, pressButton, waitForText } from '../support/pageActions';
+import type { ScreenshotCase } from '../support/screenshotCase';
+
+const DUE_SORE = 'Sore on left cheek';
+const NEW_SORE = 'Sore on right side of tongue';
+
+/** Presses each button in turn. */
+function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await pressButton(page, name);
+  };
+}
+
+async function scrollToButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name }).last().scrollIntoViewIfNeeded();
+}
+
+export const screenshotCases: ScreenshotCase[] = [
+  {
+    name: 'you',
+    scenario: 'photos,spots',
+    arrange: (page) => scrollToButton(page, 'Past spots'),
+  },
+  {
+    name: 'you-empty',
+    scenario: 'empty',
+    arrange: (page) => scrollToButton(page, 'Watch a new spot'),
+  },
+  { name: 'new', isMainState: true, scenario: 'empty', arrange: pressButtons('Watch a new spot') },
+  {
+    name: 'new-filled',
+    scenario: 'empty',
+    async arrange(page) {
+      await pressButton(page, 'Watch a new spot');
+      await page.getByRole('radio', { name: 'Sore' }).click();
+      await page.getByRole('img', { name: 'Mouth map' }).click({ position: { x: 80, y: 275 } });
+      await waitForText(page, 'Lower left gum');
+    },
+  },
+  {
+    name: 'new-incomplete',
+    scenario: 'empty',
+    arrange: pressButtons('Watch a new spot', 'Start watching'),
+  },
+  {
+    name: 'location-list',
+    scenario: 'spots',
+    arrange: pressButtons(DUE_SORE, 'Edit spot', /^Left cheek/),
+  },
+  { name: 'see-dentist', isMainState: true, scenario: 'spots', arrange: pressButtons(DUE_SORE) },
+  {
+    name: 'history',
+    scenario: 'spots',
+    async arrange(page) {
+      await pressButton(page, DUE_SORE);
+      await scrollToButton(page, 'Delete spot');
+    },
+  },
+  { name: 'watching', scenario: 'spots', arrange: pressButtons(NEW_SORE) },
+  {
+    name: 'notifications-denied',
+    scenario: 'spots',
+    async arrange(page) {
+      await pressButton(page, NEW_SORE);
+      await page.evaluate(() => {
+        previewContext.localNotifications.promptResult = 'denied';
+      });
+      await page.getByRole('switch', { name: 'Remind me' }).click();
+      await waitForText(page, 'Notifications are off');
+    },
+  },
+  { name: 'urgent-note', scenario: 'worseningSpot', arrange: pressButtons('Patch on') },
+  {
+    name: 'check-in',
+    isMainState: true,
+    scenario: 'spots',
+    async arrange(page) {
+      await pressButtons(NEW_SORE, /^Check in$/)(page);
+      await page.getByRole('radio', { name: 'Better' }).click();
+    },
+  },
+  { name: 'camera', scenario: 'spots', arrange: pressButtons(DUE_SORE, 'Add photo') },
+  {
+    name: 'confirm-photo',
+    scenario: 'spots',
+    async arrange(page) {
+      await pressButtons(DUE_SORE, 'Add photo', 'Take photo')(page);
+      await waitForText(page, 'Save photo');
+    },
+  },
+  { name: 'compare', scenario: 'spots', arrange: pressButtons(DUE_SORE, 'Compare') },
+  {
+    name: 'close',
+    isMainState: true,
+    scenario: 'spots',
+    arrange: pressButtons(NEW_SORE, 'It has healed'),
+  },
+  { name: 'past', isMainState: true, scenario: 'spots', arrange: pressButtons('Past spots') },
+  { name: 'healed', scenario: 'spots', arrange: pressButtons('Past spots', 'Sore on lower lip') },
+  { name: 'record', scenario: 'spots', arrange: (page) => openTab(page, 'Record') },
+];
