@@ -128,6 +128,7 @@ CREATE TABLE `photo_drafts` (
 	`taken_at` integer NOT NULL,
 	`local_date` text NOT NULL,
 	`photo_view` text NOT NULL,
+	`lesion_id` text,
 	`local_uri` text NOT NULL,
 	`thumbnail_uri` text NOT NULL,
 	`width` integer NOT NULL,
@@ -138,7 +139,8 @@ CREATE TABLE `photo_drafts` (
 	`window_id` text NOT NULL,
 	`source` text NOT NULL,
 	`date_issue` text,
-	`crop` text
+	`crop` text,
+	FOREIGN KEY (`lesion_id`) REFERENCES `lesions`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE TABLE `photo_entries` (
@@ -146,17 +148,19 @@ CREATE TABLE `photo_entries` (
 	`taken_at` integer NOT NULL,
 	`local_date` text NOT NULL,
 	`photo_view` text NOT NULL,
+	`lesion_id` text,
 	`local_uri` text NOT NULL,
 	`thumbnail_uri` text NOT NULL,
 	`width` integer NOT NULL,
 	`height` integer NOT NULL,
 	`note` text NOT NULL,
 	`created_at` integer NOT NULL,
-	`updated_at` integer NOT NULL
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`lesion_id`) REFERENCES `lesions`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `photo_entries_order` ON `photo_entries` (`taken_at`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `photo_entries_view` ON `photo_entries` (`photo_view`,`taken_at`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photo_entries_order` ON `photo_entries` (`lesion_id`,`taken_at`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `photo_entries_view` ON `photo_entries` (`photo_view`,`lesion_id`,`taken_at`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `photo_entries_date` ON `photo_entries` (`local_date`);--> statement-breakpoint
 CREATE TABLE `visit_plans` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -11,6 +11,7 @@ import { LESION_LOCATIONS } from '../../database/schema/lesions';
 import type { LesionLocation } from '../../domain/lesions/lesion';
 import { LOCATION_TEXTS } from '../../domain/lesions/lesionText';
 import { findLocationAt, MAP_SIZE } from '../../domain/lesions/mouthRegions';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/CheckRow';
@@ -34,6 +35,8 @@ export function LocationPicker({ location, onChange }: LocationPickerProps): Rea
   const [isListOpen, setIsListOpen] = useState(false);
   const mapWidth = Math.min(MAX_MAP_WIDTH, windowWidth - 2 * (layout.screenMargin + space.sm));
   const mapScale = MAP_SIZE.width / mapWidth;
+
+  useChangeAnnouncement(location && LOCATION_TEXTS[location].label);
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -79,7 +82,6 @@ export function LocationPicker({ location, onChange }: LocationPickerProps): Rea
         <ListRow
           title={location ? LOCATION_TEXTS[location].label : 'Tap the place on the map'}
           subtitle={location ? 'Change it on the map or from a list' : 'Or choose from a list'}
-          aria-live="polite"
           trailing={<Icon icon={List} color="accent" />}
           onPress={() => setIsListOpen(true)}
         />
