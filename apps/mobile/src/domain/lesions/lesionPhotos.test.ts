@@ -1,0 +1,28 @@
+import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { seedLesion } from '../../../dev/scenarios/seedLesions';
+import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { getPreviousPhoto, listLesionPhotos, listPhotoIds } from '../photos/photoRepository';
+
+let context;
+let otherPhoto;
+let lesionPhotos;
+
+beforeEach(async () => {
+  context = await createFakeContext();
+  otherPhoto = seedPhoto(context, { photoView: 'other', daysAgo: 3 });
+  seedLesion(context, { daysAgo: 9, photoDaysAgo: [9, 2] });
+  const { id } = seedLesion(context, { daysAgo: 5, photoDaysAgo: [5, 1] });
+  lesionPhotos = listLesionPhotos(context.database, id);
+});
+
+test('a lesion’s photo pairs with the previous photo of the same lesion', () => {
+  expect(getPreviousPhoto(context.database, lesionPhotos[1])).toEqual(lesionPhotos[0]);
+});
+
+test('a lesion’s first photo has no previous photo', () => {
+  expect(getPreviousPhoto(context.database, lesionPhotos[0])).toBeNull();
+});
+
+test.each(['all', 'other'])('the "%s" filter leaves out the photos of lesions', (filter) => {
+  expect(listPhotoIds(context.database, filter)).toEqual([otherPhoto.id]);
+});
