@@ -1,5 +1,6 @@
 import type { SharedState } from './appWindow/sharedState';
 import { stopInterruptedAskItems } from './domain/ask/askRepository';
+import { rescheduleLesionReminders } from './domain/lesions/lesionReminders';
 import { failInterruptedReadings } from './domain/photoReadings/readingRepository';
 import { cleanUpPendingFiles } from './domain/photos/pendingFiles';
 import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
@@ -29,6 +30,7 @@ export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
   void runIgnoringFailures([
     healthSharing.writePendingSessions,
     reminders.rescheduleReminders,
+    () => rescheduleLesionReminders(sharedState),
     syncController.start,
   ]);
 }

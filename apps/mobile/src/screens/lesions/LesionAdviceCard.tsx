@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
 import { AddVisitQuestionButton } from '../../components/visitQuestions/AddVisitQuestionButton';
+import { URGENT_HELP_TITLE } from '../../content/urgentHelp';
 import { findUrgentNote, getLesionAdvice } from '../../domain/lesions/getLesionAdvice';
 import type { LesionWithEvents } from '../../domain/lesions/lesion';
 import { DENTIST_MESSAGES, formatVisitQuestion } from '../../domain/lesions/lesionText';
@@ -17,6 +19,7 @@ import { ReminderSwitch } from './ReminderSwitch';
 
 /** For an active lesion. */
 export function LesionAdviceCard({ lesion }: { lesion: LesionWithEvents }): ReactElement {
+  const { navigate } = useNavigation();
   const { dateFormatter } = useSharedState();
   const advice = getLesionAdvice(lesion, useCurrentDate());
 
@@ -34,15 +37,18 @@ export function LesionAdviceCard({ lesion }: { lesion: LesionWithEvents }): Reac
     );
   }
 
+  const urgentNote = findUrgentNote(lesion);
+  const urgentHelpAction = { label: URGENT_HELP_TITLE, onPress: () => navigate('UrgentHelp') };
   const question = formatVisitQuestion(dateFormatter, lesion);
   return (
     <>
-      <UrgentHelpCard text={findUrgentNote(lesion) ?? ''} />
+      {urgentNote && <UrgentHelpCard text={urgentNote} />}
       <Banner
         tone="warning"
         icon={Stethoscope}
         title="Time to show a dentist"
         message={`${DENTIST_MESSAGES[advice.reason]} Only an exam can tell what it is.`}
+        action={urgentNote ? undefined : urgentHelpAction}
       />
       <Card isPadded style={styles.question}>
         <AppText>{question}</AppText>

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import List from 'lucide-react-native/icons/list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useAppWindow } from '../../appWindow/appWindow';
@@ -26,7 +26,7 @@ interface LocationPickerProps {
   onChange: (location: LesionLocation) => void;
 }
 
-const MAX_MAP_WIDTH = 290;
+const MAX_MAP_WIDTH = 280;
 
 /** The mouth map, and a list of the same locations for screen readers and imprecise taps. */
 export function LocationPicker({ location, onChange }: LocationPickerProps): ReactElement {
@@ -53,6 +53,12 @@ export function LocationPicker({ location, onChange }: LocationPickerProps): Rea
   return (
     <>
       <Card>
+        <ListRow
+          title={location ? LOCATION_TEXTS[location].label : 'Tap the place on the map'}
+          subtitle={location ? 'Change it on the map or from a list' : 'Or choose from a list'}
+          trailing={<Icon icon={List} color="accent" />}
+          onPress={() => setIsListOpen(true)}
+        />
         <View style={styles.map}>
           <View aria-hidden style={styles.sides}>
             <View style={styles.side}>
@@ -79,12 +85,6 @@ export function LocationPicker({ location, onChange }: LocationPickerProps): Rea
             </View>
           </GestureDetector>
         </View>
-        <ListRow
-          title={location ? LOCATION_TEXTS[location].label : 'Tap the place on the map'}
-          subtitle={location ? 'Change it on the map or from a list' : 'Or choose from a list'}
-          trailing={<Icon icon={List} color="accent" />}
-          onPress={() => setIsListOpen(true)}
-        />
       </Card>
       {isListOpen && (
         <Sheet title="Where is it?" onClose={() => setIsListOpen(false)}>
@@ -111,17 +111,20 @@ export function LocationPicker({ location, onChange }: LocationPickerProps): Rea
   );
 }
 
+// A right-to-left locale reverses rows but not the drawing, which would swap the side labels.
+const LEFT_TO_RIGHT = I18nManager.getConstants().isRTL ? 'row-reverse' : 'row';
+
 const styles = StyleSheet.create({
   map: { alignItems: 'center', paddingVertical: space.md },
   sides: {
     alignSelf: 'stretch',
-    flexDirection: 'row',
+    flexDirection: LEFT_TO_RIGHT,
     justifyContent: 'space-between',
     gap: space.lg,
     paddingHorizontal: space.md,
     // The labels sit in the corners that the oval mouth leaves empty.
     marginBottom: -space.md,
   },
-  side: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  side: { flexShrink: 1, flexDirection: LEFT_TO_RIGHT, alignItems: 'center', gap: space.xs },
   sideLabel: { flexShrink: 1 },
 });
