@@ -21,6 +21,7 @@ import { RecoveryScreen } from './screens/recovery/RecoveryScreen';
 import { WindowErrorScreen } from './screens/recovery/WindowErrorScreen';
 import type { Services } from './services/services';
 import { fontSources } from './ui/fonts';
+import { TextSizeProvider } from './ui/textSize';
 
 interface WindowShellProps {
   windowId: string;
@@ -93,8 +94,10 @@ function JournalWindow({ services }: { services: Services }): ReactElement {
 
 function OverlayProviders({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ToastProvider>
-      <DialogProvider>{children}</DialogProvider>
-    </ToastProvider>
+    <TextSizeProvider>
+      <ToastProvider>
+        <DialogProvider>{children}</DialogProvider>
+      </ToastProvider>
+    </TextSizeProvider>
   );
 }

@@ -6,6 +6,7 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsTextLarge } from './textSize';
 import { createStyles } from './theme';
 import { space } from './tokens';
 import type { Tone } from './tones';
@@ -17,6 +18,7 @@ export interface ListRowProps extends PressProps {
   subtitle?: string;
   /** Secondary text at the end of the row. It moves under the title when space runs out. */
   value?: string;
+  /** Left out at large text sizes, where words need its width. */
   icon?: IconComponent;
   tone?: Tone;
   leading?: ReactNode;
@@ -47,12 +49,13 @@ export function ListRow({
   ...pressProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon && !isTextLarge ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, isTextLarge && styles.fullWidthTitles]}>
             <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
               {title}
             </AppText>
@@ -109,6 +112,7 @@ const useStyles = createStyles((colors) => ({
   body: { flex: 1, gap: space.xs },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '58%', gap: 1 },
+  fullWidthTitles: { flexBasis: '100%' },
   value: { flexShrink: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingEnd: space.md },
 }));

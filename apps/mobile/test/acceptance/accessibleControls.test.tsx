@@ -55,6 +55,21 @@ test.each([
 });
 
 test.each([
+  ['a running session', 'Do', ['empty'], 'Start'],
+  ['the calendar sheet', 'Record', ['timeline'], 'Jump to a day'],
+  ['a confirmation dialog', 'Ask', ['askHistory'], /^Delete/],
+])(
+  'every control of %s has a role, a label and its state',
+  async (_state, tab, scenarios, name) => {
+    const { user } = await renderApp({ scenarios, initialTab: tab });
+
+    await user.press(screen.getAllByRole('button', { name })[0]);
+
+    expect(findControlDefects()).toEqual([]);
+  },
+);
+
+test.each([
   ['has no role', <Pressable key="role" aria-label="Save" />],
   ['has no label', <TextInput key="label" />],
   ['has no state', <Pressable key="state" role="switch" aria-label="Sync" />],

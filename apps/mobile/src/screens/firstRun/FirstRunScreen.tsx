@@ -51,8 +51,8 @@ export function FirstRunScreen(): ReactElement {
         />
         <ListRow
           icon={Lock}
-          title="It stays on this phone"
-          subtitle="We never upload photos, notes or logs. Your phone’s backup may include them."
+          title="It stays on this device"
+          subtitle="We never upload photos, notes or logs. Your device’s backup may include them."
         />
       </Card>
       <Card>

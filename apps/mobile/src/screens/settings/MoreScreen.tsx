@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
+import { BackupRow } from '../../components/backup/BackupRow';
 import { ModelsRow } from '../../components/modelAssets/ModelsRow';
 import { RouteRow } from '../../components/splitView/RouteRow';
 import { UrgentHelpRow } from '../../components/urgentCare/UrgentHelpRow';
@@ -28,10 +29,11 @@ export function MoreScreen(): ReactElement {
       <Card>
         <RouteRow icon={Calculator} title="What-if cost" target={{ name: 'CostEstimate' }} />
       </Card>
-      <SectionHeader title="On this phone" />
+      <SectionHeader title="On this device" />
       <Card>
         <ModelsRow />
         <RouteRow icon={HeartPulse} title="Health sharing" target={{ name: 'HealthSharing' }} />
+        <BackupRow />
         <RouteRow icon={Settings} title="Settings" target={{ name: 'Settings' }} />
         {windowManager.canOpenWindows() && <NewWindowRow />}
       </Card>
