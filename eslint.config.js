@@ -83,6 +83,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: MISSING_ON_HERMES },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'VoiceOver ignores it. Use the hooks in ui/announcements.',
+        },
         { selector: 'BinaryExpression > Literal[value="web"]', message: 'src has no web branch.' },
         {
           selector: 'Program > VariableDeclaration[kind="let"]',

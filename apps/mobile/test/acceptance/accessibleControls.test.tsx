@@ -42,9 +42,9 @@ test.each(Object.entries(ROUTE_VISITS))(
 );
 
 test.each([
-  ['You', ['photos']],
+  ['You', ['photos', 'spots']],
   ['Do', ['careStreak']],
-  ['Record', ['timeline']],
+  ['Record', ['timeline', 'spots']],
   ['Ask', ['askHistory']],
   ['More', ['modelPaused']],
 ])('every control of the wide %s tab has a role, a label and its state', async (tab, scenarios) => {

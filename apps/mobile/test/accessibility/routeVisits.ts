@@ -1,4 +1,5 @@
 import { careSessions } from '../../src/database/schema/careSessions';
+import { lesions } from '../../src/database/schema/lesions';
 import { readings } from '../../src/database/schema/photoReadings';
 import { photoDrafts, photoEntries } from '../../src/database/schema/photos';
 
@@ -10,6 +11,7 @@ const listIds = (database, table) =>
     .map(({ id }) => id);
 
 const getPhotoParams = (database) => ({ photoId: listIds(database, photoEntries)[0] });
+const getLesionParams = (database) => ({ lesionId: listIds(database, lesions)[0] });
 const getSessionParams = (database) => ({ sessionId: listIds(database, careSessions)[0] });
 
 function getPairParams(database) {
@@ -36,6 +38,12 @@ export const ROUTE_VISITS = {
   Compare: { scenarios: ['comparison'], getParams: getPairParams },
   AdjustAlignment: { scenarios: ['comparison'], getParams: getPairParams },
   TimeLapse: { scenarios: ['comparison', 'pro'], getParams: () => ({ photoView: 'front' }) },
+
+  LesionDetail: { scenarios: ['worseningSpot'], getParams: getLesionParams },
+  LesionEditor: { scenarios: ['empty'] },
+  LesionCheckIn: { scenarios: ['worseningSpot'], getParams: getLesionParams },
+  CloseLesion: { scenarios: ['worseningSpot'], getParams: getLesionParams },
+  PastLesions: { scenarios: ['spots'] },
 
   CareHistory: { scenarios: ['careStreak'] },
   CareSessionSaved: { scenarios: ['careStreak'], getParams: getSessionParams },
@@ -65,4 +73,6 @@ export const ROUTE_VISITS = {
 
   SyncedValues: { scenarios: ['empty'] },
   Privacy: { scenarios: ['empty'] },
+  Backup: { scenarios: ['backedUp'] },
+  Pro: { scenarios: ['empty'] },
 };

@@ -17,6 +17,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChipRow } from '../../ui/ChipRow';
 import { IconButton } from '../../ui/IconButton';
+import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { DraftPreview } from './confirm/DraftPreview';
@@ -83,30 +84,8 @@ export function ConfirmPhotosScreen({
 
   if (!draft) return <Screen>{null}</Screen>;
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={isSingle ? 'New photo' : `${drafts.length} new photos`}
-          onBack={() => navigation.goBack()}
-          trailing={
-            <IconButton
-              icon={Trash}
-              label="Discard this photo"
-              isDisabled={save.isRunning}
-              onPress={() => discard.run(draft.id)}
-            />
-          }
-        />
-      }
-      footer={
-        <Button
-          label={isSingle ? 'Save photo' : `Save ${drafts.length} photos`}
-          isLoading={save.isRunning}
-          onPress={save.run}
-        />
-      }
-    >
+  const media = (
+    <>
       {importFailures.length > 0 && (
         <Banner
           tone="danger"
@@ -140,6 +119,34 @@ export function ConfirmPhotosScreen({
           })
         }
       />
+    </>
+  );
+
+  return (
+    <MediaScreen
+      media={media}
+      header={
+        <ScreenHeader
+          title={isSingle ? 'New photo' : `${drafts.length} new photos`}
+          onBack={() => navigation.goBack()}
+          trailing={
+            <IconButton
+              icon={Trash}
+              label="Discard this photo"
+              isDisabled={save.isRunning}
+              onPress={() => discard.run(draft.id)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          label={isSingle ? 'Save photo' : `Save ${drafts.length} photos`}
+          isLoading={save.isRunning}
+          onPress={save.run}
+        />
+      }
+    >
       <QualityAdvice localUri={draft.localUri} />
       <PhotoDetailsFields
         key={draft.id}
@@ -149,6 +156,6 @@ export function ConfirmPhotosScreen({
           note === undefined ? change.run(draft.id, changes) : setNote(draft.id, note)
         }
       />
-    </Screen>
+    </MediaScreen>
   );
 }

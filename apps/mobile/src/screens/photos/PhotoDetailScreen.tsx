@@ -29,6 +29,7 @@ import { AppPressable } from '../../ui/AppPressable';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { space } from '../../ui/tokens';
@@ -74,18 +75,8 @@ function PhotoDetail({
     showToast({ message: 'Photo deleted' });
   }, 'The photo couldn’t be deleted');
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={getSubjectLabel(photo)}
-          onBack={() => navigation.goBack()}
-          trailing={
-            hasFile && <IconButton icon={Share} label="Save or share" onPress={share.run} />
-          }
-        />
-      }
-    >
+  const media = (
+    <>
       <AppPressable aria-label={`${getPhotoLabel(photo)}, open full screen`} onPress={openViewer}>
         <PhotoMat aspectRatio={photo.width / photo.height} minAspectRatio={1}>
           <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />
@@ -116,6 +107,22 @@ function PhotoDetail({
           message="Its date and note are safe. Restoring a backup that has the photo brings it back."
         />
       )}
+    </>
+  );
+
+  return (
+    <MediaScreen
+      media={media}
+      header={
+        <ScreenHeader
+          title={getSubjectLabel(photo)}
+          onBack={() => navigation.goBack()}
+          trailing={
+            hasFile && <IconButton icon={Share} label="Save or share" onPress={share.run} />
+          }
+        />
+      }
+    >
       <PhotoSummary
         photo={photo}
         onEdit={() => navigation.navigate('EditPhoto', { photoId: photo.id })}
@@ -132,7 +139,7 @@ function PhotoDetail({
         onPress={remove.run}
         style={styles.deleteButton}
       />
-    </Screen>
+    </MediaScreen>
   );
 }
 

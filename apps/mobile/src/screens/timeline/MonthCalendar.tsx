@@ -14,13 +14,17 @@ import {
 } from '../../domain/timeline/calendarMonth';
 import { getOldestTimelineDate, listKindsByDate } from '../../domain/timeline/timelineRepository';
 import type { TimelineFilter } from '../../domain/timeline/timelineSources';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { IconButton } from '../../ui/IconButton';
-import { space } from '../../ui/tokens';
+import { layout, space } from '../../ui/tokens';
 import { CalendarDay } from './CalendarDay';
+
+/** Seven targets and the card's padding. In a narrower container the card covers the margins. */
+export const MIN_CALENDAR_WIDTH = 7 * layout.minTargetSize + 2 * space.xs;
 
 interface MonthCalendarProps {
   filter: TimelineFilter;
@@ -42,6 +46,8 @@ export function MonthCalendar({
   const kindsByDate = useQuery(listKindsByDate, filter, month);
   const weeks = listCalendarWeeks(month, deviceInfo.getLocale().firstWeekdayIndex);
   const years = listYearsNewestFirst(firstMonth, lastMonth);
+  const monthTitle = dateFormatter.formatDate(`${month}-01`, 'monthYear');
+  useChangeAnnouncement(monthTitle);
 
   return (
     <View style={styles.calendar}>
@@ -69,14 +75,8 @@ export function MonthCalendar({
               setRequestedMonth(shiftMonth(month, -1));
             }}
           />
-          <AppText
-            role="heading"
-            aria-live="polite"
-            variant="headline"
-            align="center"
-            style={styles.cell}
-          >
-            {dateFormatter.formatDate(`${month}-01`, 'monthYear')}
+          <AppText role="heading" variant="headline" align="center" style={styles.cell}>
+            {monthTitle}
           </AppText>
           <IconButton
             icon={ChevronRight}
@@ -129,7 +129,13 @@ function listYearsNewestFirst(firstMonth: string, lastMonth: string): string[] {
 
 const styles = StyleSheet.create({
   calendar: { gap: space.sm },
-  card: { padding: space.sm, gap: 2 },
+  card: {
+    width: '100%',
+    minWidth: MIN_CALENDAR_WIDTH,
+    alignSelf: 'center',
+    padding: space.xs,
+    gap: 2,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   week: { minHeight: 46 },
   cell: { flex: 1 },

@@ -11,7 +11,7 @@ import { Sheet } from '../../ui/Sheet';
 import { TabHeader } from '../../ui/TabHeader';
 import { layout, space } from '../../ui/tokens';
 import { LearnEntry } from './LearnEntry';
-import { MonthCalendar } from './MonthCalendar';
+import { MIN_CALENDAR_WIDTH, MonthCalendar } from './MonthCalendar';
 import { TimelineList } from './TimelineList';
 import { useTimeline } from './useTimeline';
 
@@ -84,10 +84,10 @@ export function RecordScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingTop: 6, paddingBottom: space.sm },
   panes: { flexDirection: 'row' },
-  sidePane: { flex: 1, maxWidth: 400 },
+  sidePane: { flex: 1, minWidth: MIN_CALENDAR_WIDTH + layout.screenMargin, maxWidth: 380 },
   sidePaneContent: {
     gap: space.sm,
-    paddingHorizontal: layout.screenMargin,
+    paddingStart: layout.screenMargin,
     paddingTop: space.xs,
     paddingBottom: space.md,
   },

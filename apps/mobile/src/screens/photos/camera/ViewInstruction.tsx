@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppWindow } from '../../../appWindow/appWindow';
 import { PhotoViewIllustration } from '../../../components/photos/PhotoViewIllustration';
 import type { PhotoView } from '../../../domain/photos/photo';
+import { useChangeAnnouncement } from '../../../ui/announcements';
 import { AppText } from '../../../ui/AppText';
 import { useTheme } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
@@ -24,8 +25,9 @@ export function ViewInstruction({
   const { colors } = useTheme();
   const isCompact = useAppWindow().height < MIN_ROOMY_HEIGHT;
   const { instruction, detail } = VIEW_GUIDES[photoView];
+  useChangeAnnouncement(`${instruction}. ${detail}`);
   return (
-    <View accessible aria-live="polite" style={styles.row}>
+    <View accessible style={styles.row}>
       <PhotoViewIllustration
         photoView={photoView}
         width={isCompact ? 52 : 72}

@@ -6,6 +6,7 @@ import { useLayoutSize } from '../../../components/photos/useLayoutSize';
 import { CAPTURE_ASPECT_RATIO } from '../../../domain/photos/cropRect';
 import { fitAspectRatio } from '../../../domain/photos/fitAspectRatio';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
+import { useAnnouncement } from '../../../ui/announcements';
 import { AppText } from '../../../ui/AppText';
 import { createStyles } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
@@ -37,6 +38,7 @@ export function Viewfinder({
   const styles = useStyles();
   const [bounds, handleLayout] = useLayoutSize();
   const { hint, outlineSize } = VIEW_GUIDES[photoView];
+  useAnnouncement(remainingSeconds?.toString() ?? null);
 
   return (
     <View onLayout={handleLayout} style={styles.bounds}>
@@ -72,7 +74,7 @@ export function Viewfinder({
           </View>
         ) : (
           <View style={styles.countdown}>
-            <AppText role="timer" aria-live="assertive" variant="timer" maxFontSizeMultiplier={1}>
+            <AppText role="timer" variant="timer" maxFontSizeMultiplier={1}>
               {remainingSeconds}
             </AppText>
           </View>
