@@ -42,7 +42,10 @@ export const ROUTE_VISITS = {
   LesionDetail: { scenarios: ['worseningSpot'], getParams: getLesionParams },
   LesionEditor: { scenarios: ['empty'] },
   LesionCheckIn: { scenarios: ['worseningSpot'], getParams: getLesionParams },
-  CloseLesion: { scenarios: ['worseningSpot'], getParams: getLesionParams },
+  CloseLesion: {
+    scenarios: ['worseningSpot'],
+    getParams: (database) => ({ ...getLesionParams(database), outcome: 'examined' }),
+  },
   PastLesions: { scenarios: ['spots'] },
 
   CareHistory: { scenarios: ['careStreak'] },
