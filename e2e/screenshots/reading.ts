@@ -36,6 +36,7 @@ export const screenshotCases: ScreenshotCase[] = [
   createCase('streaming', 'readingReady,systemModelPending', 'Lighting can change'),
   createCase('sore', 'readingReady,soreNoticed', 'Ask your dentist'),
   createCase('nothing-noticed', 'readingReady,nothingNoticed', 'A photo can miss problems'),
+  createCase('filling-only', 'readingReady,fillingNoticed', 'A photo can miss problems'),
   createCase('no-description', 'readingReady,systemModelReassurance', 'No description'),
   createCase('not-mouth', 'readingReady,notMouth', 'No mouth found'),
   createCase('failed', 'readingReady,visionModelError', 'Retry'),

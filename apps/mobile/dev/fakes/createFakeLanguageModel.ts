@@ -13,10 +13,11 @@ export interface FakeLanguageModel extends LanguageModel {
   requests: (TextRequest & { imageUri?: string })[];
 }
 
+/** The last sentence is outside a reading's vocabulary, so only a seeded reading shows it. */
 export const SAMPLE_DESCRIPTION =
   'The gums in this photo may look red, and there may be some build-up on the teeth. Lighting can change how both appear. Sample text from a fake model.';
 export const SAMPLE_ANSWER =
-  'Plaque left along the gum line can make gums red, puffy and quick to bleed. Brushing twice a day and cleaning between your teeth removes it. If your gums keep bleeding, book a dentist. Sample text from a fake model.';
+  'Plaque left along the gum line can make gums red, puffy and quick to bleed. Brushing twice a day and cleaning between your teeth removes it. If your gums keep bleeding, book a dentist. Sample text from a fake model forms this answer.';
 
 /** Rejects when `signal` aborts. Without `durationMs` it never resolves. */
 function waitOrAbort(signal: AbortSignal, durationMs?: number): Promise<void> {

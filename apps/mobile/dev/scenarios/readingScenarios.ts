@@ -46,8 +46,14 @@ export const readingScenarios: Scenarios = {
     description: 'The vision model notices a sore and red gums',
     apply({ modelRuntime, systemModel }) {
       modelRuntime.setObservation(['gumErythema', 'softTissueUlcer']);
-      systemModel.text =
-        'The gums may look red, and there may be a sore. Sample text from a fake model.';
+      systemModel.text = 'The gums may look red, and there may be a sore.';
+    },
+  },
+  fillingNoticed: {
+    description: 'The vision model notices a filling and nothing else',
+    apply({ modelRuntime, systemModel }) {
+      modelRuntime.setObservation(['restoration']);
+      systemModel.text = 'There may be a filling or crown.';
     },
   },
   nothingNoticed: {

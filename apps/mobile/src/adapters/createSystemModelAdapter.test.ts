@@ -63,6 +63,33 @@ test('an error event rejects', async () => {
   await expect(stream.result).rejects.toThrow('May contain sensitive content');
 });
 
+test('an error that is emitted before generateStream returns rejects', async () => {
+  const errorListeners = [];
+  const subscription = { remove: () => undefined };
+  Object.assign(AppleFoundationModels, {
+    onStreamUpdate: () => subscription,
+    onStreamComplete: () => subscription,
+    onStreamError(listener) {
+      errorListeners.push(listener);
+      return subscription;
+    },
+    // React Native schedules an event for the listeners that exist when it is emitted.
+    generateStream() {
+      errorListeners.forEach((listener) =>
+        setImmediate(listener, { streamId: 'own', error: 'Model is not available' }),
+      );
+      return 'own';
+    },
+  });
+
+  const result = createSystemModelAdapter().streamText(
+    createRequest(new AbortController().signal),
+    () => undefined,
+  );
+
+  await expect(result).rejects.toThrow('Model is not available');
+});
+
 test('guided JSON passes the schema and returns the text part', async () => {
   AppleFoundationModels.generateText = jest.fn(async () => [{ type: 'text', text: '{}' }]);
   const schema = { type: 'object' };

@@ -27,16 +27,11 @@ async function streamAppleText(
 ): Promise<void> {
   const model = await importAppleModel();
   assertRequestActive(request);
-  // Without `topP` the sampling is greedy, and a retry would repeat the same text.
-  const streamId = model.generateStream(createMessages(request), {
-    maxTokens: request.maxTokenCount,
-    temperature: 0.3,
-    topP: 0.9,
-  });
 
-  // Events are delivered in a later task, so none is lost before these subscriptions.
   await new Promise<void>((resolve, reject) => {
+    let streamId: string | undefined;
     let deliveredLength = 0;
+    // An event without a listener is lost, and `generateStream` can emit an error before it returns.
     const subscriptions = [
       model.onStreamUpdate((event) => {
         // `content` is the whole text so far.
@@ -62,11 +57,21 @@ async function streamAppleText(
 
     // No event follows `cancelStream`.
     function cancelStream(): void {
-      model.cancelStream(streamId);
+      if (streamId) model.cancelStream(streamId);
       endStream();
     }
 
     request.signal.addEventListener('abort', cancelStream);
+    try {
+      // Without `topP` the sampling is greedy, and a retry would repeat the same text.
+      streamId = model.generateStream(createMessages(request), {
+        maxTokens: request.maxTokenCount,
+        temperature: 0.3,
+        topP: 0.9,
+      });
+    } catch (cause) {
+      endStream(new Error('generateStream failed to start', { cause }));
+    }
   });
   assertRequestActive(request);
 }

@@ -1,12 +1,12 @@
 import type { AskItem } from '../../database/schema/ask';
 import type { DomainContext } from '../domainContext';
 import { InferenceInterruptedError, type InferenceQueue } from '../inference/inferenceQueue';
-import { isSafeSentence } from '../inference/isSafeSentence';
 import { streamCheckedText } from '../inference/streamCheckedText';
 import type { SystemModelAvailability } from '../inference/systemModelAvailability';
 import { isAbortError } from '../operations/abortError';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import type { PackPassage, PackSearch } from '../packs/createPackSearch';
+import { isSafeAnswerSentence } from './answerCheck/isSafeAnswerSentence';
 import { deleteAllAskItems, deleteAskItem, insertAskItem, updateAskItem } from './askRepository';
 import { createAskRequest } from './createAskRequest';
 
@@ -55,7 +55,7 @@ export function createAskController(context: AskContext): AskController {
       await context.inferenceQueue.runInference(
         (signal) =>
           streamCheckedText(context.systemModel, createAskRequest(question, passages, signal), {
-            isAccepted: isSafeSentence,
+            isAccepted: isSafeAnswerSentence,
             onTextChange: streamingAnswer.setSnapshot,
           }),
         callerSignal,

@@ -1,27 +1,18 @@
 /** The conditions that a reading can name, by ICD-10-CM code. */
 export type ConditionCode = 'K05.10' | 'K06.010' | 'K03.6' | 'K03.7' | 'K02.9' | 'K03.81';
 
-/** Every term is a regular expression source, matched as whole words in normalized text. */
-interface ConditionTerms {
-  names: string;
-  /** Words for how the condition looks. They imply it, but stating them is not a diagnosis. */
-  appearances?: string;
-}
-
-export const TERMS_BY_CONDITION_CODE: Record<ConditionCode, ConditionTerms> = {
-  'K05.10': {
-    names: 'gingivitis|gum disease|(?:gum|gingival) inflammation',
-    appearances: 'inflamed|inflammation',
-  },
-  'K06.010': { names: 'reced(?:e[sd]?|ing)|recession' },
-  'K03.6': { names: 'plaque|tartar|calculus', appearances: 'deposits?|build ?up' },
-  'K03.7': { names: 'intrinsic stain\\w*', appearances: 'discolou?r\\w*|stain(?:s|ed|ing)?' },
-  'K02.9': { names: 'decay\\w*|cavit(?:y|ies|ation)|cari(?:es|ous)|rot(?:ten|ting)?' },
-  'K03.81': { names: 'crack(?:s|ed)?|fractur\\w+', appearances: 'chip(?:s|ped)?|broken' },
+/** Every name is a regular expression source, matched as whole words in normalized text. */
+export const NAMES_BY_CONDITION_CODE: Record<ConditionCode, string> = {
+  'K05.10': 'gingivitis|gum disease|(?:gum|gingival) inflammation',
+  'K06.010': 'reced(?:e[sd]?|ing)|recession',
+  'K03.6': 'plaque|tartar|calculus',
+  'K03.7': 'intrinsic stain\\w*',
+  'K02.9': 'decay\\w*|cavit(?:y|ies|ation)|cari(?:es|ous)|rot(?:ten|ting)?',
+  'K03.81': 'crack(?:s|ed)?|fractur\\w+',
 };
 
 /** No label allows these. The suffixes cover clinical terms that are not listed by name. */
-export const OTHER_CONDITION_NAMES = [
+const OTHER_CONDITION_NAMES = [
   '(?:pre ?)?cancer\\w*|tumou?rs?|malignan\\w+|benign|neoplas\\w+|lesions?|cysts?|polyps?',
   'abscess\\w*|infect(?:ions?|ed)|periodontal|pyorrho?ea|trench mouth|bone loss|dry socket',
   '(?<!gum )diseases?|disorders?|syndromes?|deficienc\\w+|diabetes|scurvy|allerg\\w+',
@@ -33,6 +24,6 @@ export const OTHER_CONDITION_NAMES = [
 ].join('|');
 
 export const ALL_CONDITION_NAMES = [
-  ...Object.values(TERMS_BY_CONDITION_CODE).map((terms) => terms.names),
+  ...Object.values(NAMES_BY_CONDITION_CODE),
   OTHER_CONDITION_NAMES,
 ].join('|');

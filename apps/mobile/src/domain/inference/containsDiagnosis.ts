@@ -12,7 +12,7 @@ const STATES =
   '(?:is|are|has|have|must be|shows?|reveals?|indicates?|confirms?|means?|points? to|comes? from|results? from|presents? with)';
 
 /** Words between a verb and a condition that make it general advice or a possibility. */
-const NOT_ATTRIBUTED = `(?!${skipWords(4)}(?:to (?:treat|remove|prevent|avoid|stop|check)|risk|possibl[ey]|called|why|how|if|whether)\\b)`;
+const NOT_ATTRIBUTED = `(?!${skipWords(4)}(?:to (?:treat|remove|prevent|avoid|stop|check)|important|essential|risk|possibl[ey]|called|why|how|if|whether)\\b)`;
 
 /** Takes the output of `normalizeSentence`. */
 export const containsDiagnosis = compileAssertionTest([

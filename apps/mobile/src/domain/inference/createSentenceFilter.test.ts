@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { isSafeAnswerSentence } from '../ask/answerCheck/isSafeAnswerSentence';
 import { createSentenceFilter } from './createSentenceFilter';
-import { isSafeSentence } from './isSafeSentence';
 
 function filterDeltas(...textDeltas) {
   const shownTexts = [];
   const filter = createSentenceFilter({
-    isAccepted: isSafeSentence,
+    isAccepted: isSafeAnswerSentence,
     onTextChange: (text) => shownTexts.push(text),
   });
   textDeltas.forEach((textDelta) => filter.appendText(textDelta));
@@ -41,10 +41,10 @@ test.each([
 
 test('Markdown becomes plain text', () => {
   const { text } = filterDeltas(
-    '## Daily care\n\nUse **fluoride** [toothpaste](https://example.com).',
+    '## Brush daily\n\nUse **fluoride** [toothpaste](https://example.com).',
   );
 
-  expect(text).toBe('Daily care\n\nUse fluoride toothpaste.');
+  expect(text).toBe('Brush daily\n\nUse fluoride toothpaste.');
 });
 
 test('a numbered list becomes bullets, so that a dropped item leaves no gap', () => {

@@ -51,3 +51,8 @@ export function compileAssertionTest(sources: readonly string[]): (text: string)
       return !SUPPOSITION_PREFIX.test(precedingText) && !DENIAL_PREFIX.test(precedingText);
     });
 }
+
+/** Non-Latin letters, symbols and emoji carry meaning that `normalizeSentence` discards. */
+export function containsUncheckableCharacter(sentence: string): boolean {
+  return /[\u0370-\u1dff\u2300-\udbff]/.test(sentence);
+}

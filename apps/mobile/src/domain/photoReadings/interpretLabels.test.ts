@@ -155,25 +155,20 @@ test.each([
   expect(result.questions).toEqual([`Could you examine the ${noun} in my photo?`, firstQuestion]);
 });
 
-test.each([
-  'The gums may look red.',
-  'The model noticed red gums and some build-up on the teeth.',
-  'Redness like this can be a sign of gingivitis.',
-  'Lighting can change how both appear.',
-  'This is not a diagnosis.',
-  'Only a dentist can tell what is causing it.',
-])('a description keeps: %s', async (text) => {
-  expect((await interpretOutput(['gumErythema', 'toothDeposit'], { text })).description).toBe(text);
+test('a description keeps only the sentences that the labels support', async () => {
+  const text = 'The gums may look red. One tooth may be chipped.';
+
+  const { description } = await interpretOutput(['gumErythema'], { text });
+
+  expect(description).toBe('The gums may look red.');
 });
 
-test.each([
-  ['an allowed condition stated as fact', 'Mild gingivitis affects the lower gums.'],
-  ['an absence', 'No swelling was noticed.'],
-  ['a denial', 'The gums aren’t swollen.'],
-  ['an all-clear for the remainder', 'The rest of the mouth is as expected.'],
-  ['an appearance that was not noticed', 'One tooth may be chipped.'],
-])('a description drops %s', async (_, text) => {
-  expect((await interpretOutput(['gumErythema'], { text })).description).toBe('');
+test('the text model is given no site for a sore', async () => {
+  const model = Object.assign(createFakeLanguageModel(), { wordIntervalMs: 0 });
+
+  await interpretLabels(model, ['softTissueUlcer'], options);
+
+  expect(model.requests[0].prompt).toContain('noticed: a sore in the mouth.');
 });
 
 test('the text model gets no image, and is told to state no location, size or cause', async () => {

@@ -3,7 +3,7 @@ import type { LanguageModel } from '../../services/languageModel';
 import type { ConditionCode } from '../inference/conditionTerms';
 import { streamCheckedText } from '../inference/streamCheckedText';
 import { createChoiceSchema, parseChoices } from './choiceSchema';
-import { isSafeDescriptionSentence } from './isSafeDescriptionSentence';
+import { createDescriptionCheck } from './createDescriptionCheck';
 import type { Observation } from './observePhoto';
 import { CONDITION_NAMES, getReadingCandidates } from './readingCandidates';
 import { describeSoftTissueFindings, LABEL_DEFINITIONS } from './visionLabels';
@@ -24,9 +24,15 @@ const NO_CHOICE = 'none';
 
 const DESCRIPTION_INSTRUCTIONS = [
   'You write for a private journal of mouth photos, in plain English, without lists or Markdown.',
-  'You have not seen the photo. Mention only the listed observations, and state no location, size or cause.',
+  'You have not seen the photo. Mention only the listed observations, in the words of the list, and state no location, size or cause.',
   'Use "may" for every observation. Do not diagnose, reassure, name a medicine, or say that anything is healthy or absent.',
 ].join(' ');
+
+/** Omits the possible sites of a sore, patch or lump, since the text model would pick one. */
+function describeLabel(label: VisionLabel): string {
+  const finding = describeSoftTissueFindings([label]);
+  return finding ? `a ${finding} in the mouth` : LABEL_DEFINITIONS[label].appearance;
+}
 
 /** Keeps only choices that `labels` allow. An invalid choice gives no condition, and the first candidate otherwise. */
 export function resolveSelection(
@@ -75,7 +81,7 @@ export async function interpretLabels(
   }: { signal: AbortSignal; onDescriptionChange: (description: string) => void },
 ): Promise<Interpretation> {
   const candidates = getReadingCandidates(labels);
-  const observations = `An image model may have noticed: ${labels.map((label) => LABEL_DEFINITIONS[label].appearance).join('; ')}.`;
+  const observations = `An image model may have noticed: ${labels.map(describeLabel).join('; ')}.`;
 
   const description = await streamCheckedText(
     textModel,
@@ -86,7 +92,7 @@ export async function interpretLabels(
       signal,
     },
     {
-      isAccepted: (sentence) => isSafeDescriptionSentence(sentence, candidates.conditionCodes),
+      isAccepted: createDescriptionCheck(labels),
       onTextChange: onDescriptionChange,
     },
   );

@@ -125,14 +125,14 @@ test('with no labels no text model runs, and a general task and question are off
 
 test('a refusal falls back to the downloaded text model, and discards the partial text', async () => {
   const { readPhoto, systemModel } = await setUpReading();
-  Object.assign(systemModel, { text: 'Partial text. More', ending: 'error' });
+  Object.assign(systemModel, { text: 'The gums may look red. More', ending: 'error' });
   const onDescriptionChange = jest.fn();
 
   expect(await readPhoto({ onDescriptionChange })).toMatchObject({
     status: 'done',
     textEngine: 'downloaded',
   });
-  expect(onDescriptionChange.mock.calls.slice(0, 2)).toEqual([['Partial text.'], ['']]);
+  expect(onDescriptionChange.mock.calls.slice(0, 2)).toEqual([['The gums may look red.'], ['']]);
 });
 
 test('a refusal without a downloaded text model fails, and still reports a lump', async () => {

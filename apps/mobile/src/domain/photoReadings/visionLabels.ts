@@ -131,3 +131,8 @@ export function describeSoftTissueFindings(labels: readonly VisionLabel[]): stri
   const nouns = labels.flatMap((label) => SOFT_TISSUE_NOUNS[label] ?? []);
   return nouns.length === 0 ? null : nouns.join(' and ');
 }
+
+/** False when `labels` holds nothing but dental work, which a user could take for an all-clear. */
+export function hasPossibleProblem(labels: readonly VisionLabel[]): boolean {
+  return labels.some((label) => label !== 'orthodonticAppliance' && label !== 'restoration');
+}

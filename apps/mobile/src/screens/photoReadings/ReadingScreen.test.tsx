@@ -22,6 +22,7 @@ test.each([
   ['readingReady,systemModelPending', /Lighting can change/],
   ['readingReady,notMouth', 'Retake photo'],
   ['readingReady,nothingNoticed', 'A photo can miss problems'],
+  ['readingReady,fillingNoticed', 'A photo can miss problems'],
   ['readingReady,systemModelReassurance', /No description could be written/],
   ['readingReady,soreNoticed', 'Have a dentist look at this'],
   ['readingReady,visionModelError', 'Retry'],
@@ -109,10 +110,10 @@ test('a reading that cannot be saved says so', async () => {
 
 test('a streamed sentence re-renders only the description', async () => {
   await startReading(['readingReady'], ({ systemModel }) =>
-    Object.assign(systemModel, { text: 'First. Second. Third. Fourth.', wordIntervalMs: 2000 }),
+    Object.assign(systemModel, { text: 'Redness. Deposits. Gums. Teeth.', wordIntervalMs: 2000 }),
   );
-  expect(screen.getByText('First.')).toBeOnTheScreen();
+  expect(screen.getByText('Redness.')).toBeOnTheScreen();
 
   expect(await listRerenderedElements(() => advanceTimeBySeconds(2))).toEqual(['Text']);
-  expect(screen.getByText('First. Second.')).toBeOnTheScreen();
+  expect(screen.getByText('Redness. Deposits.')).toBeOnTheScreen();
 });

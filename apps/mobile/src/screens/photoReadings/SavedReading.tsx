@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 
 import { WatchSpotOffer } from '../../components/lesions/WatchSpotOffer';
 import type { Reading } from '../../database/schema/photoReadings';
+import { hasPossibleProblem } from '../../domain/photoReadings/visionLabels';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -54,21 +55,23 @@ export function SavedReading({ photo, reading, onRetry }: SavedReadingProps): Re
     );
   }
 
+  const hasLabels = reading.visionLabels.length > 0;
   return (
     <>
-      {reading.visionLabels.length === 0 ? (
-        <Banner
-          tone="warning"
-          title="A photo can miss problems"
-          message="The model picked nothing out, but that is not an all-clear. It can’t see between teeth or under gums, and it makes mistakes. If anything hurts, bleeds or has changed, see a dentist."
-        />
-      ) : (
+      {hasLabels && (
         <>
           <NoticedLabels labels={reading.visionLabels} />
           <AppText selectable color={reading.description ? 'text' : 'textSecondary'}>
             {reading.description || 'No description could be written for this photo.'}
           </AppText>
         </>
+      )}
+      {!hasPossibleProblem(reading.visionLabels) && (
+        <Banner
+          tone="warning"
+          title="A photo can miss problems"
+          message={`The model picked nothing ${hasLabels ? 'else out' : 'out'}, but that is not an all-clear. It can’t see between teeth or under gums, and it makes mistakes. If anything hurts, bleeds or has changed, see a dentist.`}
+        />
       )}
       <WatchSpotOffer photo={photo} labels={reading.visionLabels} />
       <ReadingAdvice reading={reading} />

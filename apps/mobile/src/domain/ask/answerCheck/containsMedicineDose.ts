@@ -1,4 +1,4 @@
-import { compilePhrases } from './phrasePatterns';
+import { compilePhrases } from '../../inference/phrasePatterns';
 
 const QUANTITY =
   '(?:\\d+|one|two|three|four|five|six|eight|ten|twelve|hundred|half(?: an?)?|a couple(?: of)?|a few)';
