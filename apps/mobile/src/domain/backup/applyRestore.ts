@@ -1,12 +1,17 @@
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/appDatabase';
-import { pendingFiles, photoEntries } from '../../database/schema/photos';
+import { photoEntries } from '../../database/schema/photos';
 import { createYieldPoint } from '../photoAlignment/createYieldPoint';
 import { deletePendingFiles, markFilesPending } from '../photos/pendingFiles';
 import type { PhotoEntry } from '../photos/photo';
 import { commitAndDeleteFiles } from '../photos/photoFiles';
-import { prepareInsertion, unmarkReferencedFiles } from './backupRepository';
+import {
+  listCommittedFiles,
+  prepareInsertion,
+  restoreReference,
+  unmarkReferencedFiles,
+} from './backupRepository';
 import { BATCH_SIZE, type BackupContext, type BackupTask } from './backupTask';
 import type { RestorePlan } from './planRestore';
 import type { StagedBackup } from './stageBackup';
@@ -32,6 +37,7 @@ export async function applyRestore(
     await task.yieldToEventLoop();
     commitAndDeleteFiles(context, (transaction) => {
       for (const insertRows of insertions) insertRows(transaction);
+      for (const reference of plan.lostReferences) restoreReference(transaction, reference);
       const replacedPhotos = plan.relinkedPhotos.flatMap((photo) =>
         relinkPhoto(transaction, photo),
       );
@@ -75,16 +81,15 @@ function relinkPhoto(transaction: Transaction, photo: PhotoEntry): PhotoEntry[] 
   return previousRows;
 }
 
-/** After a commit, only the files of photos that were deleted during the restore are pending. */
+/** After a commit, that is only the files of photos that were deleted during the restore. */
 async function deleteUncommittedFiles(
   context: BackupContext,
   { fileRestores }: RestorePlan,
 ): Promise<void> {
   const yieldToEventLoop = createYieldPoint(new AbortController().signal);
-  const restoredPaths = new Set(fileRestores.map(({ path }) => path));
   try {
-    const rows = context.database.select().from(pendingFiles).all();
-    const paths = rows.map(({ path }) => path).filter((path) => restoredPaths.has(path));
+    const committedPaths = new Set(listCommittedFiles(context.database));
+    const paths = fileRestores.map(({ path }) => path).filter((path) => !committedPaths.has(path));
     for (let start = 0; start < paths.length; start += BATCH_SIZE) {
       deletePendingFiles(context, paths.slice(start, start + BATCH_SIZE));
       await yieldToEventLoop();

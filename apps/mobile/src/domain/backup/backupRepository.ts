@@ -1,4 +1,16 @@
-import { and, getTableColumns, gt, inArray, not, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNull,
+  not,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { DatabaseReader, Transaction } from '../../database/appDatabase';
@@ -7,6 +19,15 @@ import { BACKUP_TABLES } from './backupTables';
 import { BATCH_SIZE, mapBatches, type BackupTask } from './backupTask';
 import type { BackupRecord, BackupTable } from './defineBackupTable';
 
+/** An optional reference that was cleared when its parent was deleted. */
+export interface LostReference {
+  table: BackupTable;
+  /** The backup's version of the row. */
+  record: BackupRecord;
+  fieldName: string;
+}
+
+const PHOTO_PATH_COLUMNS = [photoEntries.localUri, photoEntries.thumbnailUri];
 const rowId = sql<number>`rowid`;
 
 export function hasBackupContent(database: DatabaseReader): boolean {
@@ -26,14 +47,14 @@ export async function readRecords(
   const records: BackupRecord[] = [];
   let lastRowId: number | undefined = 0;
   while (lastRowId !== undefined) {
-    const rows: { rowId: number }[] = database
-      .select({ ...columns, rowId })
+    const rows: { rowId: number; record: BackupRecord }[] = database
+      .select({ rowId, record: columns })
       .from(table)
       .where(and(gt(rowId, lastRowId), rowFilter))
       .orderBy(rowId)
       .limit(BATCH_SIZE)
       .all();
-    for (const { rowId: _rowId, ...record } of rows) records.push(record);
+    for (const { record } of rows) records.push(record);
     lastRowId = rows.at(-1)?.rowId;
     await yieldToEventLoop();
   }
@@ -78,12 +99,39 @@ export async function prepareInsertion(
   };
 }
 
+/** Sets the reference only if the row has not been given another since. */
+export function restoreReference(
+  transaction: Transaction,
+  { table: { table, columns, keyColumns }, record, fieldName }: LostReference,
+): void {
+  const column = columns[fieldName];
+  if (!column) throw new Error(`Unknown reference: fieldName=${fieldName}`);
+  const keyConditions = Object.entries(keyColumns).map(([name, key]) => eq(key, record[name]));
+  transaction
+    .update(table)
+    .set({ [fieldName]: record[fieldName] })
+    .where(and(...keyConditions, isNull(column)))
+    .run();
+}
+
+/** The paths that a photo refers to and that are not pending. */
+export function listCommittedFiles(database: DatabaseReader): string[] {
+  return PHOTO_PATH_COLUMNS.flatMap((column) =>
+    database
+      .select({ path: column })
+      .from(photoEntries)
+      .where(notInArray(column, database.select().from(pendingFiles)))
+      .all()
+      .map(({ path }) => path),
+  );
+}
+
 /**
  * Also covers a file that an earlier deletion left pending and that a restored row now uses, which
  * the next launch would otherwise delete.
  */
 export function unmarkReferencedFiles(transaction: Transaction): void {
-  const conditions = [photoEntries.localUri, photoEntries.thumbnailUri].map((path) =>
+  const conditions = PHOTO_PATH_COLUMNS.map((path) =>
     inArray(pendingFiles.path, transaction.select({ path }).from(photoEntries)),
   );
   transaction

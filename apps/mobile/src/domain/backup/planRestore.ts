@@ -1,12 +1,10 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
 import { photoDrafts } from '../../database/schema/photos';
 import type { PhotoEntry } from '../photos/photo';
 import { readRecords } from './backupRepository';
-import { BACKUP_TABLES, getPhotoRecords, PHOTO_TABLE, type RecordsByTable } from './backupTables';
-import { mapBatches, type BackupContext, type BackupTask } from './backupTask';
-import { getRecordKey, type BackupRecord, type BackupTable } from './defineBackupTable';
+import { getPhotoRecords, PHOTO_TABLE } from './backupTables';
+import type { BackupContext, BackupTask } from './backupTask';
 import { planPhotoFiles, type PhotoFilePlan } from './planPhotoFiles';
+import { planRecords, type RecordPlan } from './planRecords';
 import type { StagedBackup } from './stageBackup';
 
 export interface RestoreSummary {
@@ -22,8 +20,8 @@ export interface RestoreSummary {
   hasEveryLocalPhoto: boolean;
 }
 
-export interface RestorePlan extends Pick<PhotoFilePlan, 'fileRestores' | 'relinkedPhotos'> {
-  newRecords: RecordsByTable;
+export interface RestorePlan
+  extends RecordPlan, Pick<PhotoFilePlan, 'fileRestores' | 'relinkedPhotos'> {
   summary: RestoreSummary;
 }
 
@@ -43,7 +41,7 @@ export async function planRestore(
   const localPhotosById = new Map(localPhotos.map((photo) => [photo.id, photo]));
   const photos = excludeFileConflicts(context, getPhotoRecords(backup.records), localPhotos);
   const candidates = new Map(backup.records).set(PHOTO_TABLE, photos);
-  const newRecords = await findNewRecords(context, candidates, task);
+  const { newRecords, lostReferences } = await planRecords(context, candidates, task);
 
   const { fileRestores, relinkedPhotos, addedPhotoCount, ...photoCounts } = await planPhotoFiles(
     context,
@@ -70,7 +68,7 @@ export async function planRestore(
       fileRestores.length > 0 || Object.values(counts).some(({ addedCount }) => addedCount > 0),
     hasEveryLocalPhoto: localPhotos.every(({ id }) => backupImageIds.has(id)),
   };
-  return { newRecords, fileRestores, relinkedPhotos, summary };
+  return { newRecords, lostReferences, fileRestores, relinkedPhotos, summary };
 }
 
 /** Leaves out photos whose files belong to a draft or to another photo on this device. */
@@ -91,46 +89,4 @@ function excludeFileConflicts(
       (path) => !ownerIdsByPath.has(path) || ownerIdsByPath.get(path) === id,
     ),
   );
-}
-
-async function findNewRecords(
-  { database }: BackupContext,
-  candidates: RecordsByTable,
-  task: BackupTask,
-): Promise<RecordsByTable> {
-  const newRecords: RecordsByTable = new Map();
-  const keysByTable = new Map<SQLiteTable, Set<string>>();
-  for (const table of BACKUP_TABLES) {
-    const localRecords = await readRecords(database, table, table.keyColumns, task);
-    const keys = new Set(await mapBatches(localRecords, task, (row) => getRecordKey(table, row)));
-    keysByTable.set(table.table, keys);
-
-    const records = await mapBatches(candidates.get(table) ?? [], task, (record) => {
-      const key = getRecordKey(table, record);
-      const newRecord = keys.has(key) ? null : resolveReferences(table, record, keysByTable);
-      if (newRecord) keys.add(key);
-      return newRecord;
-    });
-    newRecords.set(
-      table,
-      records.filter((record) => record !== null),
-    );
-  }
-  return newRecords;
-}
-
-/** Treats an absent parent as a deleted one: the reference is cleared or, if required, the record. */
-function resolveReferences(
-  { references }: BackupTable,
-  record: BackupRecord,
-  keysByTable: Map<SQLiteTable, Set<string>>,
-): BackupRecord | null {
-  let resolvedRecord = record;
-  for (const { fieldName, isRequired, parentTable } of references) {
-    const parentKey = record[fieldName];
-    if (typeof parentKey === 'string' && keysByTable.get(parentTable)?.has(parentKey)) continue;
-    if (isRequired) return null;
-    resolvedRecord = { ...resolvedRecord, [fieldName]: null };
-  }
-  return resolvedRecord;
 }

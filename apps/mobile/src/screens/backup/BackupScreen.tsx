@@ -2,7 +2,9 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useSnapshot } from '../../appWindow/useSnapshot';
+import type { BackupActivity } from '../../domain/backup/backupActivity';
 import type { ScreenProps } from '../../routeTypes';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -14,10 +16,22 @@ import { RestoreActions, RestoreReport } from './RestoreReport';
 import { ShareBackup } from './ShareBackup';
 import { useBackupActions } from './useBackupActions';
 
+const ANNOUNCEMENTS: Record<BackupActivity['status'], string | null> = {
+  idle: null,
+  running: 'Working. Keep the app open.',
+  cancelling: null,
+  saved: 'Backup saved',
+  readyToShare: 'Ready to send',
+  reviewing: 'Backup checked',
+  restored: 'Journal restored',
+  failed: 'That didn’t finish',
+};
+
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { backup } = useSharedState();
   const activity = useSnapshot(backup, (snapshot) => snapshot.activity);
   const actions = useBackupActions();
+  useChangeAnnouncement(ANNOUNCEMENTS[activity.status]);
 
   // A running task continues after leaving, and its outcome waits here.
   useEffect(
