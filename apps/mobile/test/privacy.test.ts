@@ -16,10 +16,12 @@ import { analyzeTimeLapse } from '../src/domain/photoComparison/timeLapse';
 import { getReading } from '../src/domain/photoReadings/readingRepository';
 import { runReading } from '../src/domain/photoReadings/runReading';
 import { updateDraft } from '../src/domain/photos/draftRepository';
+import { deletePhoto } from '../src/domain/photos/editPhoto';
 import { getLatestPhoto } from '../src/domain/photos/photoRepository';
 import { saveDrafts } from '../src/domain/photos/saveDrafts';
 import { acceptDisclaimer } from '../src/domain/settings/acceptDisclaimer';
 import { addVisitQuestion } from '../src/domain/visitQuestions/visitQuestionEdits';
+import { restoreBackup, saveBackup } from './backup/backupTestUtilities';
 import { startLoopbackHub } from './modelAssets/startLoopbackHub';
 import { createSyntheticModel } from './modelAssets/syntheticModels';
 import { waitForModel } from './modelAssets/waitForModel';
@@ -63,6 +65,13 @@ const featureCases = {
   async 'app lock'(app) {
     await app.appLock.setLockOn(true);
     return ['isAppLockOn'];
+  },
+  async 'backup and restore'(app) {
+    const photo = seedPhoto(app, { note: MARKER });
+    const archive = await saveBackup(app);
+    deletePhoto(app, photo.id);
+    expect((await restoreBackup(app, archive)).summary.restoredPhotoCount).toBe(1);
+    return [photo.localUri, app.documentPicker.files[0].name, 'savedAtMs'];
   },
   async readings(app) {
     const photo = seedPhoto(app, { note: MARKER });

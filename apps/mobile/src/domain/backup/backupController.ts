@@ -1,5 +1,6 @@
 import type { PickedDirectory, PickedFile } from '../../services/documentPicker';
 import type { DomainContext } from '../domainContext';
+import { rescheduleLesionReminders } from '../lesions/lesionReminders';
 import { isAbortError } from '../operations/abortError';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createYieldPoint } from '../photoAlignment/createYieldPoint';
@@ -50,7 +51,7 @@ export interface BackupController extends SnapshotSource<BackupSnapshot> {
 }
 
 type ControllerContext = BackupContext &
-  Pick<DomainContext, 'keepAwake' | 'keyValueStore' | 'operations'>;
+  Pick<DomainContext, 'keepAwake' | 'keyValueStore' | 'localNotifications' | 'operations'>;
 
 const KEEP_AWAKE_TAG = 'backup';
 const IDLE: BackupActivity = { status: 'idle' };
@@ -161,6 +162,8 @@ export function createBackupController(context: ControllerContext): BackupContro
     await applyRestore(context, backup, plan, task);
     const isNewest = backup.createdAt.getTime() > (getSnapshot().history.savedAtMs ?? 0);
     if (isNewest && plan.summary.hasEveryLocalPhoto) recordBackup(backup.createdAt);
+    // The next launch schedules them again, so a failure here does not fail the restore.
+    await Promise.allSettled([rescheduleLesionReminders(context)]);
     return { status: 'restored', summary: plan.summary };
   }
 

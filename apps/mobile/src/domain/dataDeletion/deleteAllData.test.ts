@@ -5,6 +5,7 @@ import { launchWithoutScreens } from '../../../dev/launchWithoutScreens';
 import { applyScenarios } from '../../../dev/scenarios/applyScenarios';
 import { seedAskItems, seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { getActivity, restoreBackup, saveBackup } from '../../../test/backup/backupTestUtilities';
 import { listTableNames } from '../../database/appDatabase';
 import { addCostItem } from '../costEstimate/costEdits';
 import { runReading } from '../photoReadings/runReading';
@@ -161,6 +162,32 @@ describe('leaves nothing behind when it runs during', () => {
     await deleteAll(app);
 
     expect(describeStorage(app)).toEqual(ERASED_STATE);
+  });
+
+  test.each([
+    ['awaits confirmation', { status: 'reviewing' }],
+    ['is moving files', { stage: 'restoring', percent: 50 }],
+  ])('a restore that %s', async (_, expectedActivity) => {
+    const app = await launchWithData();
+    const archive = await saveBackup(app);
+    app.documentFiles.deletePath('photos');
+    // Each move waits for a timer, so that the deletion starts between two of them.
+    const { moveFile } = app.documentFiles;
+    app.documentFiles.moveFile = async (...args) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      await moveFile(...args);
+    };
+    void restoreBackup(app, archive, () => expectedActivity.stage && app.backup.confirmRestore());
+    await jest.advanceTimersByTimeAsync(1500);
+    expect(getActivity(app)).toMatchObject(expectedActivity);
+
+    await Promise.all([deleteAll(app), jest.advanceTimersByTimeAsync(1000)]);
+
+    expect(describeStorage(app)).toEqual(ERASED_STATE);
+    expect(app.backup.getSnapshot()).toMatchObject({
+      activity: { status: 'idle' },
+      history: { savedAtMs: null },
+    });
   });
 
   test('a pending sync write', async () => {

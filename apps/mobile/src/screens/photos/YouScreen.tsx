@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
+import { BackupReminder } from '../../components/backup/BackupReminder';
 import { WatchingSection } from '../../components/lesions/WatchingSection';
 import { useAddPhoto } from '../../components/photos/useAddPhoto';
 import { getLatestPhoto } from '../../domain/photos/photoRepository';
@@ -14,6 +16,7 @@ import { JournalOverview } from './you/JournalOverview';
 import { UnsavedDraftsBanner } from './you/UnsavedDraftsBanner';
 
 export function YouScreen(): ReactElement {
+  const navigation = useNavigation();
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const latestPhoto = useQuery(getLatestPhoto);
@@ -37,10 +40,12 @@ export function YouScreen(): ReactElement {
           <EmptyJournal
             onAddPhoto={() => addPhoto({ photoView: 'front' })}
             onOpenLibrary={() => openLibrary({ photoView: 'front' })}
+            onRestoreBackup={() => navigation.navigate('Backup')}
           />
           <WatchingSection />
         </>
       )}
+      <BackupReminder />
     </Screen>
   );
 }

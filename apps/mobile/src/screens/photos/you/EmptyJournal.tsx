@@ -12,9 +12,14 @@ import { Icon } from '../../../ui/Icon';
 interface EmptyJournalProps {
   onAddPhoto: () => void;
   onOpenLibrary: () => void;
+  onRestoreBackup: () => void;
 }
 
-export function EmptyJournal({ onAddPhoto, onOpenLibrary }: EmptyJournalProps): ReactElement {
+export function EmptyJournal({
+  onAddPhoto,
+  onOpenLibrary,
+  onRestoreBackup,
+}: EmptyJournalProps): ReactElement {
   return (
     <>
       <EmptyState
@@ -24,6 +29,7 @@ export function EmptyJournal({ onAddPhoto, onOpenLibrary }: EmptyJournalProps): 
       >
         <Button label="Add photo" icon={Camera} onPress={onAddPhoto} />
         <Button label="Choose from library" variant="text" onPress={onOpenLibrary} />
+        <Button label="Restore a backup" variant="text" onPress={onRestoreBackup} />
       </EmptyState>
       <View style={styles.promise}>
         <Icon icon={Lock} size={15} color="textSecondary" />
