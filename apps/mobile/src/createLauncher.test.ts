@@ -79,6 +79,26 @@ test('with app lock on, the raw export needs a successful prompt', async () => {
   expect(shareSheet.sharedFiles).toEqual([]);
 });
 
+test('with app lock on, Delete All needs a successful prompt', async () => {
+  const { launcher, documentFiles, photo } = await launchAfter((services) => {
+    damageDatabase(services);
+    services.keyValueStore.setString('settings', '{"isAppLockOn":true}');
+    services.authenticator.result = 'cancelled';
+  });
+
+  await launcher.discardStoredData();
+
+  expect(documentFiles.hasFile(photo.localUri)).toBe(true);
+});
+
+test('Delete All leaves sync off when the settings could not be read', async () => {
+  const { launcher } = await launchAfter(DAMAGES['invalid settings']);
+
+  await launcher.discardStoredData();
+
+  expect(launcher.getSnapshot().sharedState.settings.getSnapshot().syncOn).toBe(false);
+});
+
 describe('with a Delete All that was interrupted', () => {
   const interruptDeletion = ({ keyValueStore }) =>
     writePendingDeletion(keyValueStore, { shouldRemoveModels: false });
