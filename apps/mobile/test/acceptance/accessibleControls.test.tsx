@@ -18,6 +18,9 @@ function listDeclaredRouteNames() {
   return Array.from(declaration.matchAll(/^ {2}(\w+):/gm), ([, name]) => name);
 }
 
+/** The Android fakes have no system model by default, and so no Ask tab. */
+const prepare = ({ systemModel }) => systemModel.setAvailable(true);
+
 function getRootNavigation() {
   const navigator = screen.UNSAFE_getByType(RootNavigator);
   const [firstScreen] = navigator.findAll(({ props }) => props.route && props.navigation);
@@ -48,7 +51,12 @@ test.each([
   ['Ask', ['askHistory']],
   ['More', ['modelPaused']],
 ])('every control of the wide %s tab has a role, a label and its state', async (tab, scenarios) => {
-  await renderApp({ scenarios, initialTab: tab, windowSize: { width: 1024, height: 1366 } });
+  await renderApp({
+    scenarios,
+    initialTab: tab,
+    prepare,
+    windowSize: { width: 1024, height: 1366 },
+  });
 
   expect(screen.getByRole('tab', { name: tab })).toBeSelected();
   expect(findControlDefects()).toEqual([]);
@@ -61,7 +69,7 @@ test.each([
 ])(
   'every control of %s has a role, a label and its state',
   async (_state, tab, scenarios, name) => {
-    const { user } = await renderApp({ scenarios, initialTab: tab });
+    const { user } = await renderApp({ scenarios, initialTab: tab, prepare });
 
     await user.press(screen.getAllByRole('button', { name })[0]);
 
