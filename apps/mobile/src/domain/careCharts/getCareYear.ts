@@ -1,0 +1,157 @@
+import { addMonths } from 'date-fns/addMonths';
+import { between, min, sql } from 'drizzle-orm';
+
+import type { DatabaseReader } from '../../database/appDatabase';
+import { careSessions } from '../../database/schema/careSessions';
+import {
+  getStartOfLocalDate,
+  getWeekdayIndex,
+  listLocalDates,
+  shiftLocalDate,
+  toLocalDate,
+} from '../dates/localDate';
+
+const DAYS_PER_WEEK = 7;
+const MONTHS_PER_YEAR = 12;
+
+/** `completedAndRepeated` is a completed day with at least two sessions. */
+export type CareLevel = 'none' | 'partial' | 'completed' | 'completedAndRepeated';
+
+interface DayTotals {
+  localDate: string;
+  sessionCount: number;
+  level: CareLevel;
+  hasInterdental: boolean;
+}
+
+interface CareTotals {
+  dayCount: number;
+  sessionCount: number;
+  partialDayCount: number;
+  completedDayCount: number;
+  interdentalDayCount: number;
+}
+
+export interface CareMonth extends CareTotals {
+  startDate: string;
+  /** Only the days from the first session ever to today. */
+  days: DayTotals[];
+}
+
+export interface CareWeek {
+  startDate: string;
+  sessionCount: number;
+}
+
+/** Days before the first session ever are not counted, so a new journal has no missed days. */
+export interface CareYear extends CareTotals {
+  /** Always twelve, oldest first. */
+  months: CareMonth[];
+  /** The weeks of the counted days. The first and the last can be shorter than seven days. */
+  weeks: CareWeek[];
+  hasEarlierYear: boolean;
+}
+
+export function getFirstCareDate(database: DatabaseReader): string | null {
+  const row = database
+    .select({ localDate: min(careSessions.localDate) })
+    .from(careSessions)
+    .get();
+  return row?.localDate ?? null;
+}
+
+/** The twelve months that end with the month of `currentDate`, moved back by `yearsAgo`. */
+export function getCareYear(
+  database: DatabaseReader,
+  currentDate: string,
+  yearsAgo: number,
+  firstWeekdayIndex: number,
+): CareYear {
+  const getMonthStart = (monthIndex: number): string =>
+    shiftMonth(currentDate, monthIndex + 1 - MONTHS_PER_YEAR * (yearsAgo + 1));
+  const yearStart = getMonthStart(0);
+  const firstCareDate = getFirstCareDate(database) ?? currentDate;
+  const days = listDayTotals(
+    database,
+    firstCareDate > yearStart ? firstCareDate : yearStart,
+    yearsAgo === 0 ? currentDate : shiftLocalDate(getMonthStart(MONTHS_PER_YEAR), -1),
+  );
+
+  const months = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
+    const startDate = getMonthStart(monthIndex);
+    const monthPrefix = startDate.slice(0, 7);
+    const monthDays = days.filter(({ localDate }) => localDate.startsWith(monthPrefix));
+    return { startDate, days: monthDays, ...sumDays(monthDays) };
+  });
+  return {
+    ...sumDays(days),
+    months,
+    weeks: groupByWeek(days, firstWeekdayIndex),
+    hasEarlierYear: firstCareDate < yearStart,
+  };
+}
+
+/** The first day of the month that is `monthCount` months from the month of `localDate`. */
+function shiftMonth(localDate: string, monthCount: number): string {
+  return toLocalDate(addMonths(getStartOfLocalDate(`${localDate.slice(0, 7)}-01`), monthCount));
+}
+
+function listDayTotals(database: DatabaseReader, startDate: string, endDate: string): DayTotals[] {
+  const rows = database
+    .select({
+      localDate: careSessions.localDate,
+      sessionCount: sql<number>`count(*)`,
+      completedCount: sql<number>`sum(${careSessions.status} = 'completed')`,
+      interdentalCount: sql<number>`sum(${careSessions.interdental})`,
+    })
+    .from(careSessions)
+    .where(between(careSessions.localDate, startDate, endDate))
+    .groupBy(careSessions.localDate)
+    .all();
+  const rowsByDate = new Map(rows.map((row) => [row.localDate, row]));
+
+  return listLocalDates(startDate, endDate).map((localDate) => {
+    const row = rowsByDate.get(localDate);
+    const { sessionCount = 0, completedCount = 0, interdentalCount = 0 } = row ?? {};
+    const level = getCareLevel(sessionCount, completedCount);
+    return { localDate, sessionCount, level, hasInterdental: interdentalCount > 0 };
+  });
+}
+
+function getCareLevel(sessionCount: number, completedCount: number): CareLevel {
+  if (sessionCount === 0) return 'none';
+  if (completedCount === 0) return 'partial';
+  return sessionCount > 1 ? 'completedAndRepeated' : 'completed';
+}
+
+function sumDays(days: DayTotals[]): CareTotals {
+  const partialDayCount = days.filter(({ level }) => level === 'partial').length;
+  return {
+    dayCount: days.length,
+    sessionCount: days.reduce((sum, day) => sum + day.sessionCount, 0),
+    partialDayCount,
+    completedDayCount: days.filter(({ level }) => level !== 'none').length - partialDayCount,
+    interdentalDayCount: days.filter((day) => day.hasInterdental).length,
+  };
+}
+
+function groupByWeek(days: DayTotals[], firstWeekdayIndex: number): CareWeek[] {
+  const weeks: CareWeek[] = [];
+  for (const { localDate, sessionCount } of days) {
+    const lastWeek = weeks.at(-1);
+    if (lastWeek && getWeekdayIndex(localDate) !== firstWeekdayIndex) {
+      lastWeek.sessionCount += sessionCount;
+    } else {
+      weeks.push({ startDate: localDate, sessionCount });
+    }
+  }
+  return weeks;
+}
+
+/** Over the counted days, or over one week while there are fewer. */
+export function calculateWeeklyAverage({
+  sessionCount,
+  dayCount,
+}: Pick<CareTotals, 'sessionCount' | 'dayCount'>): number {
+  return Math.round((sessionCount * DAYS_PER_WEEK) / Math.max(dayCount, DAYS_PER_WEEK));
+}

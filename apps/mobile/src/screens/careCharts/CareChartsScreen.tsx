@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { useQuery } from '../../appWindow/useQuery';
+import { useSetting } from '../../appWindow/useSetting';
+import { ChartsIllustration } from '../../components/careCharts/ChartsIllustration';
+import { ProFeaturePreview } from '../../components/purchases/ProFeaturePreview';
+import { getFirstCareDate } from '../../domain/careCharts/getCareYear';
+import type { ScreenProps } from '../../routeTypes';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { CareYearCharts } from './CareYearCharts';
+
+export function CareChartsScreen({ navigation }: ScreenProps<'CareCharts'>): ReactElement {
+  const isProActive = useSetting('proActive');
+  const hasSessions = useQuery(getFirstCareDate) !== null;
+
+  return (
+    <Screen header={<ScreenHeader title="Year of care" onBack={navigation.goBack} />}>
+      {!isProActive && (
+        <ProFeaturePreview
+          title="See your whole year"
+          message="A map of every day, your sessions per week, and how often you cleaned between your teeth."
+          illustration={<ChartsIllustration />}
+        />
+      )}
+      {isProActive && !hasSessions && (
+        <EmptyState
+          title="Your year starts here"
+          message="Each care session you log fills in a day on these charts."
+          illustration={<ChartsIllustration />}
+        >
+          <Button label="Go to Do" onPress={() => navigation.popTo('Tabs', { screen: 'Do' })} />
+        </EmptyState>
+      )}
+      {isProActive && hasSessions && <CareYearCharts />}
+    </Screen>
+  );
+}

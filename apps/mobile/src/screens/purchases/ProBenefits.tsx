@@ -1,0 +1,44 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useQuery } from '../../appWindow/useQuery';
+import { listViewsInUse } from '../../domain/photos/photoRepository';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+
+/** With Pro, each row opens its feature. */
+export function ProBenefits({ isProActive }: { isProActive: boolean }): ReactElement {
+  const { navigate } = useNavigation();
+  const [photoView = 'front'] = useQuery(listViewsInUse);
+  const benefits = [
+    {
+      icon: FileText,
+      title: 'Visit report',
+      subtitle: 'One PDF for your dentist, with your photos, spots and questions',
+      openFeature: () => navigate('VisitReport'),
+    },
+    {
+      icon: Film,
+      title: 'Time-lapse',
+      subtitle: 'Your photos lined up and played in order',
+      openFeature: () => navigate('TimeLapse', { photoView }),
+    },
+    {
+      icon: CalendarDays,
+      title: 'Year of care',
+      subtitle: 'Every day, week and month at a glance',
+      openFeature: () => navigate('CareCharts'),
+    },
+  ];
+
+  return (
+    <Card>
+      {benefits.map(({ openFeature, ...row }) => (
+        <ListRow key={row.title} {...row} onPress={isProActive ? openFeature : undefined} />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { useSetting } from '../../appWindow/useSetting';
+import type { ScreenProps } from '../../routeTypes';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ProOffer } from './ProOffer';
+import { ProSubscription } from './ProSubscription';
+
+export function ProScreen({ navigation }: ScreenProps<'Pro'>): ReactElement {
+  const isProActive = useSetting('proActive');
+  const header = <ScreenHeader title="Pro" onBack={navigation.goBack} />;
+  return isProActive ? <ProSubscription header={header} /> : <ProOffer header={header} />;
+}

@@ -1,0 +1,11 @@
+/** In points, 72 to the inch. */
+export interface PageLayout {
+  widthPt: number;
+  heightPt: number;
+  marginPt: number;
+}
+
+export interface PdfRenderer {
+  /** Prints `html`, whose images must be inline, to a temporary PDF and returns its URI. */
+  renderPdf(html: string, layout: PageLayout): Promise<string>;
+}
