@@ -1,19 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
 import { useSetting } from '../../appWindow/useSetting';
-import { ListRow } from '../../ui/ListRow';
+import { RouteRow } from '../splitView/RouteRow';
 
 export function ProRow(): ReactElement {
-  const { navigate } = useNavigation();
-  const isProActive = useSetting('proActive');
-  return (
-    <ListRow
-      icon={Star}
-      title="Pro"
-      value={isProActive ? 'Active' : undefined}
-      onPress={() => navigate('Pro')}
-    />
-  );
+  const value = useSetting('proActive') ? 'Active' : undefined;
+  return <RouteRow icon={Star} title="Pro" value={value} target={{ name: 'Pro' }} />;
 }

@@ -8,6 +8,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { describeCareYear } from '../../domain/careCharts/describeCareYear';
 import { getCareYear } from '../../domain/careCharts/getCareYear';
+import { useChangeAnnouncement } from '../../ui/announcements';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { space } from '../../ui/tokens';
@@ -25,6 +26,8 @@ export function CareYearCharts(): ReactElement {
   const monthNames = year.months.map(({ startDate }) =>
     dateFormatter.formatDate(startDate, 'monthYear'),
   );
+  const periodName = `${monthNames[0]} – ${monthNames.at(-1)}`;
+  useChangeAnnouncement(periodName);
 
   return (
     <>
@@ -36,8 +39,8 @@ export function CareYearCharts(): ReactElement {
           isDisabled={!year.hasEarlierYear}
           onPress={() => setYearsAgo(yearsAgo + 1)}
         />
-        <AppText variant="label" align="center" aria-live="polite" style={styles.periodName}>
-          {monthNames[0]} – {monthNames.at(-1)}
+        <AppText variant="label" align="center" style={styles.periodName}>
+          {periodName}
         </AppText>
         <IconButton
           icon={ChevronRight}
