@@ -49,6 +49,7 @@ export function createPurchaseController(context: PurchaseContext): PurchaseCont
   const storedExpiry = createStoredValue(keyValueStore, 'hasProExpired', z.boolean());
   const store = createSnapshotStore({ ...INITIAL_SNAPSHOT, hasExpired: !!storedExpiry.read() });
   let isStarted = false;
+  let wasPendingListed = false;
   /** Increases with each grant, so that a query from before it cannot revoke it. */
   let grantCount = 0;
 
@@ -84,7 +85,10 @@ export function createPurchaseController(context: PurchaseContext): PurchaseCont
       return true;
     }
     if (canRevoke && grantCount === initialGrantCount) revokePro();
-    if (subscriptions.some(({ state }) => state === 'pending')) updateSnapshot({ isPending: true });
+    // The App Store lists no pending purchase, so only one that was listed can disappear.
+    const isPendingListed = subscriptions.some(({ state }) => state === 'pending');
+    if (isPendingListed || wasPendingListed) updateSnapshot({ isPending: isPendingListed });
+    wasPendingListed = isPendingListed;
     return false;
   }
 

@@ -1,0 +1,202 @@
+import { decodeHTML } from 'entities/decode';
+import fc from 'fast-check';
+
+import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { seedCareSessions } from '../../../dev/scenarios/seedCareSessions';
+import { seedLesion } from '../../../dev/scenarios/seedLesions';
+import { seedReading } from '../../../dev/scenarios/seedModelOutput';
+import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { addCostItem } from '../costEstimate/costEdits';
+import { toLocalDate } from '../dates/localDate';
+import { DIAGNOSIS_NOTICE } from '../photoReadings/describeReading';
+import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';
+import { DEFAULT_REPORT_SECTIONS, getVisitReport } from './getVisitReport';
+import { html } from './html';
+import { listReportPairs } from './listReportPairs';
+import { shareVisitReport } from './shareVisitReport';
+
+let context;
+
+beforeEach(async () => {
+  context = await createFakeContext();
+  context.clock.setCurrentTime(new Date(2027, 0, 12, 8));
+});
+
+async function shareReport(sections = {}, signal?) {
+  const report = getVisitReport(context.database, {
+    currentDate: toLocalDate(context.clock.getCurrentTime()),
+    locale: context.deviceInfo.getLocale(),
+    pairs: listReportPairs(context.database, {}),
+    sections: { ...DEFAULT_REPORT_SECTIONS, ...sections },
+  });
+  await shareVisitReport(context, report, signal);
+  return context.pdfRenderer.requests.at(-1).html;
+}
+
+const getText = (markup) => decodeHTML(markup.replace(/<[^>]*>/g, ' ').replace(/\s+/g, ' '));
+const getSummaryText = (markup) => getText(markup.split('<h2>')[0]);
+
+describe('content', () => {
+  test('a view shows its latest two photos with dates and notes, older first', async () => {
+    seedPhoto(context, { daysAgo: 60, note: 'Oldest' });
+    seedPhoto(context, { daysAgo: 21, note: 'Red gum' });
+    seedPhoto(context, { daysAgo: 0, note: 'Less red' });
+
+    const text = getText(await shareReport());
+
+    expect(text).toContain('Front 3 weeks apart Dec 22, 2026 Red gum Jan 12, 2027 Less red');
+    expect(text).not.toContain('Oldest');
+  });
+
+  test('photos are downsized and inline', async () => {
+    seedPhoto(context, {});
+
+    expect(await shareReport()).toContain('src="data:image/jpeg;base64,/9j/');
+    expect(context.imageProcessor.requests).toMatchObject([{ maxLongEdge: 1000 }]);
+  });
+
+  test('a photo without its file keeps its date and note', async () => {
+    const photo = seedPhoto(context, { daysAgo: 0, note: 'Sore gum' });
+    context.documentFiles.deletePath(photo.localUri);
+
+    expect(getText(await shareReport())).toContain('file is missing. Jan 12, 2027 Sore gum');
+  });
+
+  test('an active spot has its dated history before the photos', async () => {
+    seedPhoto(context, {});
+    seedLesion(context, { daysAgo: 9, note: 'Stings', events: [{ type: 'same', daysAgo: 2 }] });
+
+    expect(getText(await shareReport())).toContain(
+      'Jan 3, 2027 First noticed Stings Jan 10, 2027 About the same Photos',
+    );
+  });
+
+  test('the summary keeps a worsening that a later check-in calls better', async () => {
+    const events = [
+      { type: 'bleeding', daysAgo: 5 },
+      { type: 'better', daysAgo: 1 },
+    ];
+    seedLesion(context, { daysAgo: 9, events });
+
+    expect(getSummaryText(await shareReport())).toContain(
+      'first noticed 9 days ago. Bleeding on Jan 7, 2027. Better on Jan 11, 2027.',
+    );
+  });
+
+  test('the summary has the first three questions and any urgent one', async () => {
+    for (const text of [
+      'One?',
+      'Two?',
+      'Three?',
+      'Four?',
+      'My face is swollen and I have a fever',
+    ]) {
+      addVisitQuestion(context, { text });
+    }
+
+    expect(getSummaryText(await shareReport())).toContain(
+      '1 One? 2 Two? 3 Three? 5 My face is swollen and I have a fever and 1 more',
+    );
+  });
+
+  test('a question that was asked is left out', async () => {
+    addVisitQuestion(context, { text: 'Already asked?', asked: true });
+
+    expect(await shareReport()).not.toContain('Already asked?');
+  });
+
+  test.each([
+    [10, 'on 10 of the last 10 days'],
+    [400, 'on 90 of the last 90 days'],
+  ])('care after %i logged days is "%s"', async (dayCount, expectedText) => {
+    seedCareSessions(context, { dayCount, endDate: '2027-01-12' });
+
+    expect(getSummaryText(await shareReport())).toContain(expectedText);
+  });
+
+  test('the cost plan is printed only if chosen', async () => {
+    addCostItem(context, { name: 'Crown', costMinor: 120_000, coveragePct: 50 });
+
+    expect(await shareReport()).not.toContain('Crown');
+    expect(getText(await shareReport({ cost: true }))).toContain('Crown $1,200.00 50% $600.00');
+  });
+
+  test('a reading is printed only if chosen, and under the notice', async () => {
+    seedReading(context, seedPhoto(context, {}).id, { description: 'Model text.' });
+
+    expect(await shareReport()).not.toContain('Model text.');
+    const text = getText(await shareReport({ readings: true }));
+    expect(text.split(DIAGNOSIS_NOTICE)[1]).toContain('Model text.');
+  });
+});
+
+describe('typed text', () => {
+  test.each(['😟 هل أحتاج؟', '<b>bold</b>', "'; --", '</head>$& &amp;'])(
+    '%s is printed as typed in every field',
+    async (text) => {
+      seedPhoto(context, { note: text });
+      seedLesion(context, { note: text });
+      addVisitQuestion(context, { text, answer: text });
+      addCostItem(context, { name: text, costMinor: 100, coveragePct: 0 });
+
+      const printedText = getText(await shareReport({ cost: true }));
+
+      // Five fields, and the question again in the summary.
+      expect(printedText.split(text).length - 1).toBe(6);
+    },
+  );
+
+  test('any string is inserted without markup and decodes to itself', () => {
+    fc.assert(
+      fc.property(fc.string(), (text) => {
+        const { markup } = html`${text}`;
+
+        expect(markup).not.toMatch(/[<>"']/);
+        expect(decodeHTML(markup)).toBe(text);
+      }),
+    );
+  });
+});
+
+describe('the file', () => {
+  beforeEach(() => seedPhoto(context, {}));
+
+  test.each([
+    ['US', 612],
+    ['CA', 612],
+    ['GB', 595],
+    [null, 595],
+  ])('in region %s is %i pt wide', async (regionCode, widthPt) => {
+    context.deviceInfo.locale.regionCode = regionCode;
+
+    await shareReport();
+
+    expect(context.pdfRenderer.requests[0].layout).toMatchObject({ widthPt });
+  });
+
+  test('is removed on iOS when the share sheet closes', async () => {
+    await shareReport();
+
+    expect(context.shareSheet.sharedFiles[0].uri).toMatch(/dental-visit-report-2027-01-12.pdf$/);
+    expect(context.disk.listPaths('cache')).toEqual([]);
+  });
+
+  test('stays on Android in the directory that the next launch deletes', async () => {
+    context = await createFakeContext(await createFakeServices({ platform: 'android' }));
+
+    await shareReport();
+
+    expect(context.disk.listPaths('cache')).toEqual([expect.stringMatching(/^cache\/shared\//)]);
+  });
+
+  test('is neither shared nor kept after an abort', async () => {
+    const controller = new AbortController();
+    context.disk.onChange = (path) => path.endsWith('.pdf') && controller.abort();
+
+    await expect(shareReport({}, controller.signal)).rejects.toThrow('aborted');
+
+    expect(context.shareSheet.sharedFiles).toEqual([]);
+    expect(context.disk.listPaths('cache')).toEqual([]);
+  });
+});
