@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { CameraViewAdapter } from './src/adapters/CameraViewAdapter';
 import { createAndroidWindowManagerAdapter } from './src/adapters/createAndroidWindowManagerAdapter';
 import { createAppLifecycleAdapter } from './src/adapters/createAppLifecycleAdapter';
+import { createAppStoreAdapter } from './src/adapters/createAppStoreAdapter';
 import { createArchiverAdapter } from './src/adapters/createArchiverAdapter';
 import { createAuthenticatorAdapter } from './src/adapters/createAuthenticatorAdapter';
 import { createCacheCleanerAdapter } from './src/adapters/createCacheCleanerAdapter';
@@ -31,7 +32,9 @@ import { createViewCaptureAdapter } from './src/adapters/createViewCaptureAdapte
 import { createModelHubAdapter } from './src/adapters/http/createModelHubAdapter';
 import { createModelRuntimeAdapter } from './src/adapters/createModelRuntimeAdapter';
 import { createNetworkMonitorAdapter } from './src/adapters/createNetworkMonitorAdapter';
+import { createPdfRendererAdapter } from './src/adapters/createPdfRendererAdapter';
 import { createPhotoLibraryAdapter } from './src/adapters/createPhotoLibraryAdapter';
+import { createPlayStoreAdapter } from './src/adapters/createPlayStoreAdapter';
 import { createPrivacyPolicyRequestsAdapter } from './src/adapters/createPrivacyPolicyRequestsAdapter';
 import { createRandomSourceAdapter } from './src/adapters/createRandomSourceAdapter';
 import { createShareSheetAdapter } from './src/adapters/createShareSheetAdapter';
@@ -74,8 +77,10 @@ const { WindowRoot } = createApp({
   modelHub: createModelHubAdapter(MODEL_HUB_URL),
   modelRuntime: createModelRuntimeAdapter(),
   networkMonitor: createNetworkMonitorAdapter(),
+  pdfRenderer: createPdfRendererAdapter(),
   photoLibrary: createPhotoLibraryAdapter(),
   privacyPolicyRequests: createPrivacyPolicyRequestsAdapter(),
+  purchaseStore: isIos ? createAppStoreAdapter() : createPlayStoreAdapter(),
   randomSource: createRandomSourceAdapter(),
   shareSheet: createShareSheetAdapter(),
   SignInButton: SignInButtonAdapter,

@@ -10,6 +10,7 @@ import { createInferenceQueue } from './domain/inference/inferenceQueue';
 import { createSystemModelAvailability } from './domain/inference/systemModelAvailability';
 import { createModelAssetController } from './domain/modelAssets/createModelAssetController';
 import { createPackSearch } from './domain/packs/createPackSearch';
+import { createPurchaseController } from './domain/purchases/purchaseController';
 import { createReminderController } from './domain/reminders/reminderController';
 import { createSyncController } from './domain/sync/syncController';
 
@@ -29,6 +30,7 @@ export function createSharedState(context: DomainContext): SharedState {
     inferenceQueue,
     modelAssets: createModelAssetController(context),
     packSearch,
+    purchases: createPurchaseController(context),
     reminders: createReminderController(context),
     syncController: createSyncController(context),
     systemModelAvailability,

@@ -57,7 +57,10 @@ export type RootStackParamList = {
   SyncedValues: undefined;
   Privacy: undefined;
   Backup: undefined;
+
   Pro: undefined;
+  VisitReport: undefined;
+  CareCharts: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

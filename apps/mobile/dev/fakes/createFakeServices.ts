@@ -25,8 +25,10 @@ import { createFakeModelFileStore } from './createFakeModelFileStore';
 import { createFakeModelHub } from './createFakeModelHub';
 import { createFakeModelRuntime } from './createFakeModelRuntime';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor';
+import { createFakePdfRenderer } from './createFakePdfRenderer';
 import { createFakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakePrivacyPolicyRequests } from './createFakePrivacyPolicyRequests';
+import { createFakePurchaseStore } from './createFakePurchaseStore';
 import { createFakeRandomSource } from './createFakeRandomSource';
 import { createFakeShareSheet } from './createFakeShareSheet';
 import { createFakeSignInProvider } from './createFakeSignInProvider';
@@ -82,8 +84,10 @@ export async function createFakeServices({
     modelHub: createFakeModelHub(),
     modelRuntime: createFakeModelRuntime(),
     networkMonitor: createFakeNetworkMonitor(),
+    pdfRenderer: createFakePdfRenderer(disk),
     photoLibrary: createFakePhotoLibrary(disk),
     privacyPolicyRequests: createFakePrivacyPolicyRequests(),
+    purchaseStore: createFakePurchaseStore(),
     randomSource: createFakeRandomSource(),
     shareSheet: createFakeShareSheet(disk),
     SignInButton,

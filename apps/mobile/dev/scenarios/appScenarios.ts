@@ -10,10 +10,6 @@ export const appScenarios: Scenarios = {
     description: 'Airplane mode',
     apply: ({ networkMonitor }) => networkMonitor.setConnectionType('offline'),
   },
-  pro: {
-    description: 'Pro is active',
-    apply: ({ settings }) => settings.update({ proActive: true }),
-  },
   diskFull: {
     description: 'No storage is left',
     apply({ disk }) {

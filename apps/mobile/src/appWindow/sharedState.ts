@@ -11,6 +11,7 @@ import type { InferenceQueue } from '../domain/inference/inferenceQueue';
 import type { SystemModelAvailability } from '../domain/inference/systemModelAvailability';
 import type { ModelAssetController } from '../domain/modelAssets/modelAsset';
 import type { PackSearch } from '../domain/packs/createPackSearch';
+import type { PurchaseController } from '../domain/purchases/purchaseController';
 import type { ReminderController } from '../domain/reminders/reminderController';
 import type { SyncController } from '../domain/sync/syncController';
 import { useRequiredContext } from './useRequiredContext';
@@ -26,6 +27,7 @@ export interface SharedState extends DomainContext {
   inferenceQueue: InferenceQueue;
   modelAssets: ModelAssetController;
   packSearch: PackSearch;
+  purchases: PurchaseController;
   reminders: ReminderController;
   syncController: SyncController;
   systemModelAvailability: SystemModelAvailability;

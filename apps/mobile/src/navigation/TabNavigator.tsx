@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useAppWindow } from '../appWindow/appWindow';
 import { useSharedState } from '../appWindow/sharedState';
@@ -19,12 +19,14 @@ import { usePrivacyPolicyRequests } from './usePrivacyPolicyRequests';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  const { settings } = useSharedState();
+  const { purchases, settings } = useSharedState();
   const { isWide } = useAppWindow();
   const isAskVisible = useIsAskVisible();
   const [launchTab] = useState(() => settings.getSnapshot().lastTab);
   useNotificationTaps();
   usePrivacyPolicyRequests();
+  // In an effect, so that the first screen never waits for the store library.
+  useEffect(() => purchases.start(), [purchases]);
 
   function rememberTab(tabName: TabName): void {
     if (settings.getSnapshot().lastTab !== tabName) settings.update({ lastTab: tabName });

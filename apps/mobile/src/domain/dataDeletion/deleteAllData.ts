@@ -5,6 +5,7 @@ import type { HealthSharingController } from '../healthSharing/healthSharingCont
 import { MODEL_KINDS } from '../modelAssets/modelManifest';
 import type { ModelAssetController } from '../modelAssets/modelAsset';
 import { PHOTO_DIRECTORY } from '../photos/photo';
+import type { PurchaseController } from '../purchases/purchaseController';
 import type { ReminderController } from '../reminders/reminderController';
 import type { SyncController } from '../sync/syncController';
 import { clearPendingDeletion, removeFeatureKeys, type DeletionOptions } from './pendingDeletion';
@@ -14,6 +15,7 @@ export interface DeletionContext extends DomainContext {
   careTimer: CareTimerController;
   healthSharing: HealthSharingController;
   modelAssets: ModelAssetController;
+  purchases: PurchaseController;
   reminders: ReminderController;
   syncController: SyncController;
 }
@@ -47,6 +49,7 @@ export async function deleteAllData(
     // Whoever turned sync off must not find it on again.
     settings.reset(settings.getSnapshot().syncOn ? {} : { syncOn: false });
     removeFeatureKeys(keyValueStore);
+    context.purchases.reset();
     clearPendingDeletion(keyValueStore);
   });
 }

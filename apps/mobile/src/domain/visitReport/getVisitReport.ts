@@ -6,11 +6,12 @@ import { getCareSummary, type CareSummary } from '../careSessions/getCareSummary
 import { getCostList, getDefaultCurrency, type CostList } from '../costEstimate/costQueries';
 import { shiftLocalDate } from '../dates/localDate';
 import type { LesionWithEvents } from '../lesions/lesion';
+import { listHistoryEntries, type HistoryEntry } from '../lesions/lesionHistory';
 import { listActiveLesions } from '../lesions/lesionRepository';
 import { listPastReadings } from '../photoReadings/readingRepository';
 import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
-import { listPhotos } from '../photos/photoRepository';
+import { listLesionPhotos } from '../photos/photoRepository';
 import {
   getNextVisitDate,
   listOpenQuestions,
@@ -31,6 +32,7 @@ export const DEFAULT_REPORT_SECTIONS: Record<ReportSection, boolean> = {
 };
 
 export interface ReportLesion extends LesionWithEvents {
+  history: HistoryEntry[];
   /** Its first and its latest photo. */
   photos: PhotoEntry[];
 }
@@ -85,12 +87,11 @@ export function isReportEmpty({ lesions, pairs, questions, care, cost }: VisitRe
 
 function listReportLesions(database: DatabaseReader): ReportLesion[] {
   return listActiveLesions(database).map((lesion) => {
-    const filter = { lesionId: lesion.id };
-    const firstPhotos = listPhotos(database, filter, 1, 'oldestFirst');
-    const laterPhotos = listPhotos(database, filter, 1).filter(
-      ({ id }) => id !== firstPhotos[0]?.id,
-    );
-    return { ...lesion, photos: [...firstPhotos, ...laterPhotos] };
+    const allPhotos = listLesionPhotos(database, lesion.id);
+    const photos = allPhotos.filter((_, index) => index === 0 || index === allPhotos.length - 1);
+    // A photo that is not printed still belongs to the history when it has a note.
+    const annotatedPhotos = allPhotos.filter((photo) => photo.note && !photos.includes(photo));
+    return { ...lesion, photos, history: listHistoryEntries(lesion, annotatedPhotos) };
   });
 }
 

@@ -1,7 +1,8 @@
 import type { Reading } from '../../database/schema/photoReadings';
 import { formatDayCount } from '../dates/formatDayCount';
 import { countDaysBetween } from '../dates/localDate';
-import { EVENT_LABELS, formatLesionTitle } from '../lesions/lesionText';
+import { HISTORY_LABELS } from '../lesions/lesionHistory';
+import { formatLesionTitle } from '../lesions/lesionText';
 import { DIAGNOSIS_NOTICE, summarizeReading } from '../photoReadings/describeReading';
 import { LABEL_DEFINITIONS } from '../photoReadings/visionLabels';
 import type { PhotoEntry } from '../photos/photo';
@@ -13,18 +14,14 @@ import type { RenderContext } from './renderContext';
 
 /** A page can break between any two of the returned blocks, so a long history starts on page one. */
 export function renderLesionBlocks(lesion: ReportLesion, context: RenderContext): Html[] {
-  const history = [
-    { type: 'noticed' as const, localDate: lesion.firstNoticedDate, note: lesion.note },
-    ...lesion.events,
-  ];
-  const historyBlocks = history.map(
+  const historyBlocks = lesion.history.map(
     ({ type, localDate, note }, index) =>
       html`<div class="unbroken">
         ${index === 0 && html`<h3>${formatLesionTitle(lesion)}</h3>`}
         <table class="ruled history">
           <tr>
             <td>${context.formatDate(localDate)}</td>
-            <th>${EVENT_LABELS[type]}</th>
+            <th>${HISTORY_LABELS[type]}</th>
             <td>${renderUserText(note)}</td>
           </tr>
         </table>

@@ -50,7 +50,7 @@ function renderHeader(
     <p>Prepared ${formatDate(currentDate)}${purpose}</p>
     <p class="secondary">
       The patient’s own notes and phone photos, not a diagnosis. Lighting can change how colors
-      look.
+      look. Left and right are the patient’s.
     </p>`;
 }
 

@@ -6,9 +6,11 @@ import { useAppWindow } from '../../appWindow/appWindow';
 import { useQuery } from '../../appWindow/useQuery';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useWindowState } from '../../appWindow/useWindowState';
+import { CareChartsRow } from '../../components/careCharts/CareChartsRow';
 import { useCareDate } from '../../components/careSessions/useCareDate';
 import { listRecentCareDays } from '../../domain/careSessions/listRecentCareDays';
 import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { space } from '../../ui/tokens';
@@ -42,6 +44,9 @@ export function DoScreen(): ReactElement {
         <View style={[styles.section, hasTwoColumns && styles.column]}>
           <TimerSteps />
           <RecentDays onOpenHistory={openHistory} />
+          <Card>
+            <CareChartsRow />
+          </Card>
         </View>
       </View>
     </Screen>

@@ -24,9 +24,9 @@ import { DraftPreview } from './confirm/DraftPreview';
 import { QualityAdvice } from './confirm/QualityAdvice';
 import { useDraftNotes } from './confirm/useDraftNotes';
 import { useLeavePrompt } from './confirm/useLeavePrompt';
+import { PhotoTile } from '../../components/photos/PhotoTile';
 import { describeImportFailures } from '../../components/photos/describeImportFailures';
 import { PhotoDetailsFields } from './PhotoDetailsFields';
-import { PhotoTile } from './PhotoTile';
 import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const DATE_WARNINGS: Record<NonNullable<PhotoDraft['dateIssue']>, string> = {

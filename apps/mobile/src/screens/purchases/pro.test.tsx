@@ -78,7 +78,7 @@ describe('the Pro screen', () => {
 
   test('confirms the purchase in the window that asked for it', async () => {
     const app = await renderApp({ scenarios: ['twoWindows'], initialTab: 'More' });
-    const [, windowId] = app.windowManager.windowIds;
+    const windowId = 'window-2';
 
     await app.user.press(getWindow(windowId).getByRole('button', { name: /^Pro/ }));
     await pressButton(app, /^Buy/);

@@ -13,6 +13,7 @@ import { useUndoableEdits } from '../../appWindow/useUndoableEdits';
 import { DateField } from '../../components/forms/DateField';
 import { UndoButton } from '../../components/undo/UndoButton';
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
+import { VisitReportRow } from '../../components/visitReport/VisitReportRow';
 import { detectUrgentSymptoms } from '../../domain/urgentCare/detectUrgentSymptoms';
 import { formatVisitQuestions } from '../../domain/visitQuestions/formatVisitQuestions';
 import {
@@ -100,6 +101,7 @@ export function VisitQuestionsScreen({ navigation }: ScreenProps<'VisitQuestions
           onChange={saveVisitDate}
           onClear={() => saveVisitDate(null)}
         />
+        <VisitReportRow />
       </Card>
 
       {listedTexts.length === 0 && (

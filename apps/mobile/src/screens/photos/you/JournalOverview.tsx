@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useQuery } from '../../../appWindow/useQuery';
+import { PhotoChooserSheet } from '../../../components/photos/PhotoChooserSheet';
 import { WatchingSection } from '../../../components/lesions/WatchingSection';
 import { ReadPhotoButton } from '../../../components/photoReadings/ReadPhotoButton';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
@@ -22,7 +23,6 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { space } from '../../../ui/tokens';
 import { DateChips } from './DateChips';
 import { PairPhotos } from './PairPhotos';
-import { PhotoChooserSheet } from './PhotoChooserSheet';
 
 interface JournalOverviewProps {
   onAddPhoto: (photoView: PhotoView) => void;

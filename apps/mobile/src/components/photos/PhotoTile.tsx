@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { PhotoThumbnail } from './PhotoThumbnail';
 import type { PhotoFiles } from '../../domain/photos/photo';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { useSharedState } from '../../../appWindow/sharedState';
-import { useQuery } from '../../../appWindow/useQuery';
-import { usePhotoLabel } from '../../../components/photos/usePhotoLabel';
-import type { PhotoEntry } from '../../../domain/photos/photo';
-import { listPhotoMonths, listPhotosInMonth } from '../../../domain/photos/photoRepository';
-import type { PhotoFilter } from '../../../domain/photos/photoViews';
-import { Divider } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
-import { ChipRow } from '../../../ui/ChipRow';
-import { Sheet } from '../../../ui/Sheet';
-import { PhotoTile } from '../PhotoTile';
+import { useSharedState } from '../../appWindow/sharedState';
+import { useQuery } from '../../appWindow/useQuery';
+import { usePhotoLabel } from './usePhotoLabel';
+import type { PhotoEntry } from '../../domain/photos/photo';
+import { listPhotoMonths, listPhotosInMonth } from '../../domain/photos/photoRepository';
+import type { PhotoFilter } from '../../domain/photos/photoViews';
+import { Divider } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { ChipRow } from '../../ui/ChipRow';
+import { Sheet } from '../../ui/Sheet';
+import { PhotoTile } from './PhotoTile';
 
 interface PhotoChooserSheetProps {
   filter: PhotoFilter;
