@@ -78,4 +78,6 @@ export const ROUTE_VISITS = {
   Privacy: { scenarios: ['empty'] },
   Backup: { scenarios: ['backedUp'] },
   Pro: { scenarios: ['empty'] },
+  VisitReport: { scenarios: ['pro', 'photos', 'visitQuestions'] },
+  CareCharts: { scenarios: ['pro', 'careYear'] },
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 
 import { useSetting } from '../../appWindow/useSetting';
@@ -10,7 +10,7 @@ export function CareChartsRow(): ReactElement {
   const isProActive = useSetting('proActive');
   return (
     <ListRow
-      icon={CalendarDays}
+      icon={ChartColumn}
       title="Year of care"
       value={isProActive ? undefined : 'Pro'}
       onPress={() => navigate('CareCharts')}

@@ -1,7 +1,7 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useQuery } from '../../appWindow/useQuery';
@@ -27,7 +27,7 @@ export function ProBenefits({ isProActive }: { isProActive: boolean }): ReactEle
       openFeature: () => navigate('TimeLapse', { photoView }),
     },
     {
-      icon: CalendarDays,
+      icon: ChartColumn,
       title: 'Year of care',
       subtitle: 'Every day, week and month at a glance',
       openFeature: () => navigate('CareCharts'),

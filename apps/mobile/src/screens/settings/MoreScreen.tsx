@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { BackupRow } from '../../components/backup/BackupRow';
 import { ModelsRow } from '../../components/modelAssets/ModelsRow';
+import { ProRow } from '../../components/purchases/ProRow';
 import { RouteRow } from '../../components/splitView/RouteRow';
 import { UrgentHelpRow } from '../../components/urgentCare/UrgentHelpRow';
 import { VisitQuestionsRow } from '../../components/visitQuestions/VisitQuestionsRow';
@@ -36,6 +37,9 @@ export function MoreScreen(): ReactElement {
         <BackupRow />
         <RouteRow icon={Settings} title="Settings" target={{ name: 'Settings' }} />
         {windowManager.canOpenWindows() && <NewWindowRow />}
+      </Card>
+      <Card>
+        <ProRow />
       </Card>
     </Screen>
   );

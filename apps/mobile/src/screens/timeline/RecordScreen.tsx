@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -16,6 +18,7 @@ import { TimelineList } from './TimelineList';
 import { useTimeline } from './useTimeline';
 
 export function RecordScreen(): ReactElement {
+  const { navigate } = useNavigation();
   const { isWide } = useAppWindow();
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
@@ -45,13 +48,20 @@ export function RecordScreen(): ReactElement {
         title="Record"
         eyebrow={dateFormatter.formatDate(headerDate, isCurrentYear ? 'month' : 'monthYear')}
         trailing={
-          !isWide && (
+          <>
             <IconButton
-              icon={CalendarDays}
-              label="Jump to a day"
-              onPress={() => setIsCalendarOpen(true)}
+              icon={ChartColumn}
+              label="Year of care"
+              onPress={() => navigate('CareCharts')}
             />
-          )
+            {!isWide && (
+              <IconButton
+                icon={CalendarDays}
+                label="Jump to a day"
+                onPress={() => setIsCalendarOpen(true)}
+              />
+            )}
+          </>
         }
       />
     </View>
