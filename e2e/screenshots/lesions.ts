@@ -28,6 +28,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'empty',
     arrange: (page) => scrollToButton(page, 'Watch a new spot'),
   },
+  { name: 'you-without-photos', scenario: 'worseningSpot' },
   { name: 'new', isMainState: true, scenario: 'empty', arrange: pressButtons('Watch a new spot') },
   {
     name: 'new-filled',
@@ -35,7 +36,7 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await pressButton(page, 'Watch a new spot');
       await page.getByRole('radio', { name: 'Sore' }).click();
-      await page.getByRole('img', { name: 'Mouth map' }).click({ position: { x: 80, y: 275 } });
+      await page.getByRole('img', { name: 'Mouth map' }).click({ position: { x: 74, y: 248 } });
       await waitForText(page, 'Lower left gum');
     },
   },
@@ -99,5 +100,27 @@ export const screenshotCases: ScreenshotCase[] = [
   },
   { name: 'past', isMainState: true, scenario: 'spots', arrange: pressButtons('Past spots') },
   { name: 'healed', scenario: 'spots', arrange: pressButtons('Past spots', 'Sore on lower lip') },
+  {
+    name: 'past-empty',
+    scenario: 'spots',
+    arrange: pressButtons(
+      'Past spots',
+      'Sore on lower lip',
+      'Reopen',
+      'Back',
+      'Lump on',
+      'Reopen',
+      'Back',
+    ),
+  },
+  { name: 'past-long', scenario: 'tenYearsOfSpots', arrange: pressButtons('Past spots') },
+  {
+    name: 'reading-offer',
+    scenario: 'readingReady,soreNoticed',
+    async arrange(page) {
+      await pressButton(page, 'Read this photo on-device');
+      await scrollToButton(page, 'Watch this spot');
+    },
+  },
   { name: 'record', scenario: 'spots', arrange: (page) => openTab(page, 'Record') },
 ];

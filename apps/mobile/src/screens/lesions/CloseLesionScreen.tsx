@@ -58,11 +58,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={formatLesionTitle(lesion)}
-          backKind="close"
-          onBack={() => navigation.goBack()}
-        />
+        <ScreenHeader title="Stop watching" backKind="close" onBack={() => navigation.goBack()} />
       }
       footer={
         <Button
@@ -75,6 +71,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
       <AppText role="heading" variant="title">
         {OUTCOME_TITLES[outcome]}
       </AppText>
+      <AppText variant="bodyStrong">{formatLesionTitle(lesion)}</AppText>
       <AppText color="textSecondary">{message}</AppText>
       <Card>
         <DateField

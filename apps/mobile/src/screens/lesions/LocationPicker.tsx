@@ -26,14 +26,16 @@ interface LocationPickerProps {
   onChange: (location: LesionLocation) => void;
 }
 
-const MAX_MAP_WIDTH = 280;
+/** On a phone the whole map fits above the save button. */
+const MAX_MAP_WIDTHS = { narrow: 264, wide: 400 };
 
 /** The mouth map, and a list of the same locations for screen readers and imprecise taps. */
 export function LocationPicker({ location, onChange }: LocationPickerProps): ReactElement {
   const { haptics } = useSharedState();
-  const windowWidth = useAppWindow().width;
+  const { width: windowWidth, isWide } = useAppWindow();
   const [isListOpen, setIsListOpen] = useState(false);
-  const mapWidth = Math.min(MAX_MAP_WIDTH, windowWidth - 2 * (layout.screenMargin + space.sm));
+  const maxMapWidth = MAX_MAP_WIDTHS[isWide ? 'wide' : 'narrow'];
+  const mapWidth = Math.min(maxMapWidth, windowWidth - 2 * (layout.screenMargin + space.sm));
   const mapScale = MAP_SIZE.width / mapWidth;
 
   useChangeAnnouncement(location && LOCATION_TEXTS[location].label);
@@ -122,8 +124,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.lg,
     paddingHorizontal: space.md,
-    // The labels sit in the corners that the oval mouth leaves empty.
-    marginBottom: -space.md,
   },
   side: { flexShrink: 1, flexDirection: LEFT_TO_RIGHT, alignItems: 'center', gap: space.xs },
   sideLabel: { flexShrink: 1 },

@@ -1,0 +1,62 @@
+import { seedLesion } from '../../../dev/scenarios/seedLesions';
+import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import {
+  createDevice,
+  editArchive,
+  editJsonFile,
+  readJournal,
+  restoreBackup,
+  saveBackup,
+} from '../../../test/backup/backupTestUtilities';
+import { listLesionPhotos } from '../photos/photoRepository';
+import { getLesion } from './lesionRepository';
+
+const LESION_TABLE_NAMES = ['lesions', 'lesionEvents'];
+
+let source;
+let target;
+
+beforeEach(async () => {
+  [source, target] = await Promise.all([createDevice(), createDevice()]);
+});
+
+function removeLesionData(archive) {
+  const withoutTables = editJsonFile(archive, 'manifest.json', (manifest) => {
+    manifest.tables = manifest.tables.filter((name) => !LESION_TABLE_NAMES.includes(name));
+  });
+  const withoutColumn = editJsonFile(withoutTables, 'records/photos.json', (photos) => {
+    for (const photo of photos) delete photo.lesionId;
+  });
+  return editArchive(withoutColumn, (files) => {
+    for (const name of LESION_TABLE_NAMES) delete files[`records/${name}.json`];
+  });
+}
+
+test('a lesion is restored with its events and photos', async () => {
+  const { id } = seedLesion(source, {
+    daysAgo: 3,
+    events: [{ type: 'bigger', daysAgo: 1, note: 'Stings' }],
+    photoDaysAgo: [3, 1],
+  });
+
+  await restoreBackup(target, await saveBackup(source));
+
+  expect(getLesion(target.database, id)).toEqual(getLesion(source.database, id));
+  expect(listLesionPhotos(target.database, id)).toEqual(listLesionPhotos(source.database, id));
+});
+
+test('a restored lesion’s reminder is scheduled', async () => {
+  seedLesion(source, { isReminderOn: true });
+
+  await restoreBackup(target, await saveBackup(source));
+
+  expect(target.localNotifications.scheduledNotifications.size).toBe(1);
+});
+
+test('a backup without the lesion tables and the photos’ lesionId restores', async () => {
+  seedPhoto(source, { note: 'Front' });
+
+  await restoreBackup(target, removeLesionData(await saveBackup(source)));
+
+  expect(readJournal(target)).toEqual(readJournal(source));
+});
