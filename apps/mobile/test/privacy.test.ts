@@ -10,6 +10,9 @@ import { createModelHubAdapter } from '../src/adapters/http/createModelHubAdapte
 import { createSyncBackendAdapter } from '../src/adapters/http/createSyncBackendAdapter';
 import { createSharedState } from '../src/createSharedState';
 import { addCostItem } from '../src/domain/costEstimate/costEdits';
+import { toLocalDate } from '../src/domain/dates/localDate';
+import { addCheckIn, addLesion } from '../src/domain/lesions/lesionEdits';
+import { setLesionReminder } from '../src/domain/lesions/lesionReminders';
 import { createModelAssetController } from '../src/domain/modelAssets/createModelAssetController';
 import { MODEL_MANIFEST } from '../src/domain/modelAssets/modelManifest';
 import { analyzeTimeLapse } from '../src/domain/photoComparison/timeLapse';
@@ -57,6 +60,18 @@ const featureCases = {
     const photos = [9, 1].map((daysAgo) => seedPhoto(app, { daysAgo, note: MARKER }));
     await analyzeTimeLapse(app, photos, new AbortController().signal, () => undefined);
     return [photos[0].id];
+  },
+  async 'watched spots'(app) {
+    const lesionId = addLesion(app, {
+      kind: 'lump',
+      location: 'leftCheek',
+      firstNoticedDate: toLocalDate(app.clock.getCurrentTime()),
+      note: MARKER,
+    });
+    addCheckIn(app, lesionId, { change: 'bleeding', note: MARKER });
+    await setLesionReminder(app, lesionId, true);
+    const photo = seedPhoto(app, { photoView: 'other', lesionId, note: MARKER });
+    return [lesionId, photo.id, 'lump', 'leftCheek', 'bleeding'];
   },
   async reminders(app) {
     await app.reminders.updateReminder('evening', { isOn: true });

@@ -8,6 +8,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { BackupReminder } from '../../components/backup/BackupReminder';
 import { WatchingSection } from '../../components/lesions/WatchingSection';
 import { useAddPhoto } from '../../components/photos/useAddPhoto';
+import { listActiveLesions } from '../../domain/lesions/lesionRepository';
 import { getLatestPhoto } from '../../domain/photos/photoRepository';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
@@ -20,6 +21,7 @@ export function YouScreen(): ReactElement {
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const latestPhoto = useQuery(getLatestPhoto);
+  const hasActiveLesions = useQuery(listActiveLesions).length > 0;
   const { addPhoto, openLibrary, isImporting, notices } = useAddPhoto();
 
   return (
@@ -37,12 +39,14 @@ export function YouScreen(): ReactElement {
         />
       ) : (
         <>
+          {/* A spot's advice must not be below the fold of an empty state. */}
+          {hasActiveLesions && <WatchingSection />}
           <EmptyJournal
             onAddPhoto={() => addPhoto({ photoView: 'front' })}
             onOpenLibrary={() => openLibrary({ photoView: 'front' })}
             onRestoreBackup={() => navigation.navigate('Backup')}
           />
-          <WatchingSection />
+          {!hasActiveLesions && <WatchingSection />}
         </>
       )}
       <BackupReminder />
