@@ -1,4 +1,5 @@
 import { buildCareSession, insertCareSessions } from '../../../dev/scenarios/seedCareSessions';
+import { seedLesion } from '../../../dev/scenarios/seedLesions';
 import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto, seedPhotos } from '../../../dev/scenarios/seedPhotos';
 import {
@@ -84,6 +85,14 @@ describe('onto an empty journal', () => {
     await restoreBackup(target, await saveBackup(source));
 
     expect(readJournal(target).careSessions).toMatchObject([{ isHealthWritePending: false }]);
+  });
+
+  test("schedules a watched spot's reminder", async () => {
+    seedLesion(source, { isReminderOn: true });
+
+    await restoreBackup(target, await saveBackup(source));
+
+    expect(target.localNotifications.scheduledNotifications.size).toBe(1);
   });
 
   test('brings no automatic alignment', async () => {

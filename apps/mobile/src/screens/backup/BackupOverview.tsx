@@ -20,7 +20,7 @@ import { space } from '../../ui/tokens';
 import type { BackupActions } from './useBackupActions';
 
 const DEVICE_BACKUP_NOTICES = {
-  ios: 'An iCloud or computer backup of this device may include the journal and its photos.',
+  ios: 'An iCloud or computer backup of this device may include your journal.',
   android:
     'Android’s cloud backup leaves out your photos. They only move in a phone-to-phone transfer, or in a backup from here.',
 };
@@ -37,7 +37,7 @@ export function BackupOverview({ actions }: { actions: BackupActions }): ReactEl
             <ListRow
               icon={ArchiveRestore}
               title="Restore a backup"
-              subtitle="Adds what’s missing and replaces nothing"
+              subtitle="Only adds what’s missing"
               onPress={actions.restoreBackup}
             />
           </Card>
@@ -72,7 +72,7 @@ export function BackupOverview({ actions }: { actions: BackupActions }): ReactEl
         />
         <ListRow
           icon={Smartphone}
-          title="Your phone’s own backup"
+          title="This device’s own backup"
           subtitle={DEVICE_BACKUP_NOTICES[deviceInfo.platform]}
         />
       </Card>

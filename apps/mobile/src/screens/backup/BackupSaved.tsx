@@ -13,7 +13,7 @@ export function BackupSaved({ archive }: { archive: BackupArchive }): ReactEleme
     <EmptyState
       icon={Check}
       title="Backup saved"
-      message="If you chose a cloud folder, let it finish uploading. If not, copy the file off this device."
+      message="Let a cloud folder finish uploading, or copy the file off this device."
     >
       <ArchiveDetails archive={archive} />
       <Button label="Done" onPress={backup.dismissActivity} />

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
-import { toLocalDate } from '../../domain/dates/localDate';
 import type { RestoreSummary } from '../../domain/backup/planRestore';
+import { toLocalDate } from '../../domain/dates/localDate';
 import { formatCount } from '../../domain/text/formatCount';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -24,7 +24,7 @@ interface RestoreReportProps {
 
 /** The tables that the user would count, in the order shown. */
 const TABLE_LABELS = {
-  photos: 'Photos',
+  photos: 'Photo entries',
   lesions: 'Watched spots',
   careSessions: 'Care sessions',
   readings: 'Readings',
@@ -75,8 +75,8 @@ export function RestoreReport({ status, summary }: RestoreReportProps): ReactEle
       {missingPhotoCount > 0 && (
         <Banner
           tone="warning"
-          title={`${formatCount(missingPhotoCount, 'picture')} missing from this backup`}
-          message="Dates and notes are kept. Restoring another backup can fill in the picture."
+          title={`${formatCount(missingPhotoCount, 'photo')} missing from this backup`}
+          message="Dates and notes are kept. Restoring another backup can fill in what’s missing."
         />
       )}
       {rows.length > 0 && <Card>{rows}</Card>}

@@ -18,8 +18,8 @@ export function describeBackupFailure(
       return ['Not enough storage', 'This device ran out of space. Free some up, then try again.'];
     case 'destinationFailed':
       return [
-        'Couldn’t save to that folder',
-        'It may be full, offline or read-only. Choose another, or send the backup to another app.',
+        'Couldn’t save there',
+        'That folder may be full, offline or read-only. Choose another, or send the backup to another app.',
       ];
     case 'unreadableSource':
       return [
