@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
-import { BackupReminder } from '../../components/backup/BackupReminder';
 import { WatchingSection } from '../../components/lesions/WatchingSection';
 import { useAddPhoto } from '../../components/photos/useAddPhoto';
 import { listActiveLesions } from '../../domain/lesions/lesionRepository';
@@ -49,7 +48,6 @@ export function YouScreen(): ReactElement {
           {!hasActiveLesions && <WatchingSection />}
         </>
       )}
-      <BackupReminder />
     </Screen>
   );
 }

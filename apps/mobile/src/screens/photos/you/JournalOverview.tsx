@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useQuery } from '../../../appWindow/useQuery';
+import { BackupReminder } from '../../../components/backup/BackupReminder';
 import { PhotoChooserSheet } from '../../../components/photos/PhotoChooserSheet';
 import { WatchingSection } from '../../../components/lesions/WatchingSection';
 import { ReadPhotoButton } from '../../../components/photoReadings/ReadPhotoButton';
@@ -107,6 +108,7 @@ export function JournalOverview({
         </ButtonRow>
       </Card>
       <ReadPhotoButton photo={newer} isDateShown />
+      <BackupReminder />
       <WatchingSection />
       <SectionHeader title="More ways to add" />
       <Card>
