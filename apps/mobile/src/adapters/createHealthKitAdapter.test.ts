@@ -64,7 +64,7 @@ test('keys a toothbrushing sample by the event id', async () => {
     0,
     event.startTime,
     event.endTime,
-    { HKSyncIdentifier: 'session-1', HKSyncVersion: 1 },
+    { HKMetadataKeySyncIdentifier: 'session-1', HKMetadataKeySyncVersion: 1 },
   );
 });
 

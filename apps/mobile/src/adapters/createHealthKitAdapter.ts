@@ -46,7 +46,9 @@ export function createHealthKitAdapter(): HealthStore {
         healthKit.CategoryValueNotApplicable.notApplicable,
         startTime,
         endTime,
-        { HKSyncIdentifier: id, HKSyncVersion: 1 },
+        // The library passes keys through unchanged. Its types suggest `HKSyncIdentifier`, but these
+        // two HealthKit constants keep their prefix, and only they make a retry replace the sample.
+        { HKMetadataKeySyncIdentifier: id, HKMetadataKeySyncVersion: 1 },
       );
       if (sample === undefined) throw new Error(`HealthKit saved no sample: id=${id}`);
     },

@@ -3,7 +3,6 @@ import { createLocalNotificationsAdapter } from './createLocalNotificationsAdapt
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
-  PermissionStatus: { UNDETERMINED: 'undetermined' },
   SchedulableTriggerInputTypes: {
     DATE: 'date',
     DAILY: 'daily',
@@ -13,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -48,10 +48,33 @@ test.each([
   });
 });
 
-test.each(['granted', 'denied', 'undetermined'])('reports the permission %s', async (status) => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status, granted: status === 'granted' });
+test.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'undetermined', granted: false, canAskAgain: true }, 'undetermined'],
+])('converts the permission %j', async (response, expectedPermission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
 
-  expect(await adapter.getPermission()).toBe(status);
+  expect(await adapter.getPermission()).toBe(expectedPermission);
+});
+
+describe('on Android 13, whose response is the same before and after the first prompt', () => {
+  beforeEach(() => {
+    const response = { status: 'denied', granted: false, canAskAgain: true };
+    Notifications.getPermissionsAsync.mockResolvedValue(response);
+    Notifications.requestPermissionsAsync.mockResolvedValue(response);
+  });
+
+  test('the permission is undetermined before the prompt', async () => {
+    expect(await createLocalNotificationsAdapter().getPermission()).toBe('undetermined');
+  });
+
+  test('the permission is denied after a refused prompt', async () => {
+    const promptedAdapter = createLocalNotificationsAdapter();
+    await promptedAdapter.requestPermission();
+
+    expect(await promptedAdapter.getPermission()).toBe('denied');
+  });
 });
 
 test('returns a tapped notification id only once', () => {

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import type {
   LocalNotifications,
-  NotificationPermission,
   NotificationTrigger,
 } from '../services/localNotifications';
 
@@ -19,19 +18,24 @@ export function createLocalNotificationsAdapter(): LocalNotifications {
       }),
   });
 
+  let hasPrompted = false;
+
   return {
     async getPermission() {
-      return convertPermission(await Notifications.getPermissionsAsync());
+      // Android 13 has the status "denied" before the first prompt, and allows a second prompt.
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'granted';
+      return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
     },
 
     async requestPermission() {
       // Android 13 shows the prompt only once a channel exists.
       await createAndroidChannel();
-      return convertPermission(
-        await Notifications.requestPermissionsAsync({
-          ios: { allowAlert: true, allowSound: true },
-        }),
-      );
+      const { granted } = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      hasPrompted = true;
+      return granted ? 'granted' : 'denied';
     },
 
     async scheduleNotification({ id, title, body, trigger }) {
@@ -72,14 +76,6 @@ async function createAndroidChannel(): Promise<void> {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-}
-
-function convertPermission({
-  granted,
-  status,
-}: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
 }
 
 function convertTrigger(
