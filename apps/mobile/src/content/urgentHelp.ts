@@ -18,12 +18,12 @@ export const URGENCY_TIERS: readonly UrgencyTier[] = [
     instruction:
       'Call your local emergency number or go to an emergency department. Don’t drive yourself.',
     signs: [
-      'Trouble breathing, swallowing or speaking, with mouth or neck swelling or a possible abscess',
-      'Toothache with swelling around an eye or in the neck',
-      'A possible abscess with a painful or swollen eye, a sudden change in sight, major swelling in the mouth, or a mouth that is hard to open',
-      'Heavy bleeding from the mouth that won’t stop',
-      'A serious face or jaw injury',
-      'Passing out, vomiting or seeing double after a blow to the head or face',
+      'It’s hard to breathe, swallow or speak, and you have a swollen mouth or neck or may have an abscess',
+      'A tooth hurts, and your neck or the area around an eye is swollen',
+      'You may have an abscess, and an eye hurts or swells, your sight suddenly changes, or your mouth is very swollen or hard to open',
+      'Your mouth is bleeding heavily and won’t stop',
+      'Your face or jaw is seriously injured',
+      'You were hit on the head or face, then blacked out, threw up or saw double',
     ],
   },
   {
@@ -31,13 +31,13 @@ export const URGENCY_TIERS: readonly UrgencyTier[] = [
     title: 'Contact a dentist today',
     instruction: 'If the office is closed, call a local urgent-care line.',
     signs: [
-      'A knocked-out adult tooth. Call right away, even if the tooth is lost, and aim for care within an hour',
-      'A badly broken tooth, or a deep cut to the lip or gum',
-      'Signs of an abscess, such as intense pain with a swollen face or jaw, a fever or a foul taste',
-      'Severe pain that painkillers don’t touch and that disrupts sleep or daily life',
-      'After an extraction: continued bleeding, worsening pain and swelling, or pain with a fever',
-      'Gum disease with very painful swollen gums, loosening teeth, ulcers, red patches or a lump',
-      'A swelling, lump or patch in the mouth that is growing or won’t go away, painful or not',
+      'An adult tooth is knocked out. Call right away, even if you can’t find it, and try to be seen within an hour',
+      'A tooth is badly broken, or your lip or gum is deeply cut',
+      'You may have an abscess: it hurts a lot, and you have a fever, a foul taste or swelling in your face or jaw',
+      'The pain is bad enough to upset your sleep or your day, and painkillers aren’t helping',
+      'You had a tooth out, and it keeps bleeding, the pain and swelling are getting worse, or it hurts and you have a fever',
+      'You have gum disease, and your gums are very painful and swollen, a tooth is getting loose, or you find ulcers, red patches or a lump',
+      'A lump, patch or swelling in your mouth is growing or won’t go away, even if it doesn’t hurt',
     ],
   },
   {
@@ -45,8 +45,8 @@ export const URGENCY_TIERS: readonly UrgencyTier[] = [
     title: 'Book a visit promptly',
     instruction: 'Don’t wait for your next check-up.',
     signs: [
-      'An ulcer, hoarseness, numbness, a neck lump or a swallowing problem that has lasted over two weeks',
-      'A toothache that has lasted over two days',
+      'You’ve had an ulcer, a hoarse voice, numbness, a lump in your neck or trouble swallowing for over two weeks',
+      'A tooth has ached for over two days',
     ],
   },
 ];

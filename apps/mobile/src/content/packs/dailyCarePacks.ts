@@ -13,12 +13,12 @@ Brushing clears plaque, a clingy layer of bacteria, from your teeth. Aim for **t
 
 ## What helps
 - Clean all three sides of every tooth: the cheek side, the tongue side and the biting side.
-- Tilt the bristles toward the gums and move in small, light circles. Don’t scrub hard.
-- Use fluoride toothpaste. Spit when you finish and skip the water, so the fluoride stays on your teeth.
+- Angle the brush at your gum line and make gentle little circles. Hard scrubbing isn’t the goal.
+- Use fluoride toothpaste. Afterward, spit but don’t rinse: water would wash the fluoride off.
 - Change your brush every two to three months.
 
 ## Choosing a brush
-A small head with soft or medium bristles suits most adults. Manual and electric brushes both do the job, and being thorough matters more than the model. In trials, electric brushes left about 11% less plaque and 6% less gum inflammation after one to three months. That evidence is of moderate quality.
+How well you brush matters more than what you buy. For most adults, a compact brush, soft or medium, is right, and it can be manual or electric. Electric has a small edge in trials lasting one to three months: plaque was about 11% lower and gum inflammation 6% lower. That evidence is of moderate quality.
 
 ## When to see a dentist
 Book a visit if your gums bleed when you brush, or are sore and swollen.`,
@@ -37,23 +37,23 @@ Book a visit if your gums bleed when you brush, or are sore and swollen.`,
     conditionCode: null,
     keywords: 'floss flossing flosser interdental tape toothpick pick waterpik gaps food stuck',
     bodyMd: `## What it is
-Bristles miss the surfaces where teeth touch, so plaque stays there until something else removes it. Clean between your teeth **once a day**, ideally before you brush.
+A toothbrush can’t get into the places where one tooth meets the next. The plaque there needs a different tool. Clean between your teeth **once a day**, ideally before you brush.
 
 ## What helps
-Use an interdental brush wherever one fits snugly, and keep floss or tape for the tight gaps. To floss:
+Match the tool to the gap: a snug interdental brush if there’s room for one, floss or tape if there isn’t. To floss:
 
 1. Guide the floss in without snapping it.
 2. Curve it around one tooth.
-3. Wipe up and down, to just under the gum.
+3. Slide it along the tooth, dipping slightly below the gum line.
 4. Do the same for the tooth next to it.
 
 If string floss is awkward, try a floss holder, a threader or a water flosser. The NHS advises against wooden toothpicks, which can injure the gum.
 
 ## What the evidence says
-Adding floss to brushing may lessen gum inflammation, though that evidence is of low certainty. The flossing trials did not measure tooth decay.
+People who floss as well as brush may have less inflamed gums, though the evidence is of low certainty. Those trials didn’t look at tooth decay.
 
 ## When to see a dentist
-Book a visit if your gums bleed when you brush, or are sore and swollen. Plaque that has hardened into tartar won’t come off with floss. That takes a dentist or hygienist.`,
+Book a visit if your gums bleed when you brush, or are sore and swollen. Plaque that has hardened into tartar won’t come off with floss, so ask a dentist or hygienist to remove it.`,
     sources: [
       SOURCES.hrsaBrushing,
       SOURCES.nhsClean,
@@ -70,18 +70,18 @@ Book a visit if your gums bleed when you brush, or are sore and swollen. Plaque 
     conditionCode: null,
     keywords: 'toothpaste paste mouthwash mouthrinse rinse spit varnish gargle',
     bodyMd: `## What it is
-Fluoride toughens enamel and can repair decay at its earliest stage. It works for adults as well as children.
+Fluoride makes the outer layer of your teeth, the enamel, stronger. It can even mend decay that has only just begun, and you don’t outgrow the benefit.
 
 ## What helps
 - **Check your toothpaste.** UK guidance for adults is 1,350 to 1,500 parts per million (ppm) of fluoride. The packaging gives the figure.
 - **Spit, don’t rinse.** Skip the water after brushing, so the fluoride stays on your teeth.
-- **Keep mouthwash for another time of day.** Used right after brushing, it washes away the toothpaste’s fluoride. That goes for fluoride mouthwash too.
-- **Wait before you eat.** Leave half an hour between a fluoride mouthwash and any food or drink.
+- **Don’t follow brushing with mouthwash.** It carries off the fluoride you just put on, so pick another time of day. That goes for fluoride mouthwash too.
+- **Wait before you eat.** After a fluoride mouthwash, hold off eating and drinking for 30 minutes.
 
 ## When to see a dentist
-Ask about extra fluoride if your risk of decay is higher. Sugary or acidic snacks, low saliva, braces and exposed roots all raise it. A dentist may offer a daily fluoride rinse, a varnish or a prescription-strength toothpaste.
+Ask about extra fluoride if your risk of decay is higher. That includes people who wear braces, have a dry mouth or exposed roots, or snack on sweet or acidic things. The options are a stronger toothpaste on prescription, a varnish, or a rinse to use each day.
 
-Fluoride from a dentist can turn early decay around, but a hole in a tooth usually needs a filling.`,
+Caught early, decay can be reversed with a dentist’s fluoride treatment. Once there’s a hole, it usually has to be filled.`,
     sources: [
       SOURCES.hrsaBrushing,
       SOURCES.nidcrOlder,
@@ -98,14 +98,14 @@ Fluoride from a dentist can turn early decay around, but a hole in a tooth usual
     conditionCode: 'K03.2',
     keywords: 'sweets candy soda pop cola fizzy drinks juice snack acid enamel wear food eat',
     bodyMd: `## What it is
-“Free sugars” are added sugars, plus those in honey, syrup and juice. They are the most common risk factor for tooth decay.
+The most common risk factor for tooth decay is “free sugars.” The term covers any sugar added to food or drink, and it counts juice, honey and syrup too.
 
-Acid is a separate problem. Having acidic food or drink often can wear enamel away, which is called **erosion**.
+Acid is a separate problem. When your teeth meet acidic food or drink again and again, they can lose enamel. Dentists call this **erosion**.
 
 ## What helps
-- Keep sweet things to mealtimes. How often you have sugar matters as well as how much.
+- Keep sweet things to mealtimes. Frequency counts, not just the amount of sugar.
 - Avoid anything sugary at bedtime, because saliva slows at night.
-- Cut back on sweetened fizzy drinks.
+- Drink less sweetened soda.
 - Limit juice and smoothies to 150 ml (about 5 fl oz) a day.
 
 ## How much is too much?
@@ -139,7 +139,7 @@ Remove plaque before it hardens:
 Neither a brush nor floss shifts tartar. That takes a dentist or hygienist, in an appointment known as a scale and polish.
 
 ## What the evidence says
-In adults without severe gum disease, scheduled cleanings every 6 or 12 months cut tartar slightly. They barely changed gum inflammation over two to three years. That evidence is of high certainty.
+Trials tested routine cleanings, once or twice a year, in adults who had no severe gum disease. After two to three years, there was a little less tartar and almost no difference in gum inflammation. That evidence is of high certainty.
 
 ## When to see a dentist
 Book a visit to have tartar removed, or if your gums bleed when you brush or are sore and swollen.`,

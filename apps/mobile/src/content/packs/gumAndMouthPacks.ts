@@ -11,19 +11,19 @@ export const GUM_AND_MOUTH_PACKS: readonly Pack[] = [
     keywords:
       'gingivitis periodontitis periodontal gums bleed bleeding blood swollen inflamed loose wobbly pockets',
     bodyMd: `## What it is
-Plaque left on teeth inflames the gums, making them red, puffy and quick to bleed. This mild stage is **gingivitis**.
+Gums react to plaque that isn’t cleaned away. They turn red, swell and bleed easily. This mild stage is **gingivitis**.
 
-In **periodontitis**, infected pockets open between gum and tooth. The supporting bone breaks down, which can loosen teeth.
+**Periodontitis** goes deeper. The gum pulls away from the tooth, leaving pockets that get infected, and teeth can come loose as the bone holding them is lost.
 
-Tobacco is the leading risk factor, and it makes treatment work less well. Diabetes, age and genes also play a part.
+Nothing raises your risk more than tobacco, which also makes treatment less effective. Your age, your genes and diabetes matter too.
 
 ## What helps
-Gingivitis can usually be undone by daily cleaning plus professional cleanings. Brush twice a day, and clean between your teeth once a day.
+Gingivitis is usually reversible. It takes both your own care every day and cleanings at the dentist. Brush twice a day, and clean between your teeth once a day.
 
 ## When to see a dentist
 Book a visit if your gums bleed when you brush, or are sore and swollen. A dentist measures the pockets with a probe, and sometimes takes X-rays of the bone. In healthy gums, pockets are typically 1 to 3 mm deep.
 
-Contact a dentist **today** if you also have very painful swollen gums, loosening teeth, ulcers, red patches or a lump.`,
+Contact a dentist **today** if your gums become very painful and swollen or a tooth is getting loose, or if you also find ulcers, red patches or a lump.`,
     sources: [
       SOURCES.nhsGum,
       SOURCES.nidcrGum,
@@ -39,14 +39,14 @@ Contact a dentist **today** if you also have very painful swollen gums, loosenin
     conditionCode: 'K06.010',
     keywords: 'recession recede shrinking sensitive cold hot twinge exposed root gumline',
     bodyMd: `## What it is
-When gums draw back, teeth look longer. This is called **recession**. It uncovers the roots, which can then decay.
+If your teeth seem to have grown longer, your gums may have pulled back. This is called **recession**. It uncovers the roots, which can then decay.
 
 **Sensitivity** is pain from hot, cold, sweet or sour things. It can start once acid has worn through the enamel to the dentin beneath.
 
-Receding gums and sensitive teeth are both possible signs of gum disease.
+Either one can point to gum disease.
 
 ## What helps
-The general advice for cleaning at the gum line is:
+Be gentle where tooth meets gum:
 
 - Use a soft brush.
 - Press lightly, and move in small circles rather than scrubbing.
@@ -55,7 +55,7 @@ The general advice for cleaning at the gum line is:
 Having acidic food and drink less often helps limit enamel wear.
 
 ## When to see a dentist
-Ask a dentist to look if your teeth seem longer or have become sensitive. **The cause is worth checking**, because sensitivity can also come from a cavity, from grinding or from an abscess. Book a visit too if your gums bleed when you brush.`,
+Ask a dentist to look if your teeth seem longer or have become sensitive. **The cause is worth checking**, because a sensitive tooth may have a cavity or an abscess, or be a sign that you grind. Book a visit too if your gums bleed when you brush.`,
     sources: [
       SOURCES.nidcrGum,
       SOURCES.nidcrOlder,
@@ -75,9 +75,9 @@ Ask a dentist to look if your teeth seem longer or have become sensitive. **The 
     conditionCode: 'K12.0',
     keywords: 'canker sore ulcer aphthous blister bitten cheek tongue lip',
     bodyMd: `## What it is
-A typical mouth ulcer, or **canker sore**, is small and round, gray in the middle with a red rim. Most heal without treatment in one to two weeks, and you can’t pass them on. Cold sores are a different problem, caused by a virus.
+A mouth ulcer, or **canker sore**, typically looks like a little gray circle edged in red. It isn’t contagious, and it usually clears up by itself within a week or two. Cold sores are a different problem, caused by a virus.
 
-Common triggers are a bitten cheek, rubbing from braces or a sharp tooth, burns, stress, hormone changes, and low iron or B vitamins.
+Ulcers often follow a small injury, such as biting your cheek, a burn, or a sharp tooth or braces that rub. Stress, hormone changes and being short of iron or B vitamins can set them off too.
 
 ## What helps
 - Eat soft food.
@@ -105,7 +105,7 @@ US guidance says two weeks and the NHS says three. This app uses the shorter wai
     bodyMd: `## What it is
 Dry mouth means having too little saliva. Saliva controls germs, so a shortage invites tooth decay and thrush.
 
-Medicines and dehydration are frequent causes. Mouth breathing, anxiety, cancer treatment, diabetes and Sjögren’s syndrome can also be behind it. Aging alone is not a cause.
+Getting older doesn’t explain it. Often the reason is a medicine, or being dehydrated. Other possibilities are anxiety, breathing through your mouth, diabetes, Sjögren’s syndrome and treatment for cancer.
 
 ## What helps
 - Take frequent sips of water through the day.
@@ -117,7 +117,7 @@ Medicines and dehydration are frequent causes. Mouth breathing, anxiety, cancer 
 If you suspect a prescribed medicine, **keep taking it** until you have had medical advice.
 
 ## When to see a dentist or doctor
-See a doctor if a few weeks of self-care hasn’t helped, or if eating or talking is hard.
+If the dryness gets in the way of eating or talking, see a doctor. Do the same if you’ve tried these steps for a few weeks without relief.
 
 Tell your dentist too. Low saliva raises your risk of decay, and people at higher risk may be offered a fluoride rinse, a varnish or a stronger toothpaste.`,
     sources: [SOURCES.hrsaDry, SOURCES.nhsDry, SOURCES.cdcCavities, SOURCES.ukToolkit],
@@ -141,10 +141,10 @@ Bad breath commonly comes from bacteria that collect in the mouth and between th
 - Clean between your teeth once a day, where bristles don’t reach.
 - **Gently clean your tongue** once a day.
 
-Mints and mouthwash may freshen your breath. Keep mouthwash for a different time than brushing, so it doesn’t wash away the toothpaste’s fluoride. Where an illness is the cause, treating that illness is what may end the odor.
+Mints and mouthwash may freshen your breath. Keep mouthwash for a different time than brushing, so it doesn’t wash away the toothpaste’s fluoride. If the smell comes from a health problem, it may go once that problem is treated.
 
 ## When to see a dentist
-Book a visit if bad breath outlasts a few weeks of self-care, or comes with sore gums, a toothache or a loose tooth.
+Book a visit if you’ve tried these steps for a few weeks and the smell is still there. Book too if you also have a loose tooth, a toothache or sore gums.
 
 A foul taste with strong pain, a swollen face or a fever can mean an abscess. Contact a dentist **today**.`,
     sources: [

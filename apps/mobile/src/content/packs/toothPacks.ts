@@ -10,9 +10,9 @@ export const TOOTH_PACKS: readonly Pack[] = [
     keywords:
       'cavity cavities caries hole rotten filling toothache ache black brown dark spot root canal',
     bodyMd: `## What it is
-Bacteria in your mouth turn what you eat into acid that dissolves enamel. Saliva repairs the damage, and a **cavity** forms when the repair falls behind. About one in five US adults aged 20 to 64 has an untreated cavity.
+When you eat, bacteria in your mouth make acid, and the acid eats into enamel. Saliva mends it. If the acid wins more often than the saliva, you get a **cavity**. Untreated cavities are common: roughly 20% of Americans between 20 and 64 have one.
 
-Early decay often can’t be noticed. Later signs are an ache, a sharp twinge with hot, cold or sweet things, and white, brown or black spots.
+At first you may notice nothing. In time, the tooth may ache or show a white, brown or black spot, and something sweet, hot or cold may set off a sharp pain.
 
 ## What helps
 - Brush twice a day with fluoride toothpaste, which toughens enamel.
@@ -20,9 +20,9 @@ Early decay often can’t be noticed. Later signs are an ache, a sharp twinge wi
 - Take extra care if you have low saliva, braces or exposed roots, which raise it too.
 
 ## When to see a dentist
-Book a visit if you notice any of the signs above, or a toothache lasts more than two days. **A tooth that stops hurting still needs checking**, because cavities keep growing. A filled tooth can decay again, for example under a chipped filling.
+Book a visit if you notice any of the signs above, or a toothache lasts more than two days. **Go even if the pain fades**, because the cavity goes on getting bigger. Fillings don’t rule out new decay, which can start beneath one that has chipped.
 
-Fluoride from a dentist can turn early decay around. A hole usually needs a filling. Decay that reaches the pulp may need root canal treatment or an extraction.`,
+Treatment depends on the stage. At the start, a dentist’s fluoride can reverse it. A hole usually needs a filling. Decay that reaches the pulp may need root canal treatment or an extraction.`,
     sources: [
       SOURCES.cdcCavities,
       SOURCES.nhsDecay,
@@ -42,15 +42,15 @@ Fluoride from a dentist can turn early decay around. A hole usually needs a fill
     keywords:
       'bruxism grind clench clenching jaw nightguard mouthguard chip chipped crack broken fracture crown',
     bodyMd: `## What it is
-Teeth grinding can happen by day or in your sleep. Stress is the usual link, along with sleep apnea, some medicines, smoking, alcohol and caffeine.
+Teeth grinding can happen by day or in your sleep. The most common link is stress. Caffeine, alcohol, smoking, certain medicines and sleep apnea are linked to it as well.
 
-Clues include an aching jaw, headache, earache, and teeth that are worn, broken or sensitive.
+You might notice it in your teeth, which can wear down, break or turn sensitive, or as pain in your jaw, head or ear.
 
 ## What helps
-Grinding doesn’t always need treating. Relaxation and steady sleep habits may help, and a dentist can fit a night guard.
+Grinding doesn’t always need treating. Try finding ways to unwind and keeping regular sleep hours. You can also ask a dentist about a guard to wear at night.
 
 ## If a tooth chips or cracks
-A chip or crack is seldom serious, but **it should be seen by a dentist**. Bring any fragment along in milk or saliva. Repairs range from bonding the piece back on to a filling, a crown or root canal treatment.
+Serious damage is uncommon, but **have a dentist look at it**. If you have the piece, keep it in milk or saliva and take it with you, since it can sometimes be bonded back on. Otherwise the tooth may need a filling, a crown or a root canal.
 
 ## When to see a dentist
 Book a visit if:
@@ -59,7 +59,7 @@ Book a visit if:
 - you have pain in your face
 - a partner hears you grind
 
-Contact a dentist **today** if a tooth is badly broken, or you have a deep cut to the lip or gum.`,
+Contact a dentist **today** if a tooth is badly broken, or your lip or gum is deeply cut.`,
     sources: [SOURCES.nhsGrinding, SOURCES.walesCracked],
   },
   {
@@ -70,19 +70,19 @@ Contact a dentist **today** if a tooth is badly broken, or you have a deep cut t
     keywords:
       'stain stains yellow discoloration discolouration color colour whiten whiter bleach strips coffee tea',
     bodyMd: `## What it is
-Teeth darken with age, smoking, coffee, tea and red wine. Chlorhexidine mouthwash reduces plaque, but stains teeth within four to six weeks of use.
+Coffee, tea, red wine and smoking all leave teeth darker, and so does getting older. Mouthwash with chlorhexidine is another cause: it cuts plaque, but four to six weeks of it is enough to stain.
 
 ## What helps
 Bleaching can lighten teeth. Before you decide:
 
-- It changes natural teeth only. Crowns, dentures and implants keep their shade.
-- The result fades, though it may hold for about three years.
-- Short-lived sensitivity, and sore or white-patched gums, can follow.
+- Only natural teeth get lighter. A crown, denture or implant will stay the color it is.
+- The effect wears off, but can last around three years.
+- For a short while, your teeth may be sensitive and your gums sore or marked with white.
 
 In trials, home bleaching did better than a placebo for up to six months. That evidence is of low to very low certainty, and no product was clearly best.
 
 ## When to see a dentist
-Talk to a dentist first. The NHS regards whitening through a dentist as safest. It advises against whitening if you are under 18, pregnant or breastfeeding, or if your teeth or gums are unhealthy.
+Talk to a dentist first, which is the safest route according to the NHS. It advises against whitening if you are under 18, pregnant or breastfeeding, or if your teeth or gums are unhealthy.
 
 **Have a white, brown or black spot checked**, because it can be a sign of decay.`,
     sources: [
@@ -100,14 +100,14 @@ Talk to a dentist first. The NHS regards whitening through a dentist as safest. 
     keywords:
       'orthodontist orthodontics invisalign retainer crooked crowded straighten overbite wire bracket',
     bodyMd: `## What it is
-Orthodontic care lines teeth up, closes gaps and corrects the bite, in adults as well as children. Appliances are either bonded in place or removable for cleaning. The “invisible” kind is made of clear plastic.
+Braces and aligners can straighten teeth, close gaps and fix the way you bite, and they aren’t only for children. Some are fixed to the teeth, and others come out so you can clean. The “invisible” kind is made of clear plastic.
 
-Afterward, a **retainer** holds the result. It may be a fine wire bonded behind the teeth.
+Afterward, a **retainer** holds the result. One type is a thin wire glued to the back of your teeth.
 
 ## What helps
-Decay and gum trouble become more likely during treatment, so good cleaning is a condition of starting.
+You’ll need to be cleaning well before treatment can begin, because it raises your risk of cavities and gum problems.
 
-- Clean around the appliance with the aids your dental team recommends.
+- Ask your dental team which tools to use around your braces or aligners.
 - Brush twice a day with fluoride toothpaste, for about two minutes each time.
 - If braces rub and cause an ulcer, soft food and a warm salt-water rinse can ease it.
 

@@ -13,22 +13,22 @@ Oral cancer is cancer of the mouth or lip. Watch for:
 
 - a sore that won’t heal
 - a red or white patch
-- a lump or thickened area in the mouth, lip or neck
+- a lump or thickening in your lip, mouth or neck
 - numbness, hoarseness or earache
 - trouble swallowing or moving the jaw
 - weight loss you can’t explain
 
-These signs usually turn out to be something else. They still need checking, because **early cancer may not hurt** and is easier to treat.
+Usually there is another explanation. These signs still need checking, because **early cancer may not hurt** and is easier to treat.
 
 ## What helps
-Tobacco in any form and heavy drinking raise the risk, far more so together. HPV, age and long sun exposure also count.
+You can lower your risk by avoiding every kind of tobacco and not drinking heavily. The two combined are much riskier than either alone. Risk also rises with age, HPV and a lot of time in the sun.
 
 Keep up your dental visits. Some cancers are first noticed at a routine exam.
 
 ## When to see a dentist
 **Don’t wait with a lump or a red or white patch.** The NHS sets no waiting period for them.
 
-Have any other sign checked once it has lasted more than two weeks, as US guidance advises. The NHS uses three weeks for ulcers.`,
+Have any other sign checked once it has lasted more than two weeks, as US guidance advises. For an ulcer, the NHS allows three.`,
     sources: [SOURCES.nidcrOlder, SOURCES.nciOral, SOURCES.nhsCancer],
   },
   {
@@ -39,19 +39,26 @@ Have any other sign checked once it has lasted more than two weeks, as US guidan
     keywords:
       'emergency urgent abscess infection pus swelling swollen fever knocked injury accident toothache pain',
     bodyMd: `## When to get emergency help
-**Call your local emergency number** if mouth or neck swelling makes it hard to breathe, swallow or speak, or if a toothache comes with swelling around an eye or in the neck. Do the same for heavy bleeding that won’t stop, or a serious face or jaw injury.
+**Call your local emergency number** if:
+
+- it’s hard to breathe, swallow or speak, and you have a swollen mouth or neck or may have an abscess
+- a tooth hurts and your neck or the area around an eye is swollen
+- you may have an abscess, and an eye hurts or swells, your sight suddenly changes, or your mouth is very swollen or hard to open
+- your mouth is bleeding heavily and won’t stop
+- your face or jaw is seriously injured
+- you were hit on the head or face, then blacked out, threw up or saw double
 
 ## A knocked-out adult tooth
 1. Pick it up by the crown, the part you bite with.
-2. Rinse off dirt with milk, saline or saliva.
-3. Ease it into the socket and bite on a cloth.
-4. If it won’t go in, carry it in milk or saliva.
-5. Aim to reach a dentist **within the hour**.
+2. If it’s dirty, clean it in milk, saline or saliva.
+3. Gently put it back in its socket, and hold it there by biting on a cloth.
+4. Can’t get it in? Keep it in milk or saliva.
+5. Call a dentist right away, even if you can’t find the tooth. Try to be seen **within an hour**.
 
 Never put a baby tooth back. That can harm the adult tooth below.
 
 ## An abscess
-An abscess is a pocket of pus that doesn’t clear by itself. Signs include strong pain, a foul taste, a swollen face and fever.
+An abscess is a buildup of pus, and it won’t go away without treatment. Signs include strong pain, a foul taste, a swollen face and fever.
 
 ## What helps while you wait
 Stick to soft, lukewarm food. Never take more than a painkiller’s stated dose. Aspirin is not for anyone under 16.
