@@ -1,4 +1,5 @@
 import { normalizeSymptomText } from './normalizeSymptomText';
+import { listCombinedSymptoms } from './symptomCombinations';
 import { type Finding, hasFinding } from './symptomFindings';
 import { URGENT_SYMPTOMS, type UrgentSymptom } from './urgentSymptom';
 
@@ -21,6 +22,7 @@ const RULE_BY_SYMPTOM: Record<UrgentSymptom, SymptomRule> = {
     (hasAny('majorTrauma') && hasAny('faceOrJaw')) ||
     (hasAny('trauma') && hasAny('misalignedJaw', 'troubleOpeningMouth')),
   headInjury: (hasAny) => hasAny('trauma') && hasAny('concussionSign'),
+  emergencyConcern: (hasAny) => hasAny('emergencyCare'),
 
   knockedOutTooth: (hasAny) =>
     hasAny('knockedOutTooth') || (hasAny('trauma') && hasAny('displacedTooth', 'looseTooth')),
@@ -52,5 +54,8 @@ export function detectUrgentSymptoms(text: string): UrgentSymptom[] {
   const normalizedText = normalizeSymptomText(text);
   const hasAny = (...findings: Finding[]): boolean =>
     findings.some((finding) => hasFinding(normalizedText, finding));
-  return URGENT_SYMPTOMS.filter((symptom) => RULE_BY_SYMPTOM[symptom](hasAny));
+  const combinedSymptoms = listCombinedSymptoms(normalizedText);
+  return URGENT_SYMPTOMS.filter(
+    (symptom) => combinedSymptoms.includes(symptom) || RULE_BY_SYMPTOM[symptom](hasAny),
+  );
 }

@@ -1,3 +1,5 @@
+import { compilePattern } from './compilePattern';
+
 /** Matches up to `maxWordCount` words within one clause, none of them negation or `excludedTerms`. */
 function matchGap(maxWordCount: number, excludedTerms?: string): string {
   const exclusions = excludedTerms ? `NOT|but|${excludedTerms}` : 'NOT|but';
@@ -27,17 +29,10 @@ function matchSwellingAt(site: string): string {
   return [
     matchSequence(site, 'SWELLING(?! GUM)', 6, 'GUM'),
     matchSequence('SWELLING', site, 7, 'GUM|and'),
-    // Across commas: "jaw is hot, red, and swollen", "swelling, mostly around the jaw".
-    `(?:${site}) (?:[a-z,]+ |PAIN ){1,8}SWELLING(?! GUM)`,
-    `SWELLING (?:[a-z,]+ ){0,5}(?:around|near|under|in|on|of|to) (?:[a-z]+ ){0,2}(?:${site})`,
-    `(?:${site}) (?:(?:is|has|looks|feels|gone|got|getting|hot|red|and|really|very|so|much) ){1,5}(?:GROWING|lopsided)`,
+    `(?:${site}) (?:(?:is|has|looks|feels|gone|got|getting|hot|red|and|really|very|so|much) ){1,5}GROWING`,
     `(?:${site}) (?:is|looks|feels) (?:\\w+ )?LARGE (?:on one side|today|and (?:hot|red|PAIN))`,
     `SWELLING (?:\\w+ ){1,3}and (?:my )?(?:${site})(?! (?:is |are )?PAIN)`,
   ].join('|');
-}
-
-function compilePattern(...alternatives: string[]): RegExp {
-  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
 }
 
 const LESION = 'LUMP|PATCH|RED_PATCH|ULCER';
@@ -163,6 +158,11 @@ const PATTERN_BY_FINDING = {
   ),
   concussionSign: compilePattern(
     'FAINTED|VOMITING|VISION_CHANGE|dizzy|woozy|dazed|groggy|light ?headed|confused|drowsy|(?:was|been|got) KNOCKED_OUT (?:for|cold|briefly)',
+  ),
+
+  emergencyCare: compilePattern(
+    'ambulance|911|999|(?:to|at|need|visit) (?:the |an? )?(?:er|a and e|hospital|urgent care)',
+    '(?:is (?:this|it|that)|its|this is|need|having) (?:an? )?(?:dental )?(?:emergency|urgent)|emergency (?:room|dentist)',
   ),
 
   knockedOutTooth: compilePattern(

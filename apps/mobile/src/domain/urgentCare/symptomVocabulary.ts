@@ -11,10 +11,10 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   // Idioms that contain a symptom word or a negation but mean neither.
   [
     'other',
-    `${NEGATION} (?:sure|know|tell|certain)|no idea|hay fever|fever blisters?|cutting teeth`,
+    `${NEGATION} (?:sure|know|tell|certain)|no idea|keep(?:ing)? an eye|(?<=is (?:\\w+ ){1,4})a problem|hit each other|hay fever|fever blisters?|cutting teeth`,
     'cut (?:down|back|out)|(?:water|food|drink|room|tea|coffee) temperature|temperature (?:changes?|sensitivity)',
     'sensitiv\\w+ to temperatures?|(?:bad|morning|fresh|smelly|stinky|(?<!catch(?:ing)? )my) breath|(?:chewing|sugar free|nicotine) gum|nicotine patch(?:es)?',
-    'knock(?:ed)? (?:me|you) out|(?:be|get|being) knocked out (?:for|during)|(?:doesnt|wont|does not|will not) (?:rub|wipe|scrape|brush) off|oil pull\\w+|fell (?:asleep|behind)|deep (?:clean\\w*|filling|cavity)|(?:every|in|within) (?:\\w+ ){1,2}(?:weeks|months)|open (?:\\w+ )?mouth (?:to|for) (?:brush\\w*|the photo)|tooth (?:brush|paste|pick)|cant (?:wait|afford|remember|decide)|hit (?:a|the) nerve',
+    'knock(?:ed)? (?:me|you) out|(?:be|get|being) knocked out (?:for|during)|(?:doesnt|wont|does not|will not) (?:rub|wipe|scrape|brush) off|oil pull\\w+|fell (?:asleep|behind)|deep (?:clean\\w*|filling|cavity)|(?:every|in|within) (?:\\w+ ){1,2}(?:weeks|months)|open (?:\\w+ )?mouth (?:to|for) (?:brush\\w*|the photo)|tooth (?:brush|paste|pick)|cant (?:wait|afford|decide)|cant remember(?= (?:to|if|when|how))|hit (?:a|the) nerve',
     'swallow(?:ing)? (?:\\w+ )?(?:pills?|tablets?|capsules?|toothpaste|mouthwash)|breath(?:e|ing)? (?:through|thru|out of) (?:my|the|his|her) nose',
     '(?:hard|difficult|tough) to (?:brush|floss|clean|reach|see|remove)|broken? (?:\\w+ )?(?:retainer|bracket|wire|brace|braces|dentures?|aligner|toothbrush|floss)',
   ],
@@ -31,19 +31,20 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   // Idioms in which a negation states a symptom.
   [
     'UNSTOPPABLE',
-    `${NEGATION} ${ADVERB}(?:(?:get|make|my|the|it)(?= (?:\\w+ ){0,3}stop)|stop(?:s|ped|ping)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
-    'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping|no matter what',
+    'no matter (?:what|how)',
+    `${NEGATION} ${ADVERB}(?:(?:get|make|my|the|it)(?= (?:\\w+ ){0,3}stop)|stopp?(?:s|ed|ing)?|quit|clot(?:ting)?|slow(?:ing|ed)?(?: down)?|let(?:ting)? up|control)`,
+    'non ?stop|uncontroll\\w+|continuous(?:ly)?|nothing (?:\\w+ )?stop(?:s|ping)?|unable to stop|no signs? of stopping',
   ],
   [
     'PERSISTENT',
     `${NEGATION} ${ADVERB}(?:go(?:es|ing|ne)? (?:away|down|anywhere)|disappear\\w*|fad(?:e|ed|ing)|heal(?:s|ed|ing)?|clear(?:s|ed|ing)?(?: up)?|(?:get(?:ting)?|got(?:ten)?) (?:any )?better|improv\\w+|shrink\\w*|budge|shift(?:ed|ing)?|go(?:ne)?(?= [.,]))`,
-    `persist\\w*|non ?healing|still (?:there|here)|for (?:ages|a long time|a while)|since last (?:month|year)`,
+    `persist\\w*|non ?healing|still (?:there|here)|ages|for (?:a long time|a while)|since last (?:month|year)`,
     '(?:weeks|wks|months|fortnight|(?:a|one|1) (?:month|year)|for (?:\\w+ )?years|(?:1[4-9]|[2-9]\\d) days)(?! ago| pregnant)',
-    'since (?:january|february|march|april|may|june|july|august|september|october|november|december|christmas|(?:the )?(?:spring|summer|fall|autumn|winter))',
+    'since (?:january|february|march|april|may|june|july|august|september|october|november|december|christmas|thanksgiving|easter|halloween|new years?|(?:the )?(?:spring|summer|fall|autumn|winter))',
   ],
   [
     'INEFFECTIVE',
-    `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|controll(?:ed|ing)|respond\\w*|relief|difference|effect)`,
+    `${NEGATION} ${ADVERB}(?:help(?:s|ed|ing)?|work(?:s|ed|ing)?|touch(?:es|ed|ing)?|do(?:ing)? (?:anything|much|a thing)|cut(?:ting)? it|eas(?:e|ed|ing)|reliev\\w+|dull(?:ing)?|mak(?:e|ing) (?:a|any) (?:difference|dent)|tak(?:e|ing) the edge off|enough|controll(?:ed|ing)|respond\\w*|relief|difference|effect|(?<=no )change)`,
     '(?:do|does|did|doing|done) nothing|useless|wears? off|barely (?:help|touch|work)\\w*|stopped working',
   ],
   ['NO_RELIEF', 'nothing (?:\\w+ ){0,3}?(?:help|work|touch|eas|reliev)\\w*'],
@@ -51,12 +52,13 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
     'DISRUPTION',
     `(?:${NEGATION}|unable to|barely|hardly|trouble|hard to) ${ADVERB}(?:get (?:any |to )?)?(?:sleep(?:ing)?|slept|function|cope|concentrate|think straight)`,
     '(?:keep|kept)\\w* (?:me|him|her) (?:up|awake)|(?:wak|wok)\\w+ me|(?:up|awake) all night|(?:stop|prevent)\\w* me (?:from )?(?:sleep|work|eat)ing|los\\w+ sleep',
-    '(?:miss\\w*|off|cant go to) (?:work|school)|crying|in tears|screaming',
+    '(?:miss\\w*|off|cant go to) (?:work|school)|cry|cried|crying|tears|scream\\w*|sobbing|pacing|awake|sleepless|[1-4] ?am',
   ],
   [
     'AGONY',
     `${NEGATION} (?:bear|stand|take|handle|cope with) (?:the|this) (?:pain|toothache)|never (?:had|felt|been in) (?:\\w+ ){0,2}pain (?:like|this|so)|worst (?:pain|toothache)`,
-    'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|more than i can (?:bear|stand|take)|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
+    '(?:it|this|tooth) kills|on fire|torture|(?:worse|more painful) than (?:childbirth|labou?r|giving birth|anything)',
+    'agony|agoni[sz]ing|excruciating(?:ly)?|killing me|is killing|doubled over|more than i can (?:bear|stand|take)|hurts? (?:like hell|like crazy|so (?:much|bad(?:ly)?)|really bad(?:ly)?)',
   ],
   [
     'DIFFICULTY BREATHE',
@@ -64,7 +66,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'THROAT_CLOSING',
-    '(?:throat|airway|windpipe) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked)|(?:block|clos)ing (?:up |off )?my (?:throat|airway)',
+    '(?:throat|airway|windpipe) (?:\\w+ ){0,4}?(?:clos(?:ing|ed)|tight(?:ening)?|blocked|narrow\\w*|constrict\\w+)|(?:block|clos)ing (?:up |off )?my (?:throat|airway)',
   ],
   [
     'DIFFICULTY',
@@ -89,22 +91,26 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'EXTRACTION',
-    'extract(?:ed|ions?)|pulled(?! back| away)|yanked|(?:oral|dental|tooth|teeth) surgery|socket',
-    '(?:tooth|teeth|molars?) (?:\\w+ ){0,2}?(?:removed|removal|taken out)|(?:had|got|having|getting) (?:\\w+ ){1,3}?(?:tooth|teeth|molars?) out|wisdom (?:tooth|teeth) out',
-    '(?:removed|took out|removal of) (?:(?!from|off)\\w+ ){0,3}?(?:tooth|teeth|molars?)',
+    'extract(?:ed|ions?)|pulled(?! back| away)|yanked|(?:oral|dental|tooth|teeth) surgery|socket|where (?:my|the) (?:\\w+ )?(?:tooth|molar) (?:was|used to be)',
+    '(?:tooth|teeth|molars?) (?:\\w+ ){0,2}?(?:removed|removal|taken out)|(?:had|got|having|getting) (?:\\w+ ){1,3}?(?:tooth|teeth|molars?) out|wisdom (?:tooth|teeth) out|post op|(?:tooth|teeth) out(?= (?:on|yesterday|last|\\w+ days))',
+    '(?:removed|took out|they took|removal of) (?:(?!from|off)\\w+ ){0,3}?(?:tooth|teeth|molars?)',
   ],
   ['KNOCK', 'k?nock(?:ed|t|s|ing)?'],
   [
     'MAJOR_TRAUMA TRAUMA',
-    'crash(?:ed)?|(?:car|road|bike|cycling|motor\\w+|bad|serious) (?:accident|wreck|fall)|assault\\w*|attacked|beaten up|beat up',
+    'crash(?:ed)?|(?:car|road|bike|cycling|motor\\w+|bad|serious) (?:accident|wreck|fall)|assault\\w*|attacked|beaten up|beat up|mugged|(?:got|was) jumped',
   ],
   [
     'TRAUMA',
     'hit|punch(?:ed)?|kick(?:ed)?|elbow(?:ed)?|head ?butt\\w*|struck|whacked|smacked|banged|bashed|slammed|bumped|blow|fight|beaten',
-    'fell(?! off [.,])|fall|tripped|slipped|(?<!by )accident|colli\\w+|tackled?|playing \\w+|face ?plant\\w*|came off (?:my|his|her|a) \\w+|(?:ball|bat|puck|stick) to',
+    'fell(?! off [.,])|(?<!the |this |last )fall|(?<=after the |since the |from the )fall(?! break)|tripped|slipped|(?<!by )accident|colli\\w+|tackled?|playing \\w+|skat(?:e|ing|eboarding)|skiing|sparring|face ?plant\\w*|came off (?:my|his|her|a) \\w+|(?:\\w*ball|bat|puck|stick|racket|fist|knee|door) (?:to|in)(?= the| my| his| her)(?! my (?:cheek|gum|lip))',
+    'took an? (?:\\w+ ){1,2}to(?= (?:the|my|his|her) )|(?:ran|walked|skated|rode) into|landed on|thrown (?:off|from)|wiped out|slapped|kneed|dog bit\\w*',
   ],
   ['INJURY', 'injur\\w+|trauma'],
-  ['SHATTERED', 'shatter\\w*|snapp?(?:ed)?|smashed|crumbl\\w+|split(?= \\w*(?:tooth|molar))'],
+  [
+    'SHATTERED',
+    'shatter\\w*|snapp?(?:ed)?|smashed|crumbl\\w+|explod\\w+|shear\\w+|disintegrat\\w+|caved in|split(?= \\w*(?:tooth|molar))',
+  ],
   ['BROKEN', 'broken?|break|fractur\\w+|dislocat\\w+|crack(?:ed)?|chipp?(?:ed)?'],
   ['deep CUT', 'gash(?:ed)?|lacerat\\w+'],
   ['CUT', 'cuts?|split|slic(?:ed|e)|tore|torn|wound|busted'],
@@ -115,17 +121,21 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   [
     'SWELLING',
     'swell(?:s|ed|ing|ings)?|swollen|swoll?e?|puffy|puff(?:ed|ing)(?: up)?|balloon\\w*|blown up|blew up|o?edema|size of a \\w+|like a (?:chipmunk|hamster)|twice (?:the|its) (?:normal |usual )?size',
+    'twice as (?:big|large)|lopsided|bulging|bloated|(?:golf|tennis|ping pong) ball|like an? (?:egg|grape|grapefruit|orange|melon)',
   ],
-  ['BLEEDING', 'ble[ea]d(?:s|ing)?|bled|blod|blood(?! pressure| thinner| sugar| test| clot)y?'],
+  [
+    'BLEEDING',
+    'ble[ea]d(?:s|ing)?|bled|blod|spitting red|blood(?! pressure| thinner| sugar| test| clot)y?',
+  ],
   ['HEAVY BLEEDING', 'ha?emorr?h?ag\\w+'],
   [
     'FEVER',
-    'f[ei][ae]?v[eoa]?r(?:s|ish)?|febrile|unwell|flu like|(?:feel|feeling) (?:really |very )?(?:ill|hot and)|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
-    '(?:3[89]|4[01]|10[0-5])(?:_\\d)? ?(?:c|f|degrees)|temp(?:erature)? (?:3[89]|4[01]|10[0-5])(?:_\\d)?',
+    'f[ei][ae]?v[eoa]?r(?:s|ish)?|febrile|unwell|flu|(?:feel|feeling) (?:really |very )?(?:ill|hot and)|chills|shiver\\w+|burning up|(?:a|high|raised|my) temp(?:erature)?|temp(?:erature)? (?:of|is)',
+    '(?:3[89]|4[01]|10[0-5])(?:_\\d|(?:_\\d)? ?(?:c|f|degrees))|temp(?:erature)? (?:3[89]|4[01]|10[0-5])(?:_\\d)?',
   ],
   [
     'FOUL_TASTE',
-    '(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile|unpleasant|salty|bitter|terrible|funny|weird|strange) (?:smell and |\\w+ )?tast(?:e|ing)|tastes? (?:\\w+ )?(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile)',
+    '(?:foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile|unpleasant|salty|bitter|terrible|funny|weird|strange) (?:smell and |\\w+ )?tast(?:e|ing)|taste[sd]? (?:\\w+ )?(?:like|foul|bad|nasty|horrible|awful|rotten|disgusting|gross|vile)',
   ],
   [
     'VISION_CHANGE',
@@ -147,7 +157,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['TOOTH PAIN', 'tooth ?(?:aches?|ake)|toothpain'],
   [
     'PAIN',
-    'pain(?:s|ful)?|pian|hurt(?:s|ing)?|ach(?:e|es|ing|y)|throb\\w*|pounding|pulsing|stabbing|sore(?:ness)?|tender',
+    'pain(?:s|ful)?|pian|h[eu]rt(?:s|ing|z)?|ach(?:e|es|ing|y)|throb\\w*|pounding|pulsing|stabbing|sore(?:ness)?|tender',
   ],
   ['LUMP', 'lumps?|bumps?|growths?|mass|nodule|bulge|tumou?r|cyst|thicken\\w+'],
   ['PIMPLE', 'pimple|boil|zit|whitehead|bubble'],
@@ -175,7 +185,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ['GUM_DISEASE', 'gum disease|gingivitis|periodont(?:itis|al disease)'],
   ['GUM', 'gums?|gumline'],
   ['JAW', 'jaws?|jaw ?(?:line|bone)|cheek ?bone|mandible'],
-  ['FACE', 'face|facial|che[ea]c?ks?|chin'],
+  ['FACE', 'face|fase|facial|che[ea]c?ks?|chin'],
   ['EYE', 'eyes?|eyelids?'],
   ['NECK', 'neck|nek|throat'],
   ['HEAD', 'head|skull'],
@@ -186,11 +196,11 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   // Degree and course.
   [
     'WORSENING',
-    'worse|worsen\\w*|increas\\w+|(?<=PAIN |SWELLING )(?:even )?more|more(?= PAIN| SWELLING)',
+    'worse|worsen\\w*|(?<=PAIN (?:\\w+ ){0,12})stronger|radiat\\w+|increas\\w+|(?<=PAIN |SWELLING )(?:even )?more|more(?= PAIN| SWELLING)',
   ],
   [
     'GROWING',
-    'grow(?:s|ing|n)?(?! in [.,]| back)|grew|bigger|larger|spread(?:s|ing)?|enlarg\\w+|doubled',
+    'grow(?:s|ing|n)?(?! in [.,]| back| up)|grew|wider|thicker|expand\\w+|bigger|larger|fatter|spread(?:s|ing)?|enlarg\\w+|doubled',
   ],
   [
     'HEAVY',
@@ -199,7 +209,7 @@ export const SYMPTOM_VOCABULARY: readonly (readonly [term: string, ...patterns: 
   ],
   [
     'SEVERE',
-    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|horrific|dreadful|atrocious|crippling|debilitating|unmanageable|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:8|9|10) (?:out of )?10|(?<=PAIN is (?:at )?an? )(?:8|9|10)|unreal|brutal|blinding|searing',
+    'severe(?:ly)?|intense(?:ly)?|extreme(?:ly)?|unbearabl[ey]|intolerable|terribl[ey]|horribl[ey]|horrendous|horrific|dreadful|atrocious|crippling|debilitating|unmanageable|awful|serious(?:ly)?|insane|worst|badly|(?:really|very|so) bad|so much|(?:8|9|10) (?:out of )?10|(?<=PAIN is (?:at )?an? )(?:8|9|10)|rated? (?:\\w+ ){1,2}(?:8|9|10)|so (?:strong|sharp)|unreal|brutal|blinding|searing',
   ],
   ['LARGE', 'big|large|huge|massive(?:ly)?|major'],
   [

@@ -6,6 +6,8 @@ export const URGENT_SYMPTOMS = [
   'heavyBleeding',
   'faceOrJawInjury',
   'headInjury',
+  // The person asks about emergency care, whatever the symptom.
+  'emergencyConcern',
   // A dentist today.
   'knockedOutTooth',
   'badlyBrokenTooth',
