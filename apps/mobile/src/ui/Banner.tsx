@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     minWidth: layout.minTargetSize,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: space.sm,
     marginBottom: -space.md,
   },
   dismiss: { margin: -space.md },

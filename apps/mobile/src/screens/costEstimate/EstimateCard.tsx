@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppWindow } from '../../appWindow/appWindow';
 import type {
   CostEstimate,
   InsuranceLimits,
@@ -17,7 +16,6 @@ import { layout, radius, space } from '../../ui/tokens';
 
 /** Wide enough for a digit in the display size with enlarged text. */
 const DISPLAY_WIDTH_PER_CHARACTER = 34.5;
-const CARD_INSETS_WIDTH = 2 * (layout.screenMargin + space.xl);
 
 interface EstimateCardProps {
   estimate: CostEstimate;
@@ -35,16 +33,20 @@ export function EstimateCard({
   const styles = useStyles();
   const { totalMinor, outOfPocketMinor, insurerMinor } = estimate;
   const outOfPocket = formatAmount(outOfPocketMinor);
-  const { width } = useAppWindow();
-  const fitsDisplaySize =
-    width > CARD_INSETS_WIDTH + outOfPocket.length * DISPLAY_WIDTH_PER_CHARACTER;
+  // Measured, because a detail pane is narrower than its window.
+  const [amountWidth, setAmountWidth] = useState(Infinity);
+  const fitsDisplaySize = amountWidth > outOfPocket.length * DISPLAY_WIDTH_PER_CHARACTER;
   const breakdownLines = listBreakdownLines(estimate, limits);
   const summary = `Estimated out-of-pocket: ${outOfPocket}`;
   useChangeAnnouncement(summary);
 
   return (
     <Card isPadded style={styles.card}>
-      <View accessible aria-label={summary}>
+      <View
+        accessible
+        aria-label={summary}
+        onLayout={(event) => setAmountWidth(event.nativeEvent.layout.width)}
+      >
         <AppText variant="secondary" color="textSecondary">
           Estimated out-of-pocket
         </AppText>

@@ -11,6 +11,7 @@ import { PHOTO_VIEW_LABELS } from '../../../domain/photos/photoViews';
 import { AppPressable } from '../../../ui/AppPressable';
 import { AppText } from '../../../ui/AppText';
 import { IconTile } from '../../../ui/IconTile';
+import { useIsTextLarge } from '../../../ui/textSize';
 import { createStyles } from '../../../ui/theme';
 import { layout, radius, space } from '../../../ui/tokens';
 import { PhotoMat } from '../PhotoMat';
@@ -36,6 +37,8 @@ export function PairPhotos({
   onAddPhoto,
 }: PairPhotosProps): ReactElement {
   const styles = useStyles();
+  // At large text sizes only the smallest variant fits "Yesterday" under half of a phone's width.
+  const dateVariant = useIsTextLarge() ? 'caption' : 'bodyStrong';
   const getCaption = usePairCaption(newer);
   const getPhotoLabel = usePhotoLabel();
   // Both frames take the shape of the taller photo, so that both photos fill their width.
@@ -47,7 +50,7 @@ export function PairPhotos({
     const { date, detail } = getCaption(photo);
     const caption = (
       <>
-        <AppText variant="bodyStrong">
+        <AppText variant={dateVariant}>
           {isViewShown ? `${date} · ${PHOTO_VIEW_LABELS[photo.photoView]}` : date}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
