@@ -45,6 +45,15 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'timeline,signedIn',
     arrange: pressInSettings(/^What sync sends/),
   },
+  {
+    name: 'sentValuesWithSyncOff',
+    scenario: 'signedIn',
+    async arrange(page) {
+      await openSyncSettings(page);
+      await page.getByRole('switch', { name: /^Sync/ }).click();
+      await pressButton(page, /^What sync sends/);
+    },
+  },
   { name: 'nothingSent', scenario: 'syncOff', arrange: pressInSettings(/^What sync sends/) },
   { name: 'privacy', isMainState: true, scenario: 'empty', arrange: pressInSettings(/^Privacy/) },
   {

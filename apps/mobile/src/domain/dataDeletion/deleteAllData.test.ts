@@ -81,6 +81,17 @@ test("leaves none of the user's text in the database bytes", async () => {
   expect(containsMarker()).toBe(false);
 });
 
+// The in-memory database has no write-ahead log, so its bytes cannot show this.
+test('vacuums the database and truncates the write-ahead log after deleting the rows', async () => {
+  const app = await launchWithData();
+  const statements = [];
+  app.databaseDriver.onStatement = (statement) => statements.push(statement);
+
+  await deleteAll(app);
+
+  expect(statements.join('; ')).toMatch(/DELETE FROM.*COMMIT.*VACUUM.*wal_checkpoint\(TRUNCATE\)/);
+});
+
 test('deletes the account on the sync server', async () => {
   const app = await launchWithData();
   expect(app.syncBackend.tables.valuesByAccountId.size).toBe(1);

@@ -16,7 +16,7 @@ import { SentValueCard } from './SentValueCard';
 // Typed by the protocol, so that a field cannot be added to sync without being listed here.
 const PREFERENCE_LABELS: Record<keyof SyncValues['prefs'], string> = {
   colorScheme: 'Appearance',
-  isCueSoundOn: 'Timer sound',
+  isCueSoundOn: 'Cue sound',
   dayStartHour: 'Hour my day ends',
   onDeviceAnswers: 'On-device answers',
 };
@@ -52,16 +52,21 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
         This is exactly what this device last sent. Photos, notes, care logs, questions and what you
         read are never part of it.
       </AppText>
-      {status === 'off' && <Banner message="Sync is off. No values are sent or read." />}
+      {status === 'off' && (
+        <Banner
+          message={
+            hasSentValues
+              ? 'Sync is off, but these values may still be on the server. To remove them, turn sync on and come back here.'
+              : 'Sync is off. No values are sent or read.'
+          }
+        />
+      )}
       <SentValueCard title="Preferences" labels={PREFERENCE_LABELS} value={sentValues.prefs} />
       <SentValueCard title="Continue note" labels={NOTE_LABELS} value={sentValues.continue} />
       <AppText variant="secondary" color="textSecondary">
         Each request also carries a random code that stands for this device. It contains no name or
         e-mail.
       </AppText>
-      {hasSentValues && status === 'off' && (
-        <Banner message="These values are still on the server. To remove them, turn sync on and come back here." />
-      )}
       {canRemoveValues && (
         <Button
           label="Remove from the server"
