@@ -1,6 +1,6 @@
 import { escapeUTF8 } from 'entities/escape';
 
-/** Markup that is safe to insert as it is. Only `html` makes one. */
+/** Markup that is safe to insert as it is. */
 export interface Html {
   markup: string;
 }

@@ -9,22 +9,17 @@ import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
 import { PHOTO_VIEW_LABELS } from '../photos/photoViews';
 import { listPairPhotos, type ReportLesion } from './getVisitReport';
+import { groupRepeatedEntries, type HistoryRow } from './groupRepeatedEntries';
 import { html, renderUserText, type Html } from './html';
 import type { RenderContext } from './renderContext';
 
 /** A page can break between any two of the returned blocks, so a long history starts on page one. */
 export function renderLesionBlocks(lesion: ReportLesion, context: RenderContext): Html[] {
-  const historyBlocks = lesion.history.map(
-    ({ type, localDate, note }, index) =>
+  const historyBlocks = groupRepeatedEntries(lesion.history).map(
+    (row, index) =>
       html`<div class="unbroken">
         ${index === 0 && html`<h3>${formatLesionTitle(lesion)}</h3>`}
-        <table class="ruled history">
-          <tr>
-            <td>${context.formatDate(localDate)}</td>
-            <th>${HISTORY_LABELS[type]}</th>
-            <td>${renderUserText(note)}</td>
-          </tr>
-        </table>
+        ${renderHistoryRow(row, context)}
       </div>`,
   );
   if (lesion.photos.length === 0) return historyBlocks;
@@ -33,6 +28,20 @@ export function renderLesionBlocks(lesion: ReportLesion, context: RenderContext)
     <p class="secondary">${formatLesionTitle(lesion)}. Size can’t be judged from photos.</p>
   </div>`;
   return [...historyBlocks, photoBlock];
+}
+
+function renderHistoryRow(row: HistoryRow, { formatDate }: RenderContext): Html {
+  const lastDate = row.repeatDates.at(-1);
+  const details = lastDate
+    ? `${row.repeatDates.length + 1} check-ins, the last on ${formatDate(lastDate)}`
+    : renderUserText(row.note);
+  return html`<table class="ruled history">
+    <tr>
+      <td>${formatDate(row.localDate)}</td>
+      <th>${HISTORY_LABELS[row.type]}</th>
+      <td>${details}</td>
+    </tr>
+  </table>`;
 }
 
 export function renderPair(pair: PhotoPair, context: RenderContext): Html {
@@ -85,8 +94,9 @@ function renderPhotos([first, second]: PhotoEntry[], context: RenderContext): Ht
 function renderPhoto(photo: PhotoEntry, { formatDate, jpegsByPhotoId }: RenderContext): Html {
   const jpeg = jpegsByPhotoId.get(photo.id);
   const date = formatDate(photo.localDate);
+  // Base64 has nothing to escape, and scanning megabytes of it would stall the UI.
   const picture = jpeg
-    ? html`<img alt="Photo of ${date}" src="data:image/jpeg;base64,${jpeg}" />`
+    ? html`<img alt="Photo of ${date}" src="data:image/jpeg;base64,${{ markup: jpeg }}" />`
     : html`<p class="missing-photo secondary">This photo’s file is missing.</p>`;
   return html`${picture}<b>${date}</b>${renderUserText(photo.note)}`;
 }

@@ -57,7 +57,8 @@ function renderLesionLine(
   const changes = notableCheckIns.map(
     ({ type, localDate }) => ` ${EVENT_LABELS[type]} on ${formatDate(localDate)}.`,
   );
-  return html`<p><b>${formatLesionTitle(lesion)}, first noticed ${age}.</b>${changes}</p>`;
+  return html`<p><b>${formatLesionTitle(lesion)}, first noticed ${age}.</b></p>
+    <p>${changes}</p>`;
 }
 
 /** The first few in the user's order, and any later one that mentions an urgent symptom. */

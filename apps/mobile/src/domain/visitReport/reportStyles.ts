@@ -31,6 +31,7 @@ export const REPORT_STYLES = html`<style>
   h1 {
     font-size: 23pt;
     line-height: 1.15;
+    margin-bottom: 3pt;
   }
   h2 {
     margin: 16pt 0 7pt;
@@ -121,7 +122,7 @@ export const REPORT_STYLES = html`<style>
     padding-top: 7pt;
   }
   .lesion-photos img {
-    max-height: 140pt;
+    max-height: 210pt;
   }
   .missing-photo {
     margin-bottom: 3pt;

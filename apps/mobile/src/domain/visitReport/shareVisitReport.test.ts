@@ -72,6 +72,18 @@ describe('content', () => {
     );
   });
 
+  test('unchanged check-ins share a row, apart from one with a note', async () => {
+    const events = [5, 4, 3].map((daysAgo) => ({ type: 'same', daysAgo }));
+    seedLesion(context, {
+      daysAgo: 9,
+      events: [...events, { type: 'same', daysAgo: 2, note: 'Dry' }],
+    });
+
+    expect(getText(await shareReport())).toContain(
+      'Jan 7, 2027 About the same 3 check-ins, the last on Jan 9, 2027 Jan 10, 2027 About the same Dry',
+    );
+  });
+
   test('the summary keeps a worsening that a later check-in calls better', async () => {
     const events = [
       { type: 'bleeding', daysAgo: 5 },
