@@ -93,7 +93,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'pro,careYear',
     async arrange(page) {
       await openCharts(page);
-      await pressButton(page, 'Show care completed as a list');
+      await pressButton(page, 'Show days with care as a list');
     },
   },
 ];

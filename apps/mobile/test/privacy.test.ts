@@ -24,6 +24,9 @@ import { getLatestPhoto } from '../src/domain/photos/photoRepository';
 import { saveDrafts } from '../src/domain/photos/saveDrafts';
 import { acceptDisclaimer } from '../src/domain/settings/acceptDisclaimer';
 import { addVisitQuestion } from '../src/domain/visitQuestions/visitQuestionEdits';
+import { DEFAULT_REPORT_SECTIONS, getVisitReport } from '../src/domain/visitReport/getVisitReport';
+import { listReportPairs } from '../src/domain/visitReport/listReportPairs';
+import { shareVisitReport } from '../src/domain/visitReport/shareVisitReport';
 import { restoreBackup, saveBackup } from './backup/backupTestUtilities';
 import { startLoopbackHub } from './modelAssets/startLoopbackHub';
 import { createSyntheticModel } from './modelAssets/syntheticModels';
@@ -109,6 +112,19 @@ const featureCases = {
   'cost estimate'(app) {
     addCostItem(app, { name: MARKER, costMinor: 98_765_432, coveragePct: 50 });
     return ['98765432'];
+  },
+  async 'Pro and the visit report'(app) {
+    await app.purchases.buyPlan('pro_yearly', 'main');
+    seedPhoto(app, { note: MARKER });
+    addVisitQuestion(app, { text: MARKER });
+    const report = getVisitReport(app.database, {
+      currentDate: '2027-01-12',
+      locale: app.deviceInfo.getLocale(),
+      pairs: listReportPairs(app.database, {}),
+      sections: DEFAULT_REPORT_SECTIONS,
+    });
+    await shareVisitReport(app, report);
+    return ['proActive', 'pro_yearly'];
   },
   async 'model downloads'(app) {
     seedPhoto(app, { note: MARKER });

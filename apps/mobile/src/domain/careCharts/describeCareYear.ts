@@ -12,19 +12,17 @@ export interface ChartText {
 export function describeCareYear(
   year: CareYear,
   { formatDate }: DateFormatter,
-): Record<'completedDays' | 'weeklySessions' | 'interdentalDays', ChartText> {
+): Record<'loggedDays' | 'weeklySessions' | 'interdentalDays', ChartText> {
   const months = year.months.filter(({ dayCount }) => dayCount > 0).reverse();
   const formatShare = (count: number, dayCount: number): string =>
     `${count} of ${formatCount(dayCount, 'day')}`;
 
   return {
-    completedDays: {
-      summary: formatShare(year.completedDayCount, year.dayCount),
-      rows: months.map(({ startDate, completedDayCount, partialDayCount, dayCount }) => ({
+    loggedDays: {
+      summary: formatShare(year.loggedDayCount, year.dayCount),
+      rows: months.map(({ startDate, loggedDayCount, completedDayCount, dayCount }) => ({
         label: formatDate(startDate, 'monthYear'),
-        value:
-          formatShare(completedDayCount, dayCount) +
-          (partialDayCount > 0 ? `, some care on ${partialDayCount}` : ''),
+        value: `${formatShare(loggedDayCount, dayCount)}, ${completedDayCount} completed`,
       })),
     },
     weeklySessions: {

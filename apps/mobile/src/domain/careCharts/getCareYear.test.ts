@@ -83,9 +83,9 @@ test('the text equivalent gives the figures of each chart', () => {
   ]);
 
   expect(describeCareYear(getYear(), context.dateFormatter)).toEqual({
-    completedDays: {
-      summary: '1 of 3 days',
-      rows: [{ label: 'January 2027', value: '1 of 3 days, some care on 1' }],
+    loggedDays: {
+      summary: '2 of 3 days',
+      rows: [{ label: 'January 2027', value: '2 of 3 days, 1 completed' }],
     },
     weeklySessions: {
       summary: '2 on average',

@@ -27,7 +27,7 @@ interface DayTotals {
 interface CareTotals {
   dayCount: number;
   sessionCount: number;
-  partialDayCount: number;
+  loggedDayCount: number;
   completedDayCount: number;
   interdentalDayCount: number;
 }
@@ -125,12 +125,12 @@ function getCareLevel(sessionCount: number, completedCount: number): CareLevel {
 }
 
 function sumDays(days: DayTotals[]): CareTotals {
-  const partialDayCount = days.filter(({ level }) => level === 'partial').length;
+  const loggedDays = days.filter(({ level }) => level !== 'none');
   return {
     dayCount: days.length,
     sessionCount: days.reduce((sum, day) => sum + day.sessionCount, 0),
-    partialDayCount,
-    completedDayCount: days.filter(({ level }) => level !== 'none').length - partialDayCount,
+    loggedDayCount: loggedDays.length,
+    completedDayCount: loggedDays.filter(({ level }) => level !== 'partial').length,
     interdentalDayCount: days.filter((day) => day.hasInterdental).length,
   };
 }

@@ -51,8 +51,8 @@ export function CareYearCharts(): ReactElement {
         />
       </View>
       <ChartCard
-        title="Care completed"
-        text={texts.completedDays}
+        title="Days with care"
+        text={texts.loggedDays}
         renderChart={(width) => <CareHeatMap months={year.months} width={width} />}
       />
       <ChartCard

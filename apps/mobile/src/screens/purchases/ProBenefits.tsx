@@ -17,19 +17,19 @@ export function ProBenefits({ isProActive }: { isProActive: boolean }): ReactEle
     {
       icon: FileText,
       title: 'Visit report',
-      subtitle: 'One PDF for your dentist, with your photos, spots and questions',
+      subtitle: 'A PDF to hand to your dentist',
       openFeature: () => navigate('VisitReport'),
     },
     {
       icon: Film,
       title: 'Time-lapse',
-      subtitle: 'Your photos lined up and played in order',
+      subtitle: 'Watch slow changes play out',
       openFeature: () => navigate('TimeLapse', { photoView }),
     },
     {
       icon: ChartColumn,
       title: 'Year of care',
-      subtitle: 'Every day, week and month at a glance',
+      subtitle: 'Your daily habits at a glance',
       openFeature: () => navigate('CareCharts'),
     },
   ];

@@ -24,7 +24,7 @@ import { useStorefront } from './useStorefront';
 export function ProOffer({ header }: { header: ReactNode }): ReactElement {
   const { purchases } = useSharedState();
   const { windowId } = useAppWindow();
-  const { storeName } = useStorefront();
+  const { storeName, openSubscriptions } = useStorefront();
   const isOffline = useIsOffline();
   const { hasExpired, isPending, openRequest } = useSnapshot(purchases);
   const { value: plans, hasFailed, reload } = useAsyncRead(purchases.fetchPlans);
@@ -96,14 +96,25 @@ export function ProOffer({ header }: { header: ReactNode }): ReactElement {
           action={{ label: 'Try again', onPress: reload }}
         />
       )}
-      <Button
-        variant="text"
-        label="Restore"
-        isLoading={openRequest === 'restore'}
-        isDisabled={openRequest !== null}
-        onPress={restore.run}
-      />
-      <RenewalTerms />
+      <RenewalTerms>
+        <Button
+          variant="text"
+          isCompact
+          label="Restore"
+          isLoading={openRequest === 'restore'}
+          isDisabled={openRequest !== null}
+          onPress={restore.run}
+        />
+        {/* A failed renewal is fixed in the store, not by buying again. */}
+        {hasExpired && (
+          <Button
+            variant="text"
+            isCompact
+            label="Manage subscription"
+            onPress={openSubscriptions}
+          />
+        )}
+      </RenewalTerms>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
@@ -7,16 +7,18 @@ import { Button } from '../../ui/Button';
 import { space } from '../../ui/tokens';
 import { useStorefront } from './useStorefront';
 
-export function RenewalTerms(): ReactElement {
+/** `children` are further text buttons, placed before the privacy and terms links. */
+export function RenewalTerms({ children }: { children?: ReactNode }): ReactElement {
   const { navigate } = useNavigation();
   const { storeName, openTerms } = useStorefront();
   return (
     <View>
       <AppText variant="caption" color="textSecondary" align="center">
-        Pro is billed through {storeName} and renews automatically unless you cancel there at least
-        24 hours before the period ends. If Pro ends, everything in your journal stays.
+        Renews automatically unless you cancel in {storeName} at least 24 hours before. If Pro ends,
+        your journal stays.
       </AppText>
       <View style={styles.links}>
+        {children}
         <Button variant="text" isCompact label="Privacy" onPress={() => navigate('Privacy')} />
         <Button variant="text" isCompact label="Terms of use" onPress={openTerms} />
       </View>

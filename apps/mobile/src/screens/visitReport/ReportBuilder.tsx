@@ -8,7 +8,6 @@ import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import { ReportIllustration } from '../../components/visitReport/ReportIllustration';
 import type { PhotoView } from '../../domain/photos/photo';
-import { getPageLayout } from '../../domain/visitReport/getPageLayout';
 import {
   DEFAULT_REPORT_SECTIONS,
   getVisitReport,
@@ -32,11 +31,10 @@ export function ReportBuilder({ header }: { header: ReactNode }): ReactElement {
   const [sections, setSections] = useState(DEFAULT_REPORT_SECTIONS);
   const [isViewIncluded, setIsViewIncluded] = useState<Partial<Record<PhotoView, boolean>>>({});
   const [chosenPhotoIds, setChosenPhotoIds] = useState<ChosenPhotoIds>({});
-  const locale = context.deviceInfo.getLocale();
 
   const allPairs = useQuery(listReportPairs, chosenPhotoIds);
   const pairs = allPairs.filter(({ newer }) => isViewIncluded[newer.photoView] ?? true);
-  const request = { currentDate: useCurrentDate(), locale, pairs };
+  const request = { currentDate: useCurrentDate(), locale: context.deviceInfo.getLocale(), pairs };
   const report = useQuery(getVisitReport, { ...request, sections });
   const fullReport = useQuery(getVisitReport, {
     ...request,
@@ -56,7 +54,7 @@ export function ReportBuilder({ header }: { header: ReactNode }): ReactElement {
     return (
       <Screen header={header}>
         <EmptyState
-          title="Nothing to report yet"
+          title="Your report is still empty"
           message="Your report is made from your photos, watched spots, questions and care."
           illustration={<ReportIllustration />}
         >
@@ -78,8 +76,8 @@ export function ReportBuilder({ header }: { header: ReactNode }): ReactElement {
   return (
     <Screen header={header} footer={footer}>
       <AppText color="textSecondary">
-        Choose what your dentist sees. The PDF ({getPageLayout(locale.regionCode).paperName}) is
-        made on this device and goes only where you send it.
+        Choose what your dentist sees. The PDF is made on this device and goes only where you send
+        it.
       </AppText>
       {sectionRows.length > 0 && (
         <Card>
