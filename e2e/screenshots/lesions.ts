@@ -36,7 +36,7 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await pressButton(page, 'Watch a new spot');
       await page.getByRole('radio', { name: 'Sore' }).click();
-      await page.getByRole('img', { name: 'Mouth map' }).click({ position: { x: 74, y: 248 } });
+      await page.getByRole('img', { name: 'Mouth map' }).click({ position: { x: 70, y: 233 } });
       await waitForText(page, 'Lower left gum');
     },
   },

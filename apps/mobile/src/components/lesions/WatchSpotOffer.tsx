@@ -31,7 +31,7 @@ export function WatchSpotOffer({ photo, labels }: WatchSpotOfferProps): ReactEle
       <ListRow
         icon={HISTORY_ICONS.noticed}
         title="Watch this spot"
-        subtitle="Keep a dated history to show your dentist"
+        subtitle="A dated history for your dentist"
         onPress={() =>
           navigation.navigate('LesionEditor', { kind, firstNoticedDate: photo.localDate })
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -30,7 +30,7 @@ export function WatchingSection(): ReactElement {
         />
         {hasPastLesions && (
           <ListRow
-            icon={Archive}
+            icon={CalendarCheck}
             title="Past spots"
             onPress={() => navigation.navigate('PastLesions')}
           />

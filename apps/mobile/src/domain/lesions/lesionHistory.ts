@@ -39,7 +39,7 @@ export function listHistoryEntries(
 }
 
 /** One line per entry, oldest first: "3 January 2027 (day 6): Bigger. “Stings”". */
-export function listHistoryLines(
+function listHistoryLines(
   dateFormatter: DateFormatter,
   lesion: LesionWithEvents,
   photos: readonly PhotoEntry[],

@@ -26,8 +26,8 @@ interface LocationPickerProps {
   onChange: (location: LesionLocation) => void;
 }
 
-/** On a phone the whole map fits above the save button. */
-const MAX_MAP_WIDTHS = { narrow: 264, wide: 400 };
+/** On a phone the whole map, and the start of the next field, fit above the save button. */
+const MAX_MAP_WIDTHS = { narrow: 248, wide: 400 };
 
 /** The mouth map, and a list of the same locations for screen readers and imprecise taps. */
 export function LocationPicker({ location, onChange }: LocationPickerProps): ReactElement {

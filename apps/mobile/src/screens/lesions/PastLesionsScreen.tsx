@@ -1,4 +1,4 @@
-import Archive from 'lucide-react-native/icons/archive';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactElement } from 'react';
 
 import { useQuery } from '../../appWindow/useQuery';
@@ -20,7 +20,7 @@ export function PastLesionsScreen({ navigation }: ScreenProps<'PastLesions'>): R
     <Screen header={<ScreenHeader title="Past spots" onBack={() => navigation.goBack()} />}>
       {closedLesions.length === 0 ? (
         <EmptyState
-          icon={Archive}
+          icon={CalendarCheck}
           title="No past spots"
           message="A spot is kept here once it has healed or a dentist has seen it."
         />
