@@ -1,7 +1,5 @@
 /** Runs the app's quality advice and alignment on a directory of labeled photos. */
-import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { z } from 'zod';
 import {
   alignImages,
   MAX_UNRELATED_SCORE,
@@ -15,36 +13,11 @@ import {
   loadSmallMouthCopy,
   type FramedImage,
 } from './photoEvaluation/evaluationImages';
-
-const LABELS_FILE = 'labels.json';
-const REFERENCE_FILE = 'alignment-reference.json';
+import { readDataset, type LabeledPhoto, type ReferencePair } from './photoEvaluation/readDataset';
 
 /** As a fraction of the second photo's width. */
 const MAX_ALIGNMENT_ERROR = 0.03;
 
-const labelsSchema = z.object({
-  photos: z.array(
-    z.object({
-      file: z.string(),
-      publisher_labels: z.object({ view: z.string() }),
-      model_labelled: z.object({ mouth_id: z.string(), is_overexposed_or_blurred: z.boolean() }),
-    }),
-  ),
-});
-
-const pointSchema = z.tuple([z.number(), z.number()]);
-const referenceSchema = z.object({
-  pairs: z.array(
-    z.object({
-      firstFile: z.string(),
-      secondFile: z.string(),
-      points: z.array(z.object({ first: pointSchema, second: pointSchema })).min(1),
-    }),
-  ),
-});
-
-type LabeledPhoto = z.infer<typeof labelsSchema>['photos'][number];
-type ReferencePair = z.infer<typeof referenceSchema>['pairs'][number];
 type ImageLoader = (path: string) => Promise<FramedImage>;
 
 function formatTally(results: boolean[]): string {
@@ -122,10 +95,7 @@ async function reportUnrelatedScores(directory: string, photos: LabeledPhoto[]):
 }
 
 async function evaluatePhotos(directory: string): Promise<void> {
-  const readJson = (file: string): unknown =>
-    JSON.parse(readFileSync(join(directory, file), 'utf8'));
-  const { photos } = labelsSchema.parse(readJson(LABELS_FILE));
-  const { pairs } = referenceSchema.parse(readJson(REFERENCE_FILE));
+  const { photos, pairs } = readDataset(directory);
   const loadLeftCopy: ImageLoader = (path) =>
     loadSmallMouthCopy(path, { width: 0.55, centerX: 0.45, centerY: 0.55 });
   const loadRightCopy: ImageLoader = (path) =>
@@ -145,11 +115,12 @@ async function evaluatePhotos(directory: string): Promise<void> {
 }
 
 const directory = process.argv[2];
-if (directory && [LABELS_FILE, REFERENCE_FILE].every((file) => existsSync(join(directory, file)))) {
-  void evaluatePhotos(directory);
+if (directory) {
+  evaluatePhotos(directory).catch((error: unknown) => {
+    console.error(error instanceof Error ? error.message : error);
+    process.exitCode = 1;
+  });
 } else {
-  console.error(
-    `Usage: npm run evaluate:photos -- <directory with ${LABELS_FILE} and ${REFERENCE_FILE}>`,
-  );
+  console.error('Usage: npm run evaluate:photos -- <directory>');
   process.exitCode = 1;
 }

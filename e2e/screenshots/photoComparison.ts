@@ -18,6 +18,13 @@ async function openFromCompare(page: Page, buttonName: string, status?: string):
   await pressButton(page, buttonName);
 }
 
+/** Does what deleting every photo in another window would. */
+async function deletePhotosElsewhere(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    previewContext.database.write((transaction) => transaction.run('DELETE FROM photo_entries'));
+  });
+}
+
 export const screenshotCases: ScreenshotCase[] = [
   { name: 'slider', isMainState: true, scenario: 'comparison', arrange: openCompare },
   { name: 'sideBySide', scenario: 'comparison', arrange: (page) => openMode(page, 'Side by side') },
@@ -50,6 +57,20 @@ export const screenshotCases: ScreenshotCase[] = [
     arrange: (page) => openCompare(page, 'As taken'),
   },
   {
+    name: 'analysisFailed',
+    scenario: 'comparison,diskFull',
+    arrange: (page) => openCompare(page, 'These couldn’t be lined up'),
+  },
+  {
+    name: 'deletedPhoto',
+    scenario: 'comparison',
+    async arrange(page) {
+      await openCompare(page);
+      await deletePhotosElsewhere(page);
+      await waitForText(page, 'A photo was deleted');
+    },
+  },
+  {
     name: 'adjust',
     isMainState: true,
     scenario: 'comparisonSuggested',
@@ -65,6 +86,15 @@ export const screenshotCases: ScreenshotCase[] = [
     name: 'timeLapseOffer',
     scenario: 'comparison',
     arrange: (page) => openFromCompare(page, 'Time-lapse'),
+  },
+  {
+    name: 'timeLapseTooFewPhotos',
+    scenario: 'comparison,pro',
+    async arrange(page) {
+      await openFromCompare(page, 'Time-lapse');
+      await deletePhotosElsewhere(page);
+      await waitForText(page, 'Not enough photos yet');
+    },
   },
   {
     name: 'timeLapsePreparing',

@@ -41,6 +41,27 @@ export const screenshotCases: ScreenshotCase[] = [
   },
   { name: 'camera-failure', scenario: 'cameraFailure', arrange: pressButtons('Add photo') },
   {
+    name: 'camera-denied',
+    scenario: 'empty',
+    async arrange(page) {
+      await pressButtons('Add photo', 'Take photo')(page);
+      await page.evaluate(() => (previewContext.cameraPermission.status = 'denied'));
+      await pressButton(page, 'Retake');
+      await waitForText(page, 'Camera access is off');
+    },
+  },
+  {
+    name: 'import-progress',
+    scenario: 'mixedLibrary',
+    async arrange(page) {
+      await page.evaluate(() => {
+        previewContext.imageProcessor.renderJpeg = () => new Promise(() => undefined);
+      });
+      await pressButton(page, 'Choose from library');
+      await waitForText(page, 'Adding photo 1 of 5');
+    },
+  },
+  {
     name: 'confirm',
     isMainState: true,
     scenario: 'empty',

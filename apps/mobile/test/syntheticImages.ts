@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import {
   IDENTITY_TRANSFORM,
   invertTransform,
@@ -49,4 +51,11 @@ export function mapColors(
     Math.min(255, mapValue(value, index % 4, Math.floor(index / 4))),
   );
   return { ...image, data };
+}
+
+export async function blurImage(image: RgbaImage, sigma: number): Promise<RgbaImage> {
+  const raw = { width: image.width, height: image.height, channels: 4 } as const;
+  const source = sharp(image.data, { raw }).removeAlpha();
+  const blurred = sharp(await source.png().toBuffer()).blur(sigma);
+  return { ...image, data: await blurred.ensureAlpha().raw().toBuffer() };
 }

@@ -25,7 +25,7 @@ export const photoComparisonScenarios: Scenarios = {
       savePairAnalysis(
         context,
         { older, newer, isScaleFixed: false },
-        { transform, score: 0.5, isLightingDifferent: false },
+        { transform, score: 0.25, isLightingDifferent: false },
       );
     },
   },

@@ -4,6 +4,7 @@ import {
   getRenderedSize,
   ImageDecodeError,
   type ImageProcessor,
+  type ImageSize,
   type JpegOptions,
 } from '../services/imageProcessor';
 
@@ -22,6 +23,19 @@ async function loadUprightImage(sourceUri: string): Promise<ImageRef> {
   }
 }
 
+/**
+ * Android resizes bilinearly, which skips pixels when it shrinks by more than half. That aliases
+ * thumbnails and keeps sensor noise, which the quality advice would take for sharpness.
+ */
+function listResizeSteps(sourceSize: ImageSize, options: JpegOptions): ImageSize[] {
+  const { width, height } = options.crop ?? sourceSize;
+  const steps = [getRenderedSize(sourceSize, options)];
+  for (let longEdge = 2 * options.maxLongEdge; longEdge < Math.max(width, height); longEdge *= 2) {
+    steps.unshift(getRenderedSize(sourceSize, { ...options, maxLongEdge: longEdge }));
+  }
+  return steps;
+}
+
 async function transformImage(source: ImageRef, options: JpegOptions): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
@@ -31,7 +45,8 @@ async function transformImage(source: ImageRef, options: JpegOptions): Promise<I
     }
     if (options.rotationDegrees) context.rotate(options.rotationDegrees);
     if (options.isFlippedHorizontally) context.flip('horizontal');
-    return await context.resize(getRenderedSize(source, options)).renderAsync();
+    for (const size of listResizeSteps(source, options)) context.resize(size);
+    return await context.renderAsync();
   } finally {
     context.release();
   }

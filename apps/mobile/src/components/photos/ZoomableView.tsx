@@ -1,8 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
 import {
@@ -11,7 +10,14 @@ import {
   type ZoomTransform,
 } from '../../domain/photos/zoomTransform';
 import { useLayoutSize } from './useLayoutSize';
-import { animateZoom, getZoomTransform, setZoomTransform, UNZOOMED, type Zoom } from './useZoom';
+import {
+  animateZoom,
+  getZoomTransform,
+  setZoomTransform,
+  UNZOOMED,
+  useIsZoomed,
+  type Zoom,
+} from './useZoom';
 
 const DOUBLE_TAP_SCALE = 3;
 
@@ -45,13 +51,7 @@ export function ZoomableView({
   const content = contentAspectRatio ? fitAspectRatio(viewport, contentAspectRatio) : viewport;
 
   // Panning is off while unzoomed, which leaves drags to scrolling and to swipe back.
-  const [isZoomed, setIsZoomed] = useState(false);
-  useAnimatedReaction(
-    () => zoom.scale.get() > 1,
-    (value, previousValue) => {
-      if (value !== (previousValue ?? false)) scheduleOnRN(setIsZoomed, value);
-    },
-  );
+  const isZoomed = useIsZoomed(zoom);
 
   function scaleBy(factor: number, x: number, y: number): ZoomTransform {
     'worklet';

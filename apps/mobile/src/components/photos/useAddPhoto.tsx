@@ -31,7 +31,7 @@ export function useAddPhoto(): AddPhoto {
 
   const notices = (
     <>
-      {cameraAccess.isDenied && (
+      {cameraAccess.status === 'denied' && (
         <Banner
           tone="warning"
           title="Camera access is off"

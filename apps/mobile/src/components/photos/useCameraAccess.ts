@@ -3,10 +3,12 @@ import { useEffect, useState } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useWindowState } from '../../appWindow/useWindowState';
+import type { CameraPermissionStatus } from '../../services/camera';
 
 interface CameraAccess {
-  isDenied: boolean;
-  /** Resolves with whether the camera may be used. */
+  /** Null until the system has answered. */
+  status: CameraPermissionStatus | null;
+  /** Resolves with whether the camera may be used. Call it in an action, which holds off app lock. */
   requestAccess: () => Promise<boolean>;
   openSystemSettings: () => void;
 }
@@ -14,18 +16,18 @@ interface CameraAccess {
 export function useCameraAccess(): CameraAccess {
   const { cameraPermission } = useSharedState();
   const windowState = useWindowState();
-  const [isDenied, setIsDenied] = useState(false);
+  const [status, setStatus] = useState<CameraPermissionStatus | null>(null);
 
   // The user can change the permission in the system's settings and come back.
   useEffect(() => {
     if (windowState !== 'active') return;
-    void cameraPermission.getStatus().then((status) => setIsDenied(status === 'denied'));
+    void cameraPermission.getStatus().then(setStatus);
   }, [cameraPermission, windowState]);
 
   async function requestAccess(): Promise<boolean> {
-    const status = await cameraPermission.requestAccess();
-    setIsDenied(status === 'denied');
-    return status === 'granted';
+    const answer = await cameraPermission.requestAccess();
+    setStatus(answer);
+    return answer === 'granted';
   }
 
   const { run: openSystemSettings } = useAction(
@@ -33,5 +35,5 @@ export function useCameraAccess(): CameraAccess {
     'Settings couldn’t be opened',
   );
 
-  return { isDenied, requestAccess, openSystemSettings };
+  return { status, requestAccess, openSystemSettings };
 }

@@ -1,5 +1,11 @@
-import { useMemo } from 'react';
-import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { useMemo, useState } from 'react';
+import {
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { ZoomTransform } from '../../domain/photos/zoomTransform';
 
@@ -14,6 +20,17 @@ export function useZoom(): Zoom {
   const x = useSharedValue(UNZOOMED.x);
   const y = useSharedValue(UNZOOMED.y);
   return useMemo(() => ({ scale, x, y }), [scale, x, y]);
+}
+
+export function useIsZoomed(zoom: Zoom): boolean {
+  const [isZoomed, setIsZoomed] = useState(false);
+  useAnimatedReaction(
+    () => zoom.scale.get() > 1,
+    (value, previousValue) => {
+      if (value !== (previousValue ?? false)) scheduleOnRN(setIsZoomed, value);
+    },
+  );
+  return isZoomed;
 }
 
 export function getZoomTransform(zoom: Zoom): ZoomTransform {

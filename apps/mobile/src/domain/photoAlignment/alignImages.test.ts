@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { drawPattern, mapColors } from '../../../test/syntheticImages';
+import { blurImage, drawPattern, mapColors } from '../../../test/syntheticImages';
 import { alignImages, MAX_UNRELATED_SCORE } from './alignImages';
 import { IDENTITY_TRANSFORM, transformPoint } from './similarityTransform';
 
@@ -47,6 +47,25 @@ test('unrelated images score too low to be applied', async () => {
     }),
     { numRuns: 4 },
   );
+});
+
+test('the score stays high when part of the frame shows something else', async () => {
+  const other = drawPattern({ seed: 2 });
+  const partlyCovered = mapColors(drawPattern(), (value, channel, pixelIndex) =>
+    pixelIndex % other.width < other.width * 0.4 ? other.data[pixelIndex * 4 + channel] : value,
+  );
+
+  const { score } = await alignImages(drawPattern(), partlyCovered);
+
+  expect(score).toBeGreaterThan(2 * MAX_UNRELATED_SCORE);
+});
+
+test('two blurry images are aligned only as a suggestion', async () => {
+  const blurredImage = await blurImage(drawPattern(), 2);
+
+  const { score } = await alignImages(blurredImage, blurredImage);
+
+  expect(score).toBe(MAX_UNRELATED_SCORE);
 });
 
 test('dim light does not change the result', async () => {

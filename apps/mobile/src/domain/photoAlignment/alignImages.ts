@@ -1,5 +1,7 @@
+import { extractGrayPlane } from '../photoPixels/plane';
 import type { RgbaImage } from '../photoPixels/rgbaImage';
-import { calculateMatchScore } from './correlation';
+import { isBlurry } from '../photoQuality/isBlurry';
+import { calculateMatchScore } from './calculateMatchScore';
 import { createYieldPoint } from './createYieldPoint';
 import { createLevel, createPyramid, type LevelOptions } from './pyramid';
 import { refineTransforms, searchGrid, type SearchInput } from './searchTransforms';
@@ -13,7 +15,7 @@ import {
 export interface ImageAlignment {
   /** Moves the first image onto the second. */
   transform: SimilarityTransform;
-  /** From -1 to 1. */
+  /** From 0 to 1. */
   score: number;
 }
 
@@ -24,7 +26,7 @@ interface AlignmentOptions {
 }
 
 /** Photos of different mouths can score this much, so only a higher score proves a match. */
-export const MAX_UNRELATED_SCORE = 0.63;
+export const MAX_UNRELATED_SCORE = 0.36;
 
 // For a 4:3 region these levels are about 24, 48 and 96 pixels wide.
 const COARSE_LEVEL: LevelOptions = { resolution: 20, innerBoxSize: 1.3, outerBoxSize: 5 };
@@ -70,8 +72,15 @@ export async function alignImages(
   const fine = await createSearchInput(FINE_LEVEL);
   const [best = IDENTITY_TRANSFORM] = await refineTransforms(fine, candidates, parameters, 1);
 
-  const score = calculateMatchScore(fine.first, fine.second, best);
-  if (score <= 0) return { transform: IDENTITY_TRANSFORM, score };
+  const score = await calculateMatchScore(firstPyramid, secondPyramid, best, yieldPoint);
+  if (score === 0) return { transform: IDENTITY_TRANSFORM, score };
   const toSecondRegion = composeTransforms(invertTransform(firstPyramid.regionToPhoto), best);
-  return { transform: composeTransforms(toSecondRegion, secondPyramid.regionToPhoto), score };
+  const transform = composeTransforms(toSecondRegion, secondPyramid.regionToPhoto);
+
+  // Two blurry photos lack the fine detail that tells mouths apart, so their score proves nothing.
+  await yieldPoint();
+  const areBothBlurry = [firstImage, secondImage].every((image) =>
+    isBlurry(extractGrayPlane(image)),
+  );
+  return { transform, score: areBothBlurry ? Math.min(score, MAX_UNRELATED_SCORE) : score };
 }

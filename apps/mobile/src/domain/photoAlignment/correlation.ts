@@ -1,5 +1,4 @@
 import { createPlane, type Plane } from '../photoPixels/plane';
-import type { PyramidLevel } from './pyramid';
 import type { SimilarityTransform } from './similarityTransform';
 
 /**
@@ -62,27 +61,4 @@ export function correlatePlanes(template: Plane, plane: Plane, left = 0, top = 0
     }
   }
   return squareSum > 0 ? productSum / Math.sqrt(squareSum) : 0;
-}
-
-/** The normalized cross-correlation where both levels overlap, from -1 to 1. */
-export function calculateMatchScore(
-  first: PyramidLevel,
-  second: PyramidLevel,
-  transform: SimilarityTransform,
-): number {
-  const secondDetail = warpPlane(second.detail, transform, first.resolution, first.detail).values;
-  const secondWeights = warpPlane(second.weights, transform, first.resolution, first.detail).values;
-  let productSum = 0;
-  let firstSquareSum = 0;
-  let secondSquareSum = 0;
-  for (let index = 0; index < secondDetail.length; index++) {
-    const weight = (first.weights.values[index] ?? 0) * (secondWeights[index] ?? 0);
-    const firstValue = weight * (first.detail.values[index] ?? 0);
-    const secondValue = weight * (secondDetail[index] ?? 0);
-    productSum += firstValue * secondValue;
-    firstSquareSum += firstValue * firstValue;
-    secondSquareSum += secondValue * secondValue;
-  }
-  const norm = Math.sqrt(firstSquareSum * secondSquareSum);
-  return norm > 0 ? productSum / norm : 0;
 }

@@ -3,6 +3,7 @@ import { seedPhotos } from '../../../dev/scenarios/seedPhotos';
 import { photoAlignments } from '../../database/schema/photoAlignments';
 import { deletePhoto, editPhotoImage } from '../photos/editPhoto';
 import { getPhoto } from '../photos/photoRepository';
+import { MAX_UNRELATED_SCORE } from './alignImages';
 import { getPairAlignment, saveManualAlignment, savePairAnalysis } from './alignmentRepository';
 import { analyzePair } from './analyzePair';
 import { IDENTITY_TRANSFORM } from './similarityTransform';
@@ -46,7 +47,7 @@ test('an analyzed pair is not read again', async () => {
 test('a score that different mouths can reach is only a suggestion', async () => {
   const { context, pair, getAlignment } = await createPair();
 
-  savePairAnalysis(context, pair, buildAnalysis(0.63));
+  savePairAnalysis(context, pair, buildAnalysis(MAX_UNRELATED_SCORE));
 
   expect(getAlignment()).toMatchObject({ status: 'suggested', transform: IDENTITY_TRANSFORM });
 });

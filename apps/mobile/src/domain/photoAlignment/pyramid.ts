@@ -24,10 +24,7 @@ export interface LevelOptions {
 
 export interface PyramidLevel {
   resolution: number;
-  /** The band-passed green channel, from -1 to 1. */
-  detail: Plane;
-  /** 1 at the center and 0 at the border, where fingers and lips differ between photos. */
-  weights: Plane;
+  /** The detail, faded out toward the border, where fingers and lips differ between photos. */
   weightedDetail: Plane;
 }
 
@@ -64,7 +61,8 @@ function createAxisWeights(length: number): Float32Array {
   );
 }
 
-export function createLevel({ table, region }: Pyramid, options: LevelOptions): PyramidLevel {
+/** Returns the band-passed green channel of the detail region, from -1 to 1. */
+export function sampleDetail({ table, region }: Pyramid, options: LevelOptions): Plane {
   const { resolution, innerBoxSize, outerBoxSize } = options;
   const step = Math.sqrt(region.width * region.height) / resolution;
   const width = Math.max(1, Math.round(region.width / step));
@@ -74,18 +72,19 @@ export function createLevel({ table, region }: Pyramid, options: LevelOptions): 
   const grid = { left, top, step, width, height };
   const detail = sampleBandPass(table, grid, innerBoxSize * step, outerBoxSize * step);
   compressContrast(detail);
+  return detail;
+}
 
+export function createLevel(pyramid: Pyramid, options: LevelOptions): PyramidLevel {
+  const weightedDetail = sampleDetail(pyramid, options);
+  const { width, height, values } = weightedDetail;
   const columnWeights = createAxisWeights(width);
   const rowWeights = createAxisWeights(height);
-  const weights = createPlane(width, height);
-  const weightedDetail = createPlane(width, height);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const index = y * width + x;
-      const weight = (columnWeights[x] ?? 0) * (rowWeights[y] ?? 0);
-      weights.values[index] = weight;
-      weightedDetail.values[index] = weight * (detail.values[index] ?? 0);
+      values[index] = (values[index] ?? 0) * (columnWeights[x] ?? 0) * (rowWeights[y] ?? 0);
     }
   }
-  return { resolution, detail, weights, weightedDetail };
+  return { resolution: options.resolution, weightedDetail };
 }

@@ -11,6 +11,16 @@ export function createPlane(width: number, height: number): Plane {
   return { width, height, values: new Float32Array(width * height) };
 }
 
+/** Copies the square of `size` pixels whose corner is at `left` and `top`. */
+export function cropPlane(source: Plane, left: number, top: number, size: number): Plane {
+  const plane = createPlane(size, size);
+  for (let row = 0; row < size; row++) {
+    const start = (top + row) * source.width + left;
+    plane.values.set(source.values.subarray(start, start + size), row * size);
+  }
+  return plane;
+}
+
 /** Green has the most contrast between white teeth and red gums. */
 export function extractGreenPlane({ width, height, data }: RgbaImage): Plane {
   const plane = createPlane(width, height);

@@ -1,12 +1,19 @@
+import type { DomainContext } from '../domainContext';
 import { readAnalysisImage, type AnalysisContext } from '../photoPixels/readAnalysisImage';
+import { toPixelRect } from '../photos/cropRect';
+import type { PhotoDraft } from '../photos/photo';
 import { findQualityProblem, type PhotoQualityProblem } from './findQualityProblem';
 
-/** Resolves to null for a usable photo. `imageUri` is absolute. */
+type AssessedImage = Pick<PhotoDraft, 'localUri' | 'width' | 'height' | 'crop'>;
+
+/** Judges the part of `image` that will be saved. Resolves to null when that part is usable. */
 export function assessPhotoQuality(
-  context: AnalysisContext,
-  imageUri: string,
+  context: AnalysisContext & Pick<DomainContext, 'documentFiles'>,
+  image: AssessedImage,
 ): Promise<PhotoQualityProblem | null> {
+  const uri = context.documentFiles.getUri(image.localUri);
+  const crop = image.crop ? toPixelRect(image.crop, image) : undefined;
   return context.operations.runOperation(async () =>
-    findQualityProblem(await readAnalysisImage(context, imageUri)),
+    findQualityProblem(await readAnalysisImage(context, uri, crop)),
   );
 }

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { getSamplePhoto } from '../../../dev/samplePhotos/getSamplePhoto';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
-import { drawPattern, mapColors } from '../../../test/syntheticImages';
+import { blurImage, drawPattern, mapColors } from '../../../test/syntheticImages';
 import { decodeJpeg } from '../photoPixels/rgbaImage';
 import { assessPhotoQuality } from './assessPhotoQuality';
 import { findQualityProblem } from './findQualityProblem';
@@ -27,6 +27,12 @@ test('a blurred photo is blurry', async () => {
   const blurredJpeg = await sharp(sampleJpeg).blur(2).jpeg({ quality: 90 }).toBuffer();
 
   expect(findQualityProblem(decodeJpeg(blurredJpeg))).toBe('blurry');
+});
+
+test('a blurred subject that is small in the frame is blurry', async () => {
+  const smallSubject = drawPattern({ transform: { x: 0, y: 0, rotation: 0, scale: 0.4 } });
+
+  expect(findQualityProblem(await blurImage(smallSubject, 1.3))).toBe('blurry');
 });
 
 test('an image without any detail is blurry', () => {
@@ -53,7 +59,7 @@ test('assessing a stored photo leaves no temporary copy', async () => {
   const context = await createFakeContext();
   const photo = seedPhoto(context);
 
-  const problem = await assessPhotoQuality(context, context.documentFiles.getUri(photo.localUri));
+  const problem = await assessPhotoQuality(context, { ...photo, crop: null });
 
   expect(problem).toBeNull();
   expect(context.disk.listPaths('cache')).toEqual([]);

@@ -1,4 +1,4 @@
-import type { ImageFile } from '../../services/imageProcessor';
+import type { ImageFile, PixelRect } from '../../services/imageProcessor';
 import type { DomainContext } from '../domainContext';
 
 type TemporaryFileContext = Pick<DomainContext, 'cacheFiles' | 'randomSource'>;
@@ -29,14 +29,16 @@ export async function deleteTemporaryFile(
   }
 }
 
-/** Runs `task` on a temporary copy of `sourceUri` whose long edge is at most `maxLongEdge`. */
+/** Runs `task` on a temporary copy of `sourceUri`, or of its `crop`, of at most `maxLongEdge`. */
 export async function withDownsizedJpeg<Result>(
   context: TemporaryFileContext & Pick<DomainContext, 'imageProcessor'>,
   sourceUri: string,
   maxLongEdge: number,
   task: (image: TemporaryJpeg) => Promise<Result>,
+  crop?: PixelRect,
 ): Promise<Result> {
   const { uri, width, height } = await context.imageProcessor.renderJpeg(sourceUri, {
+    crop,
     maxLongEdge,
     quality: DOWNSIZED_JPEG_QUALITY,
   });

@@ -17,6 +17,9 @@ export const TASK_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+/** For a screen with sliders or panning, with which iOS's swipe back from anywhere would compete. */
+export const EDGE_SWIPE_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 export type RouteElement = ReactElement<{
   options?: NativeStackNavigationOptions;
   initialParams?: object;

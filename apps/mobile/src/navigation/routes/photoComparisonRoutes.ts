@@ -3,13 +3,10 @@ import type { ReactElement } from 'react';
 import { AdjustAlignmentScreen } from '../../screens/photoComparison/AdjustAlignmentScreen';
 import { CompareScreen } from '../../screens/photoComparison/CompareScreen';
 import { TimeLapseScreen } from '../../screens/photoComparison/TimeLapseScreen';
-import { defineRoute, TASK_OPTIONS } from './defineRoute';
-
-/** Swiping back from anywhere but the edge would compete with the sliders. */
-const SLIDER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+import { defineRoute, EDGE_SWIPE_OPTIONS, TASK_OPTIONS } from './defineRoute';
 
 export const photoComparisonRoutes: ReactElement[] = [
-  defineRoute('Compare', CompareScreen, SLIDER_SCREEN_OPTIONS),
+  defineRoute('Compare', CompareScreen, EDGE_SWIPE_OPTIONS),
   defineRoute('AdjustAlignment', AdjustAlignmentScreen, TASK_OPTIONS),
-  defineRoute('TimeLapse', TimeLapseScreen, SLIDER_SCREEN_OPTIONS),
+  defineRoute('TimeLapse', TimeLapseScreen, EDGE_SWIPE_OPTIONS),
 ];

@@ -6,7 +6,7 @@ import { CropPhotoScreen } from '../../screens/photos/CropPhotoScreen';
 import { EditPhotoScreen } from '../../screens/photos/EditPhotoScreen';
 import { PhotoDetailScreen } from '../../screens/photos/PhotoDetailScreen';
 import { PhotoViewerScreen } from '../../screens/photos/PhotoViewerScreen';
-import { defineRoute, TASK_OPTIONS } from './defineRoute';
+import { defineRoute, EDGE_SWIPE_OPTIONS, TASK_OPTIONS } from './defineRoute';
 
 export const photoRoutes: ReactElement[] = [
   defineRoute('Camera', CameraScreen, TASK_OPTIONS),
@@ -14,5 +14,5 @@ export const photoRoutes: ReactElement[] = [
   defineRoute('CropPhoto', CropPhotoScreen, TASK_OPTIONS),
   defineRoute('PhotoDetail', PhotoDetailScreen),
   defineRoute('EditPhoto', EditPhotoScreen, TASK_OPTIONS),
-  defineRoute('PhotoViewer', PhotoViewerScreen, { animation: 'fade' }),
+  defineRoute('PhotoViewer', PhotoViewerScreen, { ...EDGE_SWIPE_OPTIONS, animation: 'fade' }),
 ];

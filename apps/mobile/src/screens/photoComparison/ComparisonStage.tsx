@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { useZoom } from '../../components/photos/useZoom';
+import { useIsZoomed, useZoom } from '../../components/photos/useZoom';
 import { ZoomableView } from '../../components/photos/ZoomableView';
 import type { SimilarityTransform } from '../../domain/photoAlignment/similarityTransform';
 import { getFrameAspectRatio, type ComparedPair } from '../../domain/photoComparison/comparedPair';
@@ -25,12 +26,14 @@ interface ComparisonStageProps {
 }
 
 const DIVIDER_WIDTH = 2;
+const MIN_DRAG_DISTANCE = 12;
 const PANE_LABELS = { older: 'Older photo', newer: 'Newer photo' };
 
 /** Mount it anew for each mode, since zoom offsets are in points of one pane size. */
 export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps): ReactElement {
   const styles = useStyles();
   const zoom = useZoom();
+  const isZoomed = useIsZoomed(zoom);
   const fraction = useSharedValue(0.5);
   const aspectRatio = getFrameAspectRatio([pair.older, pair.newer]);
   const stage = useStageSize(aspectRatio);
@@ -46,6 +49,15 @@ export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps)
     transform: [{ translateX: (1 - fraction.get()) * paneWidth }],
   }));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - fraction.get() }));
+
+  // While zoomed, a drag pans the photos, and only the handle moves the divider.
+  const dividerDrag = Gesture.Pan()
+    .enabled(mode === 'slider' && !isZoomed)
+    .maxPointers(1)
+    .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    // The left edge is for swiping back.
+    .hitSlop({ left: -layout.screenMargin })
+    .onChange(({ x }) => fraction.set(clamp(x / paneWidth, 0, 1)));
 
   function renderPane(side: PairSide): ReactElement {
     return (
@@ -69,25 +81,27 @@ export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps)
 
   return (
     <View style={styles.stage}>
-      <View style={styles.panes}>
-        {mode === 'sideBySide' && renderPane('older')}
-        {renderPane('newer')}
-        {mode === 'slider' && (
-          <Animated.View aria-hidden style={[styles.overlay, clipStyle]}>
-            <Animated.View style={clipContentStyle}>{renderPane('older')}</Animated.View>
-            <View style={styles.divider} />
-          </Animated.View>
-        )}
-        {mode === 'fade' && (
-          <Animated.View
-            aria-hidden
-            needsOffscreenAlphaCompositing
-            style={[styles.overlay, fadeStyle]}
-          >
-            {renderPane('older')}
-          </Animated.View>
-        )}
-      </View>
+      <GestureDetector gesture={dividerDrag}>
+        <View style={styles.panes}>
+          {mode === 'sideBySide' && renderPane('older')}
+          {renderPane('newer')}
+          {mode === 'slider' && (
+            <Animated.View aria-hidden style={[styles.overlay, clipStyle]}>
+              <Animated.View style={clipContentStyle}>{renderPane('older')}</Animated.View>
+              <View style={styles.divider} />
+            </Animated.View>
+          )}
+          {mode === 'fade' && (
+            <Animated.View
+              aria-hidden
+              needsOffscreenAlphaCompositing
+              style={[styles.overlay, fadeStyle]}
+            >
+              {renderPane('older')}
+            </Animated.View>
+          )}
+        </View>
+      </GestureDetector>
       {mode === 'sideBySide' && (
         <AppText variant="caption" color="textSecondary" align="center" style={styles.controls}>
           Pinch or double-tap to zoom both

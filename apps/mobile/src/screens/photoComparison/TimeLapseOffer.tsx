@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
+import { ProFeaturePreview } from '../../components/purchases/ProFeaturePreview';
 import type { PhotoEntry } from '../../domain/photos/photo';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { createStyles } from '../../ui/theme';
 import { radius } from '../../ui/tokens';
 
@@ -19,13 +17,12 @@ const STACK_TRANSFORMS = [
 /** Tells a user without Pro what the time-lapse is, with a stack of their own latest photos. */
 export function TimeLapseOffer({ photos }: { photos: PhotoEntry[] }): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const latestPhotos = photos.slice(-STACK_TRANSFORMS.length);
 
   return (
-    <EmptyState
+    <ProFeaturePreview
       title="Watch the months go by"
-      message="Time-lapse lines up your photos of one view and plays them in order, so a slow change is easier to notice. It’s part of Pro."
+      message="Time-lapse lines up your photos of one view and plays them in order, so a slow change is easier to notice."
       illustration={
         <View aria-hidden style={styles.stack}>
           {latestPhotos.map((photo, index) => (
@@ -38,9 +35,7 @@ export function TimeLapseOffer({ photos }: { photos: PhotoEntry[] }): ReactEleme
           ))}
         </View>
       }
-    >
-      <Button label="See Pro" onPress={() => navigation.navigate('Pro')} />
-    </EmptyState>
+    />
   );
 }
 

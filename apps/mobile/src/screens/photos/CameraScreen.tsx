@@ -1,12 +1,15 @@
-import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
+import { useAction } from '../../appWindow/useAction';
 import { useQuery } from '../../appWindow/useQuery';
+import { ImportProgressDialog } from '../../components/photos/ImportProgressDialog';
+import { useCameraAccess } from '../../components/photos/useCameraAccess';
+import { usePhotoImport } from '../../components/photos/usePhotoImport';
 import { createCameraDraft, retakeDraft } from '../../domain/photos/createDrafts';
 import { listDrafts } from '../../domain/photos/draftRepository';
 import type { PhotoView } from '../../domain/photos/photo';
@@ -15,16 +18,14 @@ import { PHOTO_SET_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoVie
 import type { ScreenProps } from '../../routeTypes';
 import type { ImageFile } from '../../services/imageProcessor';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
+import { CameraUnavailable } from './camera/CameraUnavailable';
 import { CaptureModeChips } from './camera/CaptureModeChips';
 import { CapturePanel } from './camera/CapturePanel';
 import { SetProgress } from './camera/SetProgress';
-import { ImportProgressDialog } from '../../components/photos/ImportProgressDialog';
-import { usePhotoImport } from '../../components/photos/usePhotoImport';
 
 /** Takes one photo, a guided set of five, or a new image for an existing draft. */
 export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): ReactElement {
@@ -38,6 +39,16 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
   const { openLibrary, progress } = usePhotoImport((importFailures) =>
     navigation.popTo('ConfirmPhotos', { importFailures }),
   );
+
+  // A retake or a reading opens this screen without having asked for access.
+  const { status: accessStatus, requestAccess, openSystemSettings } = useCameraAccess();
+  const accessRequest = useAction(requestAccess, 'The camera couldn’t be opened');
+  const startAccessRequest = useEffectEvent(() => accessRequest.run());
+  useEffect(() => {
+    if (accessStatus === 'undetermined') startAccessRequest();
+  }, [accessStatus]);
+  const isDenied = accessStatus === 'denied';
+  const isUnavailable = isDenied || cameraError !== null;
 
   const viewIndex = PHOTO_SET_VIEWS.findIndex((setView) => setView === photoView);
   const selectView = (view: PhotoView): void => navigation.setParams({ photoView: view });
@@ -96,7 +107,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
         backKind="close"
         onBack={isSet ? finishCapture : () => navigation.goBack()}
         trailing={
-          !cameraError && (
+          !isUnavailable && (
             <IconButton
               icon={isFlashOn ? Zap : ZapOff}
               label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
@@ -107,7 +118,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
         }
       />
       {isSet && <SetProgress viewIndex={viewIndex} />}
-      {!isSet && !retakeDraftId && !lesionId && !cameraError && (
+      {!isSet && !retakeDraftId && !lesionId && !isUnavailable && (
         <CaptureModeChips
           photoView={photoView}
           onSelectView={selectView}
@@ -119,22 +130,15 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
 
   return (
     <ThemeProvider themeName="viewer">
-      <Screen header={header} isScrollable={cameraError !== null}>
-        {cameraError ? (
-          <EmptyState
-            icon={CameraOff}
-            tone="warning"
-            title="The camera didn’t start"
-            message="Another app or window may be using it. Your photos and notes are safe."
-          >
-            <Button label="Try again" onPress={() => setCameraError(null)} />
-            <Button
-              label="Choose from library"
-              variant="text"
-              onPress={() => openLibrary(subject)}
-            />
-          </EmptyState>
-        ) : (
+      <Screen header={header} isScrollable={isUnavailable}>
+        {isUnavailable && (
+          <CameraUnavailable
+            reason={isDenied ? 'denied' : 'failed'}
+            onRemedy={isDenied ? openSystemSettings : () => setCameraError(null)}
+            onOpenLibrary={() => openLibrary(subject)}
+          />
+        )}
+        {accessStatus === 'granted' && !cameraError && (
           <CapturePanel
             photoView={photoView}
             previousPhoto={previousPhoto}

@@ -147,7 +147,7 @@ export function ConfirmPhotosScreen({
         />
       }
     >
-      <QualityAdvice localUri={draft.localUri} />
+      <QualityAdvice draft={draft} />
       <PhotoDetailsFields
         key={draft.id}
         details={{ ...draft, note: getNote(draft) }}

@@ -4,6 +4,7 @@ import { encode } from 'jpeg-js';
 import { pressButtons } from '../../../test/photos/pressButtons';
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, getWindow, relaunchApp, renderApp } from '../../../test/renderApp';
+import { ANALYSIS_LONG_EDGE } from '../../domain/photoPixels/rgbaImage';
 import { listDrafts } from '../../domain/photos/draftRepository';
 import { getLatestPhoto, listPhotos } from '../../domain/photos/photoRepository';
 
@@ -118,16 +119,45 @@ describe('with camera access denied', () => {
     expect(screen.getByRole('heading', { name: 'New photo' })).toBeOnTheScreen();
   });
 
-  test("the banner opens the system's settings, and goes once access is granted there", async () => {
+  test("the banner opens the system's settings", async () => {
     const app = await renderApp({ scenarios: ['cameraDenied'] });
 
     await pressButtons(app, 'Open Settings');
+
+    expect(app.cameraPermission.settingsOpenCount).toBe(1);
+  });
+
+  test("the banner goes once access is granted in the system's settings", async () => {
+    const app = await renderApp({ scenarios: ['cameraDenied'] });
+    await screen.findByText('Camera access is off');
+
     act(() => app.windowManager.setWindowState('main', 'background'));
     app.cameraPermission.status = 'granted';
     await act(async () => app.windowManager.setWindowState('main', 'active'));
 
-    expect(app.cameraPermission.settingsOpenCount).toBe(1);
     expect(screen.queryByText('Camera access is off')).toBeNull();
+  });
+});
+
+describe('a retake after camera access has changed', () => {
+  test('asks for access again when a one-time grant has expired', async () => {
+    const app = await renderConfirmScreen();
+    app.cameraPermission.status = 'undetermined';
+
+    await pressButtons(app, 'Retake');
+
+    expect(app.cameraPermission.status).toBe('granted');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test("leads to the system's settings when access is denied", async () => {
+    const app = await renderConfirmScreen();
+    app.cameraPermission.status = 'denied';
+
+    await pressButtons(app, 'Retake', 'Open Settings');
+
+    expect(app.cameraPermission.settingsOpenCount).toBe(1);
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
   });
 });
 
@@ -180,6 +210,18 @@ describe('the confirm screen', () => {
     await pressButtons(app, 'Save photo');
 
     expect(getLatestPhoto(app.database)).not.toBeNull();
+  });
+
+  test('advice is given again for the cropped part', async () => {
+    const app = await renderApp();
+    app.photoLibrary.nextSelection = [{ width: 2000, height: 1000 }];
+
+    await pressButtons(app, 'Choose from library', 'Crop', 'Tighter', 'Done');
+
+    expect(app.imageProcessor.requests.at(-1)).toMatchObject({
+      crop: { x: 100, y: 50, width: 1800, height: 900 },
+      maxLongEdge: ANALYSIS_LONG_EDGE,
+    });
   });
 
   test('the crop is applied on save', async () => {

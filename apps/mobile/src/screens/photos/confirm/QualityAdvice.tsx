@@ -1,8 +1,9 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useSharedState } from '../../../appWindow/sharedState';
 import { assessPhotoQuality } from '../../../domain/photoQuality/assessPhotoQuality';
 import type { PhotoQualityProblem } from '../../../domain/photoQuality/findQualityProblem';
+import type { PhotoDraft } from '../../../domain/photos/photo';
 import { Banner } from '../../../ui/Banner';
 
 const ADVICE: Record<PhotoQualityProblem, { title: string; message: string }> = {
@@ -21,21 +22,23 @@ const ADVICE: Record<PhotoQualityProblem, { title: string; message: string }> = 
 };
 
 /** Advice on blur and exposure. It says nothing about a usable photo, and never blocks saving. */
-export function QualityAdvice({ localUri }: { localUri: string }): ReactElement | null {
+export function QualityAdvice({ draft }: { draft: PhotoDraft }): ReactElement | null {
   const context = useSharedState();
-  const [problemsByUri, setProblemsByUri] = useState<Record<string, PhotoQualityProblem | null>>(
+  const [problemsByKey, setProblemsByKey] = useState<Record<string, PhotoQualityProblem | null>>(
     {},
   );
-  const problem = problemsByUri[localUri];
-  const isAssessed = problem !== undefined;
+  const imageKey = JSON.stringify([draft.localUri, draft.crop]);
 
+  const assessImage = useEffectEvent(async (key: string) => {
+    if (key in problemsByKey) return;
+    // A photo that cannot be assessed gets no advice, and can still be saved.
+    const problem = await assessPhotoQuality(context, draft).catch(() => null);
+    setProblemsByKey((problems) => ({ ...problems, [key]: problem }));
+  });
   useEffect(() => {
-    if (isAssessed) return;
-    void assessPhotoQuality(context, context.documentFiles.getUri(localUri))
-      // A photo that cannot be assessed gets no advice, and can still be saved.
-      .catch(() => null)
-      .then((result) => setProblemsByUri((problems) => ({ ...problems, [localUri]: result })));
-  }, [context, localUri, isAssessed]);
+    void assessImage(imageKey);
+  }, [imageKey]);
 
+  const problem = problemsByKey[imageKey];
   return problem ? <Banner tone="warning" {...ADVICE[problem]} /> : null;
 }
