@@ -20,9 +20,7 @@ async function openFromCompare(page: Page, buttonName: string, status?: string):
 
 /** Does what deleting every photo in another window would. */
 async function deletePhotosElsewhere(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    previewContext.database.write((transaction) => transaction.run('DELETE FROM photo_entries'));
-  });
+  await page.evaluate(() => previewContext.database.deleteAllRows());
 }
 
 export const screenshotCases: ScreenshotCase[] = [

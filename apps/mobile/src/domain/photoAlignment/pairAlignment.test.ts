@@ -35,6 +35,14 @@ test('analysis moves the older photo onto the newer one', async () => {
   });
 });
 
+test('analysis does not resize a pair whose scale is fixed', async () => {
+  const { context, pair, getAlignment } = await createPair();
+
+  await analyzePair(context, { ...pair, isScaleFixed: true });
+
+  expect(getAlignment({ isScaleFixed: true }).analysis.transform.scale).toBeCloseTo(1, 10);
+});
+
 test('an analyzed pair is not read again', async () => {
   const { context, pair } = await createPair();
   savePairAnalysis(context, pair, buildAnalysis(0.9));

@@ -1,4 +1,4 @@
-import { createPlane, extractGreenPlane, type Plane } from '../photoPixels/plane';
+import { extractGreenPlane, type Plane } from '../photoPixels/plane';
 import type { RgbaImage } from '../photoPixels/rgbaImage';
 import { findDetailRegion, type Region } from './findDetailRegion';
 import { createSummedAreaTable, sampleBandPass, type SummedAreaTable } from './planeFilters';

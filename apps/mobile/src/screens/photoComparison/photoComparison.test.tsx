@@ -62,6 +62,22 @@ describe('Compare', () => {
     expect(screen.getAllByRole('button', { name: /^Front photo,/ }).length).toBeLessThan(20);
   });
 
+  test('the filmstrip loads thumbnails only', async () => {
+    await openCompare(['empty'], seedAlignedPhotos(3));
+
+    const item = within(getButton('Front photo, December 29, 2026'));
+
+    expect(item.UNSAFE_getByType(Image).props.source.uri).toMatch(/-thumbnail\.jpg$/);
+  });
+
+  test('no photo is copied to the disk cache, where it would outlive its deletion', async () => {
+    await openCompare(['empty'], seedAlignedPhotos(3));
+
+    const cachePolicies = screen.UNSAFE_getAllByType(Image).map(({ props }) => props.cachePolicy);
+
+    expect(new Set(cachePolicies)).toEqual(new Set(['memory']));
+  });
+
   test('a screen reader can move the divider', async () => {
     await openCompare(['empty'], seedAlignedPhotos(2));
     const divider = screen.getByRole('slider', { name: 'Divider' });

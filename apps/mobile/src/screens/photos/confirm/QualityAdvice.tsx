@@ -28,17 +28,17 @@ export function QualityAdvice({ draft }: { draft: PhotoDraft }): ReactElement | 
     {},
   );
   const imageKey = JSON.stringify([draft.localUri, draft.crop]);
-
-  const assessImage = useEffectEvent(async (key: string) => {
-    if (key in problemsByKey) return;
-    // A photo that cannot be assessed gets no advice, and can still be saved.
-    const problem = await assessPhotoQuality(context, draft).catch(() => null);
-    setProblemsByKey((problems) => ({ ...problems, [key]: problem }));
-  });
-  useEffect(() => {
-    void assessImage(imageKey);
-  }, [imageKey]);
-
   const problem = problemsByKey[imageKey];
+  const isAssessed = problem !== undefined;
+
+  // A photo that cannot be assessed gets no advice, and can still be saved.
+  const assessImage = useEffectEvent(() => assessPhotoQuality(context, draft).catch(() => null));
+  useEffect(() => {
+    if (isAssessed) return;
+    void assessImage().then((result) =>
+      setProblemsByKey((problems) => ({ ...problems, [imageKey]: result })),
+    );
+  }, [imageKey, isAssessed]);
+
   return problem ? <Banner tone="warning" {...ADVICE[problem]} /> : null;
 }
