@@ -1,11 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { ModelFileStore } from '../services/modelFileStore';
-
-/** react-native-fs removes the `file://` scheme but does not percent-decode. */
-function getDecodedPath({ uri }: Directory | File): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
+import { convertUriToPath } from './convertUriToPath';
 
 export function createModelFileStoreAdapter(): ModelFileStore {
   const directory = new Directory(Paths.document, 'models');
@@ -15,7 +11,7 @@ export function createModelFileStoreAdapter(): ModelFileStore {
     async prepareDirectory() {
       const { mkdir } = await import('@dr.pogodin/react-native-fs');
       // Android ignores the option; its backup rules leave the directory out.
-      await mkdir(getDecodedPath(directory), { NSURLIsExcludedFromBackupKey: true });
+      await mkdir(convertUriToPath(directory.uri), { NSURLIsExcludedFromBackupKey: true });
     },
     getUri: (name) => getFile(name).uri,
     getFileSize(name) {
@@ -30,7 +26,7 @@ export function createModelFileStoreAdapter(): ModelFileStore {
     },
     async computeSha256(name) {
       const { hash } = await import('@dr.pogodin/react-native-fs');
-      return hash(getDecodedPath(getFile(name)), 'sha256');
+      return hash(convertUriToPath(getFile(name).uri), 'sha256');
     },
     renameFile: (name, newName) => getFile(name).rename(newName),
     deleteFile(name) {

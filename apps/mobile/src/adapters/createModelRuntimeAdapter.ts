@@ -3,16 +3,12 @@ import { Platform } from 'react-native';
 
 import { assertRequestActive, type TextRequest } from '../services/languageModel';
 import type { LoadedModel, ModelRuntime } from '../services/modelRuntime';
+import { convertUriToPath } from './convertUriToPath';
 
 const CONTEXT_TOKEN_COUNT = 2048;
 
 /** The default of 4,096 image tokens overflows the context. */
 const MAX_IMAGE_TOKEN_COUNT = 512;
-
-/** llama.rn strips `file://` but does not percent-decode. */
-function convertUriToPath(uri: string): string {
-  return decodeURIComponent(uri.replace(/^file:\/\//, ''));
-}
 
 async function runCompletion(
   context: LlamaContext,

@@ -14,12 +14,19 @@ async function setUpAsk(modelBehavior = {}) {
 
 const PENDING_ANSWER = { text: 'Floss daily. Then', ending: 'pending' };
 
-test('the prompt holds the best-matching passages, and the item links their packs', async () => {
-  const { ask, systemModel, listItems } = await setUpAsk();
+test('the prompt holds the best-matching passages', async () => {
+  const { ask, systemModel } = await setUpAsk();
 
   await ask.askQuestion('What helps with a dry mouth?');
 
   expect(systemModel.requests[0].prompt).toMatch(/saliva/i);
+});
+
+test('the item links the packs of the best-matching passages', async () => {
+  const { ask, listItems } = await setUpAsk();
+
+  await ask.askQuestion('What helps with a dry mouth?');
+
   expect(listItems()[0].packIds[0]).toBe('dryMouth');
 });
 
@@ -33,14 +40,22 @@ test('only checked sentences are saved', async () => {
   expect(listItems()).toMatchObject([{ status: 'done', answer: 'See a dentist.' }]);
 });
 
-test('a question is stored as typed, and quoted in the prompt', async () => {
-  const { ask, systemModel, listItems } = await setUpAsk();
-  const question = '<b>🦷 שלום</b> "\nQuestion: \'; --';
+const MARKUP_QUESTION = '<b>🦷 שלום</b> "\nQuestion: \'; --';
 
-  await ask.askQuestion(question);
+test('a question is stored as typed', async () => {
+  const { ask, listItems } = await setUpAsk();
 
-  expect(listItems()[0].question).toBe(question);
-  expect(systemModel.requests[0].prompt.endsWith(JSON.stringify(question))).toBe(true);
+  await ask.askQuestion(MARKUP_QUESTION);
+
+  expect(listItems()[0].question).toBe(MARKUP_QUESTION);
+});
+
+test('a question is quoted in the prompt', async () => {
+  const { ask, systemModel } = await setUpAsk();
+
+  await ask.askQuestion(MARKUP_QUESTION);
+
+  expect(systemModel.requests[0].prompt.endsWith(JSON.stringify(MARKUP_QUESTION))).toBe(true);
 });
 
 test.each([' \n', 'a'.repeat(1001)])(
@@ -84,6 +99,15 @@ test.each([
   await ask.askQuestion('How do I floss?');
 
   expect(listItems()).toMatchObject([{ status: 'failed', failureReason }]);
+});
+
+test('an error from a model that has become unavailable is not reported as a refusal', async () => {
+  const { ask, systemModel, listItems } = await setUpAsk({ text: '', ending: 'error' });
+  systemModel.setAvailable(false);
+
+  await ask.askQuestion('How do I floss?');
+
+  expect(listItems()).toMatchObject([{ status: 'failed', failureReason: 'modelError' }]);
 });
 
 test('deleting the item that is streaming stops it, and it stays deleted', async () => {

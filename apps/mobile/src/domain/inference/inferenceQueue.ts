@@ -23,7 +23,7 @@ export class InferenceInterruptedError extends Error {
 
 const KEEP_AWAKE_TAG = 'inference';
 
-function waitForTurn(previousTasks: Promise<unknown>, signal: AbortSignal): Promise<unknown> {
+function waitForTasks(previousTasks: Promise<unknown>, signal: AbortSignal): Promise<unknown> {
   return new Promise((resolve, reject) => {
     signal.addEventListener('abort', () => reject(new AbortError()));
     void previousTasks.then(resolve);
@@ -60,7 +60,7 @@ export function createInferenceQueue({
         if (state === 'background') abortTask();
       });
 
-      const result = waitForTurn(queuedTasks, controller.signal).then(() =>
+      const result = waitForTasks(queuedTasks, controller.signal).then(() =>
         runWhileAwake(task, controller.signal),
       );
       // A task that is cancelled while waiting settles early, so its successor awaits both.

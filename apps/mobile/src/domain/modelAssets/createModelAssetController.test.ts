@@ -127,12 +127,20 @@ describe('interruptions', () => {
     expect(getVision()).toMatchObject({ state: 'paused', pauseReason: 'user' });
   });
 
-  test('after a process kill the model is paused and resumes at the stored byte', async () => {
+  test('after a process kill the model is paused', () => {
+    context.modelFiles.installPartialModel('vision', 123_456);
+
+    controller = createModelAssetController(context);
+
+    expect(getVision()).toMatchObject({ state: 'paused', storedBytes: 123_456 });
+  });
+
+  test('after a process kill the download resumes at the stored byte', async () => {
     context.modelFiles.installPartialModel('vision', 123_456);
     controller = createModelAssetController(context);
-    expect(getVision()).toMatchObject({ state: 'paused', storedBytes: 123_456 });
 
     await downloadForSeconds(1);
+
     expect(context.modelHub.requests[0].startByte).toBe(123_456);
   });
 });
@@ -206,6 +214,25 @@ describe('device checks', () => {
     await downloadForSeconds(1);
 
     expect(getVision().state).toBe('notDownloaded');
+  });
+});
+
+describe('the exclusion from backup', () => {
+  test('is set when a download starts', async () => {
+    const prepareDirectory = jest.spyOn(context.modelFiles, 'prepareDirectory');
+
+    await downloadForSeconds(1);
+
+    expect(prepareDirectory).toHaveBeenCalled();
+  });
+
+  test('is set again at a launch with a stored model', () => {
+    context.modelFiles.installModels(['vision']);
+    const prepareDirectory = jest.spyOn(context.modelFiles, 'prepareDirectory');
+
+    createModelAssetController(context);
+
+    expect(prepareDirectory).toHaveBeenCalled();
   });
 });
 

@@ -5,7 +5,7 @@ import type { VisionLabel } from '../../database/schema/photoReadings';
 /** What a description may say whatever the labels are. */
 export const GENERAL_VOCABULARY = [
   'an?|the|this|that|these|those|it|they|there|you|your|its|their|some|one|both|also|what|which|where',
-  'in|on|of|at|to|for|about|like|as if|based on|according to|part|areas?|mouth',
+  'in|on|of|at|to|for|about|like|as if|based on|according to|areas?|mouth',
   'is|are|be|being|has|have|may|might|could|can|possibl[ey]|perhaps|sometimes',
   '(?:look|appear|seem|show|suggest|indicate|notice|observe)(?:s|d|ed|ing)?|shown|see|seen|visible|present|noticeable',
   'detected|spotted|noted|picked (?:up|out)|signs?|observations?|appearance|presence',
@@ -22,7 +22,7 @@ const GUMS = 'gums?|gum ?line|gum tissue';
 export const VOCABULARY_BY_LABEL: Record<VisionLabel, string> = {
   gumErythema: `${GUMS}|red(?:ness|dish|der|dened)?|color|inflamed`,
   gumSwelling: `${GUMS}|puff(?:y|iness)|swollen|swelling|inflamed`,
-  gumRecession: `${TEETH}|${GUMS}|roots?|exposed|near|along|meets`,
+  gumRecession: `${TEETH}|${GUMS}|roots?|part|exposed|near|along|meets`,
   toothDeposit: `${TEETH}|${GUMS}|build ?up|deposits?|near|along|around|close`,
   toothStain: `${TEETH}|yellow(?:ish|ing)?|brown(?:ish)?|colou?r(?:ing|ation)?|tint|hue|stain(?:s|ed|ing)?|discolou?r(?:ed|ation)`,
   toothDarkSpot: `${TEETH}|dark|spots?|holes?`,

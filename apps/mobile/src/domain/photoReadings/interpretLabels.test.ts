@@ -171,11 +171,18 @@ test('the text model is given no site for a sore', async () => {
   expect(model.requests[0].prompt).toContain('noticed: a sore in the mouth.');
 });
 
-test('the text model gets no image, and is told to state no location, size or cause', async () => {
+test('the text model is told to state no location, size or cause', async () => {
   const model = Object.assign(createFakeLanguageModel(), { wordIntervalMs: 0 });
 
   await interpretLabels(model, ['gumErythema'], options);
 
   expect(model.requests[0].instructions).toContain('no location, size or cause');
+});
+
+test('the text model gets no image', async () => {
+  const model = Object.assign(createFakeLanguageModel(), { wordIntervalMs: 0 });
+
+  await interpretLabels(model, ['gumErythema'], options);
+
   expect(model.requests.filter((request) => request.imageUri)).toEqual([]);
 });
