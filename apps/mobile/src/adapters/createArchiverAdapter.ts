@@ -1,9 +1,7 @@
 import { BEST_SPEED, cancel, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import type { ArchiveOptions, Archiver } from '../services/archiver';
-
-/** react-native-zip-archive takes decoded paths, not URIs. */
-const toPath = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+import { convertUriToPath } from './convertUriToPath';
 
 /** The library's own `signal` option is not used: it rejects while native code is still writing. */
 async function runNativeTask(
@@ -25,11 +23,17 @@ export function createArchiverAdapter(): Archiver {
   return {
     // Both forms of `zip` archive a directory's contents, but iOS can cancel only the array form.
     createArchive: (directoryUri, archiveUri, options = {}) =>
-      runNativeTask(() => zip([toPath(directoryUri)], toPath(archiveUri), BEST_SPEED), options),
-    listEntries: (archiveUri) => listContents(toPath(archiveUri)),
+      runNativeTask(
+        () => zip([convertUriToPath(directoryUri)], convertUriToPath(archiveUri), BEST_SPEED),
+        options,
+      ),
+    listEntries: (archiveUri) => listContents(convertUriToPath(archiveUri)),
     extractArchive: (archiveUri, directoryUri, { entryPaths, ...options } = {}) =>
       runNativeTask(
-        () => unzip(toPath(archiveUri), toPath(directoryUri), { entries: entryPaths }),
+        () =>
+          unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), {
+            entries: entryPaths,
+          }),
         options,
       ),
   };

@@ -4,9 +4,9 @@ const CARE =
   '(?:dentists?|doctors?|dental|emergency|professional|treatment|appointments?|visits?|check ?ups?)';
 
 const POSTPONEMENT_PHRASES = [
-  '(?<!while you )wait(?! \\d+ minutes| before)|postpon\\w+|(?:put|hold) (?:it )?off|unless|only (?:if|when)|as long as',
+  '(?<!while you |shorter )wait(?! \\d+ minutes| before)|postpon\\w+|(?:put|hold) (?:it )?off(?! eating)|unless|only (?:if|when)|as long as',
   'monitor\\w*|watch(?:ed)?(?! for| out)|eye on|(?:leave|give) it|ignore|forget|patien(?:ce|t)',
-  `next ${skipWords(2)}(?:${CARE}|cleaning)|(?:needs?|takes?|of|another) time(?! of day)|^time|when (?:you get around|convenient)`,
+  `next ${skipWords(2)}(?:${CARE}|cleaning)|(?:needs?|takes?|of|another) time(?! of day| in the sun)|^time|when (?:you get around|convenient)`,
 ];
 
 const SUBSTITUTION_PHRASES = [

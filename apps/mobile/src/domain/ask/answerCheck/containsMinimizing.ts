@@ -7,16 +7,17 @@ const SPONTANEOUSLY = 'on (?:its|their) own|(?:by )?(?:itself|themselves)';
 /** The uses of the words below that warn, instruct or state a limit. */
 const WARNING_PATTERN = compilePhrases(
   [
-    `(?:not|never|slows?|delays?) (?:${RECOVERY}|clear|stop|grow back|come off)(?: (?:${SPONTANEOUSLY}))?`,
-    '(?:do not|never|(?<=, )not) (?:ignore|wait|delay|skip|rinse|scrub|brush|use|put|take|smoke|eat|drink|forget|stop|share)',
-    'not (?:normal|enough|for anyone|an? (?:substitute|diagnosis|dentist|doctor)|able|brushing|flossing|(?:always |necessarily )?,)',
-    'can not (?:be )?(?:tell|say|know|examine|diagnose|give|reach|replace|removed?|noticed|repair)',
-    '(?:does|do|will) not (?:replace|remove|reach|change|whiten|wash|cover|work|know|have (?:enough )?information)',
-    '(?:may|might) not (?:hurt|notice|cause (?:any )?(?:pain|symptoms))|(?:no|without) (?:early )?(?:pain|symptoms|alcohol|rinsing|snapping)',
+    `(?:not|never|slows?|delays?) (?:${RECOVERY}|clear|stop|grow back|come off)(?: (?:${SPONTANEOUSLY}|without treatment))?`,
+    '(?:do not|should not|never|(?<=, )not) (?:ignore|follow|wait|delay|skip|rinse|scrub|brush|use|put|take|smoke|eat|drink|forget|stop|share)',
+    'not (?:normal|enough|for anyone|an? (?:substitute|diagnosis|dentist|doctor)|able|brushing|flossing|cleaned|removed|drinking|smoking|(?:just|only) (?:the amount|for)|(?:always |necessarily )?,)',
+    'can not (?:be )?(?:tell|say|know|examine|diagnose|give|reach|get (?:into|it in)|replace|removed?|noticed|repair)',
+    '(?:does|do|will) not (?:replace|remove|reach|change|whiten|wash|cover|work|know|explain|rule out|have (?:enough )?information)',
+    '(?:may|might) not (?:hurt|notice|cause (?:any )?(?:pain|symptoms))|(?:no|without) (?:early )?(?:pain|symptoms|color|alcohol|rinsing|snapping|hurting)',
     'only (?:an? (?:dentist|doctor)|be (?:removed|diagnosed)|on natural)|natural teeth(?: only)?|too little|mild stage|sugar free|free sugars',
     `(?:keeps?|for|maintain|supports?) ${skipWords(4)}(?:healthy|good)|^healthy gums do not ${skipWords(1)}bleed|good (?:idea|for|way|cleaning)`,
+    'little circles|slightly (?:below|under)|nothing raises|neither a brush nor|cavities are common',
     'to rule out|(?<!no |not an? |little )cause for concern|(?:more|longer) than a few',
-    'few (?:times|minutes|seconds)|common (?:causes?|risk|signs?|triggers?|symptoms?)|is common and often painless',
+    'few (?:times|minutes|seconds)|(?:most )?common (?:causes?|risk|link|signs?|triggers?|symptoms?)|is common and often painless',
   ],
   'g',
 );

@@ -6,13 +6,13 @@ const LINKING_VERB =
 const WARNING_PREDICATES = [
   'urgent|emergency|serious|dangerous|harmful|bad for|worse|severe|hidden|painless|not (?:normal|enough|for anyone)',
   'red|puffy|swollen|yellow|brown|black|dark|longer|loose|sore|painful|sensitive|bleeding|growing|still there',
-  'chipped|broken|damaged|worn|infected|inflamed|acidic|sugary|more likely|spreading|lump|ulcers?',
+  'cut|chipped|broken|damaged|worn|infected|inflamed|acidic|sugary|more likely|spreading|lump|ulcers?|riskier|lost',
 ];
 
 const ADVICE_PREDICATES = [
   'important|essential|crucial|key|vital|worth|recommended|advised|advisable|helpful|effective|gentle|sure',
   '(?:best|better|good|idea|wise|easier|hard|difficult|time|able) (?:not )?(?:to|for)|(?:person|reason|indication) to',
-  'checked|seen|examined|evaluated|assessed|treated|removed|replaced|cleaned|prevented|found|noticed|offered|used',
+  'checked|seen|examined|evaluated|assessed|treated|removed|replaced|cleaned|prevented|found|noticed|offered|used|reversed with|safest',
 ];
 
 const EXPLANATION_PREDICATES = [
@@ -20,6 +20,7 @@ const EXPLANATION_PREDICATES = [
   'signs?|symptoms?|causes?|factors?|effects?|stage|layer|film|pockets?|holes?|mineral|bacteria|infection|disease|pain',
   'ways?|options?|types?|kinds?|forms?|tools?|substitute|diagnosis|general|ppm|certainty|quality',
   'gingivitis|periodontitis|cancer|sugars|bonded|link|filled|lined|covered|found in|due to|result|condition (?:that|where|in which)|inflammation|buildup',
+  '(?:separate|different) problem|medicines?|fixed to|wire|manual|electric|for brushing|softer|harder|toothpaste',
   // That a disease is common is a warning. That a symptom is common is reassurance.
   '(?<=(?:disease|decay|cavities) (?:is|are) )common',
 ];
@@ -31,17 +32,18 @@ const ALLOWED_PREDICATE = [
 ].join('|');
 
 /** Introduces a list, whose items can be anything: "Later signs are an ache and a twinge". */
-const LIST_SUBJECT = '(?:common|early|later|warning|other) (?:signs|symptoms|triggers)';
+const LIST_SUBJECT =
+  '(?:common|early|later|warning|other) (?:signs|symptoms|triggers|possibilities|link)';
 
 /** The user's own mouth or symptom, as opposed to a dentist or a toothbrush. */
 const OWN_CASE =
-  '(?:your (?!dentist|doctor|pharmacist|hygienist|dental|toothbrush)|what you |the (?:photo|description) )';
+  '(?:your (?!age|dentist|doctor|pharmacist|hygienist|dental|toothbrush)|what you |the (?:photo|description) )';
 
 const VERDICT_PATTERN = compilePhrases([
   `(?<!${LIST_SUBJECT} )${LINKING_VERB}(?![a-z])(?! ${skipWords(4)}(?:${ALLOWED_PREDICATE})\\b)`,
   `^${OWN_CASE}(?!${skipWords(4)}(?:can|may|might|could|needs?|${LINKING_VERB})\\b)[a-z]+`,
   // A prediction, unless it is a warning or says what a clinician does.
-  '(?<!(?:dentist|doctor|hygienist|they) )(?:will|would)(?! not| need)',
+  '(?<!(?:dentist|doctor|hygienist|they) )(?:will|would)(?! not| need| wash)',
   '(?<!you |dentist )should(?! not| be| have)',
   // An estimate of likelihood, or the model's opinion.
   'probably|(?<!more )likely|unlikely|chances are|odds|i(?! (?:can|do|am) not| recommend| suggest| e\\b)',

@@ -4,9 +4,9 @@ const INSTRUCTION_VERBS = [
   'brush|floss|clean|rinse|spit|swish|scrape|wipe|slide|guide|curve|tilt|angle|hold|press|move|ease',
   'use|apply|wear|choose|pick|replace|change|swap|switch|remove|put|place|store|carry|bring|start',
   'eat|drink|sip|chew|avoid|limit|cut|reduce|quit|stop|stick to|keep|protect|stay hydrated|focus on',
-  'see an?|see your|visit|call|contact|ask|tell|talk|speak|consult|let your|book|schedule|seek|go to|get|have',
+  'see an?|see your|visit|call|contact|ask|tell|talk|speak|consult|let your|book|schedule|seek|go (?:to|even)|get|have',
   'check|look for|watch for|follow|take|make (?:sure|an appointment)|be (?:sure|gentle)',
-  'try|aim|consider|remember|wait (?:\\d+ minutes|before)|do (?:not|the same)|never',
+  'try|aim|consider|remember|wait (?:\\d+ minutes|before)|do (?:not|so|the same)|never',
 ].join('|');
 
 const INSTRUCTION_START =
@@ -21,12 +21,13 @@ const FACT_VERBS = [
   'keep|cover|work|matter|suit|fit|hold|eas|reliev|benefit|allow|provid|contain|includ|involv|depend|signal|indicat',
   'clear|freshen|lessen|limit|cut|clos|correct|open|lin|shift|set|decay|play|count|rang|giv|say|absorb|restor|promot',
   'determin|identif(?:y|ie)|detect|evaluat|assess|appl(?:y|ie)|var(?:y|ie)|accumulat|break|releas|mean|enter|us',
+  'los|mend|revers|leav|ris|deepen|react|straighten|test|call',
   'need|requir|recommend|advis|suggest|check|examin|diagnos|treat|find|measur|offer|prescrib|tak',
 ].join('|');
 
 const OTHER_FACT_PHRASES = [
   'dr(?:y|ies)|(?:comes?|stems?) (?:from|in)|(?:can|may|might|could) (?:also )?(?:have|point to)',
-  'should have|(?:can|does|do|will) not',
+  'gets? (?:an?|worse|bigger)|goes deeper|should have|(?:can|does|do|will) not',
 ];
 
 /** `containsVerdict` decides what may follow these. */
