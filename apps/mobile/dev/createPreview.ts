@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { createApp, type WindowProps } from '../src/createApp';
 import { createCameraScene } from './browser/createCameraScene';
 import { createCanvasImageProcessor } from './browser/createCanvasImageProcessor';
+import { labelSampleReadings } from './browser/labelSampleReadings';
 import { promptForPhotoFiles } from './browser/promptForPhotoFiles';
 import { connectToSyncServer } from './connectToSyncServer';
 import { createFakeContext, type FakeContext } from './fakes/createFakeContext';
@@ -40,6 +41,7 @@ export async function createPreview(query: URLSearchParams): Promise<Preview> {
   services.imageProcessor.renderJpeg = createCanvasImageProcessor(disk).renderJpeg;
   services.photoLibrary.promptUser = promptForPhotoFiles;
   services.camera.scene = await createCameraScene();
+  labelSampleReadings(services.modelRuntime);
   if (time) services.clock.setCurrentTime(new Date(time));
 
   const context = await createFakeContext(services);
