@@ -16,7 +16,6 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { useIsTextLarge } from '../../ui/textSize';
 import { radius, space } from '../../ui/tokens';
 
 interface LesionPhotosProps {
@@ -31,7 +30,6 @@ export function LesionPhotos({ photos, onAddPhoto }: LesionPhotosProps): ReactEl
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const getPhotoLabel = usePhotoLabel();
-  const isTextLarge = useIsTextLarge();
   const latestPhotos = photos.slice(-2);
   const [older, newer] = latestPhotos;
 
@@ -61,8 +59,8 @@ export function LesionPhotos({ photos, onAddPhoto }: LesionPhotosProps): ReactEl
               style={styles.photo}
             >
               <PhotoThumbnail photo={photo} style={styles.thumbnail} />
-              <AppText variant={isTextLarge ? 'caption' : 'bodyStrong'} style={styles.text}>
-                {dateFormatter.formatRelativeDate(photo.localDate, currentDate)}
+              <AppText variant="bodyStrong" style={styles.text}>
+                {dateFormatter.formatShortDate(photo.localDate, currentDate)}
               </AppText>
             </AppPressable>
           ))}
