@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { Banner } from '../../ui/Banner';
+import type { LabeledAction } from '../../ui/labeledAction';
 
-export function NotificationsOffBanner(): ReactElement {
+/** Without `action`, it links to the system settings. */
+export function NotificationsOffBanner({ action }: { action?: LabeledAction }): ReactElement {
   const { linkOpener } = useSharedState();
   const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings didn’t open');
   return (
@@ -14,7 +16,7 @@ export function NotificationsOffBanner(): ReactElement {
       icon={BellOff}
       title="Notifications are off"
       message="Reminders can’t appear until you allow notifications for this app."
-      action={{ label: 'Open Settings', onPress: openSettings.run }}
+      action={action ?? { label: 'Open Settings', onPress: openSettings.run }}
     />
   );
 }

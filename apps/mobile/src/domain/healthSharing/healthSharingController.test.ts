@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createCareContext, listAllCareSessions } from '../../../test/createCareContext';
+import { createEditSessionForm, editCareSession } from '../careSessions/careSessionForm';
 import { toggleSavedStep } from '../careSessions/toggleSavedStep';
 
 let context;
@@ -130,6 +131,27 @@ describe('toothbrushing', () => {
     context.appLifecycle.setState('active');
     context.appLifecycle.setState('active');
     await jest.advanceTimersByTimeAsync(0);
+
+    expect(healthStore.writtenEvents).toHaveLength(1);
+  });
+
+  test('a pending write is dropped when an edit unticks Brush', async () => {
+    failNextWrite();
+    const session = await context.runSession(120);
+
+    editCareSession(context, session, { ...createEditSessionForm(session), brushed: false });
+    await healthSharing.writePendingSessions();
+
+    expect(healthStore.writtenEvents).toEqual([]);
+  });
+
+  test('unticking and ticking Brush does not write the session again', async () => {
+    await context.runSession(120);
+    const [writtenSession] = listAllCareSessions(context.database);
+
+    const untickedSession = toggleSavedStep(context, healthSharing, writtenSession, 'brushed');
+    toggleSavedStep(context, healthSharing, untickedSession, 'brushed');
+    await healthSharing.writePendingSessions();
 
     expect(healthStore.writtenEvents).toHaveLength(1);
   });

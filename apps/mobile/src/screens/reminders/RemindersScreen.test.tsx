@@ -2,6 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  reminderSettingsSchema,
+} from '../../domain/reminders/reminderSettings';
+import { createStoredValue } from '../../domain/storage/storedValue';
 
 let app;
 
@@ -46,6 +51,21 @@ test('explains a denied permission and leaves the reminder off', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Notifications are off/);
   expect(screen.getByRole('switch', { name: /^Morning/ })).not.toBeChecked();
+});
+
+test('a reminder restored without its permission is scheduled once notifications are allowed', async () => {
+  const morning = { isOn: true, hour: 6, minute: 45 };
+  await openReminders({
+    prepare: ({ keyValueStore }) =>
+      createStoredValue(keyValueStore, 'reminders', reminderSettingsSchema).write({
+        ...DEFAULT_REMINDER_SETTINGS,
+        morning,
+      }),
+  });
+
+  await pressControl('button', 'Allow notifications');
+
+  expect(getTrigger('morning')).toEqual({ type: 'daily', hour: 6, minute: 45 });
 });
 
 test.each([

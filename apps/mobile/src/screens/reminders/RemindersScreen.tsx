@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useAction } from '../../appWindow/useAction';
 import { useSharedState } from '../../appWindow/sharedState';
@@ -29,7 +29,7 @@ const REMINDER_ROWS = {
 };
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
-  const { reminders } = useSharedState();
+  const { localNotifications, reminders } = useSharedState();
   const reminderSettings = useSnapshot(reminders);
   const permission = useNotificationPermission();
 
@@ -40,10 +40,24 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
     },
     'The reminder wasn’t changed',
   );
+  const allowNotifications = useAction(async () => {
+    await localNotifications.requestPermission();
+    await reminders.rescheduleReminders();
+    permission.reload();
+  }, 'Notifications weren’t turned on');
+
+  // A device restore brings back the reminders, but not the permission.
+  const isPromptNeeded =
+    permission.isUndetermined && REMINDER_IDS.some((id) => reminderSettings[id].isOn);
 
   return (
     <Screen header={<ScreenHeader title="Reminders" onBack={() => navigation.goBack()} />}>
       {permission.isDenied && <NotificationsOffBanner />}
+      {isPromptNeeded && (
+        <NotificationsOffBanner
+          action={{ label: 'Allow notifications', onPress: allowNotifications.run }}
+        />
+      )}
       {REMINDER_IDS.map((id) => {
         const { isOn, hour, minute } = reminderSettings[id];
         return (
