@@ -37,6 +37,7 @@ const PLATFORM_NEUTRAL_PACKAGES = [
   'date-fns',
   'dinero.js',
   'drizzle-orm',
+  'entities',
   'fast-deep-equal',
   'jpeg-js',
   'marked',

@@ -28,7 +28,7 @@ export function ChartCard({ title, text, renderChart }: ChartCardProps): ReactEl
           <AppText role="heading" variant="label" color="textSecondary">
             {title}
           </AppText>
-          <AppText variant="title">{text.summary}</AppText>
+          <AppText variant="heading">{text.summary}</AppText>
         </View>
         <IconButton
           variant="tinted"

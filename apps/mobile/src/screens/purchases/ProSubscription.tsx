@@ -23,7 +23,7 @@ export function ProSubscription({ header }: { header: ReactNode }): ReactElement
 
   return (
     <Screen header={header}>
-      <ProHero title="Pro is active" message="Thank you for your support. All of this is yours." />
+      <ProHero title="Pro is active" message="Thank you for your support." />
       {entitlement?.status === 'gracePeriod' && (
         <Banner
           tone="warning"

@@ -14,8 +14,8 @@ export function RenewalTerms({ children }: { children?: ReactNode }): ReactEleme
   return (
     <View>
       <AppText variant="caption" color="textSecondary" align="center">
-        Renews automatically unless you cancel in {storeName} at least 24 hours before. If Pro ends,
-        your journal stays.
+        Plans renew automatically unless canceled in {storeName} at least 24 hours before. If Pro
+        ends, your journal stays.
       </AppText>
       <View style={styles.links}>
         {children}

@@ -87,6 +87,18 @@ describe('the Pro screen', () => {
   });
 });
 
+test('the store is first asked after the first-run notice', async () => {
+  const app = await renderApp({
+    scenarios: [],
+    prepare: ({ purchaseStore }) => purchaseStore.deliverSubscription(),
+  });
+  expect(app.settings.getSnapshot().proActive).toBe(false);
+
+  await pressButton(app, 'I understand');
+
+  expect(app.settings.getSnapshot().proActive).toBe(true);
+});
+
 test('a lapse hides no data', async () => {
   const app = await renderApp({ scenarios: ['pro', 'photos', 'careStreak'], initialTab: 'Record' });
   const listLabels = () =>
