@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { listAskItems } from '../../src/domain/ask/askRepository';
 import { advanceTimeBySeconds, renderApp } from '../renderApp';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
@@ -59,15 +60,13 @@ test('a failed download announces its cause', async () => {
 });
 
 test('a streamed answer is announced once, when it is complete', async () => {
-  const { user } = await renderApp({ initialTab: 'Ask', scenarios: ['ask'] });
+  const { user, database } = await renderApp({ initialTab: 'Ask', scenarios: ['ask'] });
 
   await user.press(getButton('Why do gums bleed?'));
   await runForSeconds(5, 0.25);
 
-  expect(listAnnouncements()).toEqual([
-    'Writing…',
-    expect.stringMatching(/^Plaque.*fake model\.$/),
-  ]);
+  const [{ answer }] = listAskItems(database, 1);
+  expect(listAnnouncements()).toEqual(['Writing…', answer]);
 });
 
 test('saved answers are not announced', async () => {

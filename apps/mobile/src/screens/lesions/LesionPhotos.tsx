@@ -16,6 +16,7 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { useIsTextLarge } from '../../ui/textSize';
 import { radius, space } from '../../ui/tokens';
 
 interface LesionPhotosProps {
@@ -30,6 +31,7 @@ export function LesionPhotos({ photos, onAddPhoto }: LesionPhotosProps): ReactEl
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const getPhotoLabel = usePhotoLabel();
+  const dateVariant = useIsTextLarge() ? 'caption' : 'bodyStrong';
   const latestPhotos = photos.slice(-2);
   const [older, newer] = latestPhotos;
 
@@ -59,7 +61,7 @@ export function LesionPhotos({ photos, onAddPhoto }: LesionPhotosProps): ReactEl
               style={styles.photo}
             >
               <PhotoThumbnail photo={photo} style={styles.thumbnail} />
-              <AppText variant="bodyStrong" style={styles.text}>
+              <AppText variant={dateVariant} style={styles.text}>
                 {dateFormatter.formatShortDate(photo.localDate, currentDate)}
               </AppText>
             </AppPressable>
