@@ -18,7 +18,7 @@ async function openFromCompare(page: Page, buttonName: string, status?: string):
   await pressButton(page, buttonName);
 }
 
-/** Does what deleting every photo in another window would. */
+/** Stands in for another window. The app sees the deletion at its next query. */
 async function deletePhotosElsewhere(page: Page): Promise<void> {
   await page.evaluate(() => previewContext.database.deleteAllRows());
 }
@@ -65,6 +65,7 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await openCompare(page);
       await deletePhotosElsewhere(page);
+      await pressButton(page, 'Front photo, December 1,');
       await waitForText(page, 'A photo was deleted');
     },
   },
@@ -89,8 +90,9 @@ export const screenshotCases: ScreenshotCase[] = [
     name: 'timeLapseTooFewPhotos',
     scenario: 'comparison,pro',
     async arrange(page) {
-      await openFromCompare(page, 'Time-lapse');
+      await openCompare(page);
       await deletePhotosElsewhere(page);
+      await pressButton(page, 'Time-lapse');
       await waitForText(page, 'Not enough photos yet');
     },
   },

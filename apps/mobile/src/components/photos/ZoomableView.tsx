@@ -53,42 +53,42 @@ export function ZoomableView({
   // Panning is off while unzoomed, which leaves drags to scrolling and to swipe back.
   const isZoomed = useIsZoomed(zoom);
 
-  function scaleBy(factor: number, x: number, y: number): ZoomTransform {
+  function getScaledZoom(factor: number, x: number, y: number): ZoomTransform {
     'worklet';
     return scaleZoomTransform(getZoomTransform(zoom), factor, { x, y }, viewport, content);
   }
 
-  function panBy(deltaX: number, deltaY: number): ZoomTransform {
+  function getPannedZoom(deltaX: number, deltaY: number): ZoomTransform {
     'worklet';
     return panZoomTransform(getZoomTransform(zoom), deltaX, deltaY, viewport, content);
   }
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    setZoomTransform(zoom, scaleBy(scaleChange, focalX, focalY));
+    setZoomTransform(zoom, getScaledZoom(scaleChange, focalX, focalY));
   });
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
-      setZoomTransform(zoom, panBy(changeX, changeY));
+      setZoomTransform(zoom, getPannedZoom(changeX, changeY));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(24)
     .onEnd(({ x, y }) => {
-      animateZoom(zoom, zoom.scale.get() > 1 ? UNZOOMED : scaleBy(DOUBLE_TAP_SCALE, x, y));
+      animateZoom(zoom, zoom.scale.get() > 1 ? UNZOOMED : getScaledZoom(DOUBLE_TAP_SCALE, x, y));
     });
 
   function performAccessibilityAction(actionName: string): void {
     const halfWidth = viewport.width / 2;
     const halfHeight = viewport.height / 2;
     const transforms: Record<string, ZoomTransform> = {
-      zoomIn: scaleBy(2, halfWidth, halfHeight),
-      zoomOut: scaleBy(1 / 2, halfWidth, halfHeight),
-      showLeft: panBy(halfWidth, 0),
-      showRight: panBy(-halfWidth, 0),
-      showTop: panBy(0, halfHeight),
-      showBottom: panBy(0, -halfHeight),
+      zoomIn: getScaledZoom(2, halfWidth, halfHeight),
+      zoomOut: getScaledZoom(1 / 2, halfWidth, halfHeight),
+      showLeft: getPannedZoom(halfWidth, 0),
+      showRight: getPannedZoom(-halfWidth, 0),
+      showTop: getPannedZoom(0, halfHeight),
+      showBottom: getPannedZoom(0, -halfHeight),
     };
     const transform = transforms[actionName];
     if (transform) animateZoom(zoom, transform);

@@ -1,3 +1,4 @@
+import { clampValue } from '../photos/clampValue';
 import type { SimilarityTransform } from './similarityTransform';
 
 /** The limits keep the photo from leaving the frame or shrinking out of sight. */
@@ -5,22 +6,17 @@ const MIN_SCALE = 0.2;
 const MAX_SCALE = 5;
 const MAX_SHIFT = 1;
 
-function limitValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Applies one step of a gesture or a button: `change.scale` multiplies, and the rest add. */
 export function adjustTransform(
   current: SimilarityTransform,
   change: Partial<SimilarityTransform>,
 ): SimilarityTransform {
   'worklet';
-  const scale = limitValue(current.scale * (change.scale ?? 1), MIN_SCALE, MAX_SCALE);
+  const scale = clampValue(current.scale * (change.scale ?? 1), MIN_SCALE, MAX_SCALE);
   const maxShift = MAX_SHIFT * Math.max(1, scale);
   return {
-    x: limitValue(current.x + (change.x ?? 0), -maxShift, maxShift),
-    y: limitValue(current.y + (change.y ?? 0), -maxShift, maxShift),
+    x: clampValue(current.x + (change.x ?? 0), -maxShift, maxShift),
+    y: clampValue(current.y + (change.y ?? 0), -maxShift, maxShift),
     rotation: current.rotation + (change.rotation ?? 0),
     scale,
   };

@@ -1,4 +1,5 @@
 import type { ImageSize, PixelRect } from '../../services/imageProcessor';
+import { clampValue } from './clampValue';
 
 /** Edges as fractions of the image's width and height, from 0 to 1. */
 export interface CropRect {
@@ -16,11 +17,6 @@ export interface CropCorner {
 export const FULL_CROP_RECT: CropRect = { left: 0, top: 0, right: 1, bottom: 1 };
 export const MIN_CROP_FRACTION = 0.15;
 
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
-
 export function isFullCropRect({ left, top, right, bottom }: CropRect): boolean {
   return left === 0 && top === 0 && right === 1 && bottom === 1;
 }
@@ -28,8 +24,8 @@ export function isFullCropRect({ left, top, right, bottom }: CropRect): boolean 
 /** Shifts the rectangle without resizing it, stopping at the image's edges. */
 export function moveCropRect(rect: CropRect, deltaX: number, deltaY: number): CropRect {
   'worklet';
-  const x = clamp(deltaX, -rect.left, 1 - rect.right);
-  const y = clamp(deltaY, -rect.top, 1 - rect.bottom);
+  const x = clampValue(deltaX, -rect.left, 1 - rect.right);
+  const y = clampValue(deltaY, -rect.top, 1 - rect.bottom);
   return { left: rect.left + x, top: rect.top + y, right: rect.right + x, bottom: rect.bottom + y };
 }
 
@@ -43,14 +39,14 @@ export function moveCropCorner(
   'worklet';
   const moved = { ...rect };
   if (horizontalEdge === 'left') {
-    moved.left = clamp(rect.left + deltaX, 0, rect.right - MIN_CROP_FRACTION);
+    moved.left = clampValue(rect.left + deltaX, 0, rect.right - MIN_CROP_FRACTION);
   } else {
-    moved.right = clamp(rect.right + deltaX, rect.left + MIN_CROP_FRACTION, 1);
+    moved.right = clampValue(rect.right + deltaX, rect.left + MIN_CROP_FRACTION, 1);
   }
   if (verticalEdge === 'top') {
-    moved.top = clamp(rect.top + deltaY, 0, rect.bottom - MIN_CROP_FRACTION);
+    moved.top = clampValue(rect.top + deltaY, 0, rect.bottom - MIN_CROP_FRACTION);
   } else {
-    moved.bottom = clamp(rect.bottom + deltaY, rect.top + MIN_CROP_FRACTION, 1);
+    moved.bottom = clampValue(rect.bottom + deltaY, rect.top + MIN_CROP_FRACTION, 1);
   }
   return moved;
 }

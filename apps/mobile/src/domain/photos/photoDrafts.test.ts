@@ -26,6 +26,14 @@ function writePicture(size = { width: 3024, height: 4032 }) {
 }
 
 describe('importing', () => {
+  test('a photo is encoded at quality 0.9', async () => {
+    const context = await createFakeContext();
+
+    await importSelection(context, [{}]);
+
+    expect(context.imageProcessor.requests[0].quality).toBe(0.9);
+  });
+
   test('photos are ordered by their EXIF date, not by when they were imported', async () => {
     await importSelection(context, [{ exifDateTime: '2025:03:10 08:00:00' }]);
     await saveDrafts(context, 'main');

@@ -1,4 +1,5 @@
 import type { ImageSize } from '../../services/imageProcessor';
+import { clampValue } from './clampValue';
 
 export interface ZoomTransform {
   scale: number;
@@ -22,8 +23,8 @@ export function panZoomTransform(
   const maxY = Math.max(0, (content.height * scale - viewport.height) / 2);
   return {
     scale,
-    x: Math.min(maxX, Math.max(-maxX, x + deltaX)),
-    y: Math.min(maxY, Math.max(-maxY, y + deltaY)),
+    x: clampValue(x + deltaX, -maxX, maxX),
+    y: clampValue(y + deltaY, -maxY, maxY),
   };
 }
 
@@ -36,7 +37,7 @@ export function scaleZoomTransform(
   content: ImageSize,
 ): ZoomTransform {
   'worklet';
-  const scale = Math.min(MAX_ZOOM_SCALE, Math.max(1, current.scale * factor));
+  const scale = clampValue(current.scale * factor, 1, MAX_ZOOM_SCALE);
   const growth = scale / current.scale - 1;
   const deltaX = (current.x - (focus.x - viewport.width / 2)) * growth;
   const deltaY = (current.y - (focus.y - viewport.height / 2)) * growth;

@@ -57,7 +57,7 @@ export function ComparisonNotes({
           icon={CircleAlert}
           tone="warning"
           title="These couldn’t be lined up"
-          subtitle="Nothing was changed. Tap to try again."
+          subtitle="Tap to try again"
           onPress={alignment.retryAnalysis}
         />
       )}

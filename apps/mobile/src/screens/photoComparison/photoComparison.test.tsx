@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { seedPhotoHistory } from '../../../dev/scenarios/seedPhotos';
+import { pressButtons } from '../../../test/photos/pressButtons';
 import { advanceTimeBySeconds, relaunchApp, renderApp } from '../../../test/renderApp';
 import { savePairAnalysis } from '../../domain/photoAlignment/alignmentRepository';
 import { IDENTITY_TRANSFORM } from '../../domain/photoAlignment/similarityTransform';
@@ -10,14 +11,9 @@ import { getLatestPhoto } from '../../domain/photos/photoRepository';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function pressButton({ user }, name) {
-  await user.press(getButton(name));
-  await advanceTimeBySeconds(0);
-}
-
 async function openCompare(scenarios, prepare = undefined) {
   const app = await renderApp({ scenarios, prepare });
-  await pressButton(app, 'Compare');
+  await pressButtons(app, 'Compare');
   return app;
 }
 
@@ -41,16 +37,16 @@ describe('Compare', () => {
     const app = await openCompare(['comparison']);
     expect(screen.queryByText('The lighting differs')).toBeNull();
 
-    await pressButton(app, 'Front photo, December 1, 2026');
+    await pressButtons(app, 'Front photo, December 1, 2026');
 
     expect(screen.getByText('The lighting differs')).toBeVisible();
   });
 
   test('the filmstrip replaces the selected side', async () => {
     const app = await openCompare(['empty'], seedAlignedPhotos(3));
-    await pressButton(app, /^Change the newer photo: Today/);
+    await pressButtons(app, /^Change the newer photo: Today/);
 
-    await pressButton(app, 'Front photo, December 29, 2026');
+    await pressButtons(app, 'Front photo, December 29, 2026');
 
     expect(getButton(/^Change the older photo: Dec 29/)).toBeVisible();
     expect(getButton(/^Change the newer photo: Jan 5/)).toBeVisible();
@@ -99,7 +95,7 @@ describe('Compare', () => {
     const app = await openCompare(['comparison', 'diskFull']);
     app.disk.freeBytes = 1e9;
 
-    await pressButton(app, /^These couldn’t be lined up/);
+    await pressButtons(app, /^These couldn’t be lined up/);
 
     expect(getButton('Lined up. Adjust')).toBeVisible();
   });
@@ -112,14 +108,21 @@ describe('Compare', () => {
     expect(screen.getByRole('heading', { name: 'A photo was deleted' })).toBeVisible();
   });
 
-  test('the pair is shared as one JPEG named after both dates, once both photos show', async () => {
+  test('the pair cannot be shared before both photos show', async () => {
     const app = await openCompare(['empty'], seedAlignedPhotos(2));
-    await pressButton(app, 'Share both photos');
+
+    await pressButtons(app, 'Share both photos');
+
     expect(getButton('Share image')).toBeDisabled();
+  });
+
+  test('the pair is shared as one JPEG named after both dates', async () => {
+    const app = await openCompare(['empty'], seedAlignedPhotos(2));
+    await pressButtons(app, 'Share both photos');
 
     const sheet = within(screen.getByLabelText('Share as one image'));
     for (const image of sheet.UNSAFE_getAllByType(Image)) fireEvent(image, 'load');
-    await pressButton(app, 'Share image');
+    await pressButtons(app, 'Share image');
 
     expect(app.shareSheet.sharedFiles).toMatchObject([
       { mimeType: 'image/jpeg', uri: expect.stringContaining('2027-01-05-and-2027-01-12.jpg') },
@@ -132,29 +135,29 @@ describe('manual adjustment', () => {
     const app = await openCompare(['comparisonSuggested']);
     expect(getButton('As taken. Adjust')).toBeVisible();
 
-    await pressButton(app, /^Line these up\?/);
-    await pressButton(app, 'Save');
+    await pressButtons(app, /^Line these up\?/);
+    await pressButtons(app, 'Save');
 
     expect(getButton('Adjusted. Adjust')).toBeVisible();
   });
 
   test('a reset outlasts a relaunch', async () => {
     const app = await openCompare(['empty'], seedAlignedPhotos(2));
-    await pressButton(app, 'Lined up. Adjust');
-    await pressButton(app, 'Reset');
-    await pressButton(app, 'Save');
+    await pressButtons(app, 'Lined up. Adjust');
+    await pressButtons(app, 'Reset');
+    await pressButtons(app, 'Save');
 
-    await pressButton(await relaunchApp(app), 'Compare');
+    await pressButtons(await relaunchApp(app), 'Compare');
 
     expect(getButton('As taken. Adjust')).toBeVisible();
   });
 
   test('closing with an unsaved adjustment asks first', async () => {
     const app = await openCompare(['empty'], seedAlignedPhotos(2));
-    await pressButton(app, 'Lined up. Adjust');
-    await pressButton(app, 'Move left');
+    await pressButtons(app, 'Lined up. Adjust');
+    await pressButtons(app, 'Move left');
 
-    await pressButton(app, 'Close');
+    await pressButtons(app, 'Close');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
@@ -164,7 +167,7 @@ describe('time-lapse', () => {
   test('a free user is offered Pro and no playback', async () => {
     const app = await openCompare(['empty'], seedAlignedPhotos(3));
 
-    await pressButton(app, /^Time-lapse/);
+    await pressButtons(app, /^Time-lapse/);
 
     expect(getButton('See Pro')).toBeVisible();
     expect(screen.queryByRole('slider', { name: 'Date' })).toBeNull();
@@ -172,7 +175,7 @@ describe('time-lapse', () => {
 
   test('playback runs from the oldest photo to the newest and stops', async () => {
     const app = await openCompare(['pro'], seedAlignedPhotos(3));
-    await pressButton(app, /^Time-lapse/);
+    await pressButtons(app, /^Time-lapse/);
     expect(screen.getByRole('img', { name: 'Photo of December 29, 2026' })).toBeVisible();
 
     await advanceTimeBySeconds(3);
@@ -183,9 +186,9 @@ describe('time-lapse', () => {
 
   test('stepping to the next photo stays on it', async () => {
     const app = await openCompare(['pro'], seedAlignedPhotos(3));
-    await pressButton(app, /^Time-lapse/);
+    await pressButtons(app, /^Time-lapse/);
 
-    await pressButton(app, 'Next photo');
+    await pressButtons(app, 'Next photo');
     await advanceTimeBySeconds(3);
 
     expect(screen.getByText('Photo 2 of 3')).toBeVisible();
