@@ -27,8 +27,6 @@ function writePicture(size = { width: 3024, height: 4032 }) {
 
 describe('importing', () => {
   test('a photo is encoded at quality 0.9', async () => {
-    const context = await createFakeContext();
-
     await importSelection(context, [{}]);
 
     expect(context.imageProcessor.requests[0].quality).toBe(0.9);
