@@ -71,7 +71,7 @@ const featureCases = {
       firstNoticedDate: toLocalDate(app.clock.getCurrentTime()),
       note: MARKER,
     });
-    addCheckIn(app, lesionId, { change: 'bleeding', note: MARKER });
+    await addCheckIn(app, lesionId, { change: 'bleeding', note: MARKER });
     await setLesionReminder(app, lesionId, true);
     const photo = seedPhoto(app, { photoView: 'other', lesionId, note: MARKER });
     return [lesionId, photo.id, 'lump', 'leftCheek', 'bleeding'];

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { DatabaseConnection, SqliteOrm } from '../services/databaseDriver';
 import { createEmitter, type Unsubscribe } from '../services/subscription';
@@ -14,6 +14,8 @@ export interface AppDatabase extends DatabaseReader {
    * the subscribers of every window. A nested call joins the outer transaction.
    */
   write<Result>(change: (transaction: Transaction) => Result): Result;
+  /** For a `statement` that changes only a TEMP table, so no subscriber is notified. */
+  writeTemporary(statement: SQL): void;
   /** Increases with each committed write. */
   getRevision(): number;
   subscribe: (listener: () => void) => Unsubscribe;
@@ -56,6 +58,7 @@ export function createAppDatabase(connection: DatabaseConnection): AppDatabase {
     select: orm.select.bind(orm),
     selectDistinct: orm.selectDistinct.bind(orm),
     write,
+    writeTemporary: (statement) => void orm.run(statement),
     getRevision: () => revision,
     subscribe: changes.subscribe,
     deleteAllRows: () =>

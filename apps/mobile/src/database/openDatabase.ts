@@ -20,7 +20,9 @@ export async function openDatabase(
 ): Promise<OpenDatabase> {
   const connection = driver.open();
   try {
-    connection.execute('PRAGMA journal_mode=WAL; PRAGMA secure_delete=ON');
+    connection.execute(
+      'PRAGMA journal_mode=WAL; PRAGMA secure_delete=ON; PRAGMA temp_store=MEMORY',
+    );
     await applyPendingMigrations(connection, migrations);
     connection.execute('PRAGMA foreign_keys=ON');
   } catch (error) {

@@ -2,19 +2,16 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../../database/appDatabase';
 import { photoEntries } from '../../database/schema/photos';
+import { clearLesionClosures } from '../lesions/lesionEdits';
 import { createYieldPoint } from '../photoAlignment/createYieldPoint';
 import { deletePendingFiles, markFilesPending } from '../photos/pendingFiles';
 import type { PhotoEntry } from '../photos/photo';
 import { commitAndDeleteFiles } from '../photos/photoFiles';
-import {
-  listCommittedFiles,
-  prepareInsertion,
-  restoreReference,
-  unmarkReferencedFiles,
-} from './backupRepository';
-import { BATCH_SIZE, type BackupContext, type BackupTask } from './backupTask';
+import { listCommittedFiles, restoreReference, unmarkReferencedFiles } from './backupRepository';
+import { BATCH_SIZE, runIgnoringFailure, type BackupContext, type BackupTask } from './backupTask';
 import type { RestorePlan } from './planRestore';
 import type { StagedBackup } from './stageBackup';
+import { insertStagedRecords, resetStagingTable, stageRecords } from './stagingTables';
 
 /**
  * Moves the missing files into the journal as pending files, then adds the missing rows and
@@ -27,16 +24,16 @@ export async function applyRestore(
   plan: RestorePlan,
   task: BackupTask,
 ): Promise<void> {
-  const insertions: ((transaction: Transaction) => void)[] = [];
-  for (const [table, records] of plan.newRecords) {
-    if (records.length > 0) insertions.push(await prepareInsertion(table, records, task));
-  }
+  const { database } = context;
+  const insertions = [...plan.newRecords].filter(([, records]) => records.length > 0);
 
   try {
+    for (const [table, records] of insertions) await stageRecords(database, table, records, task);
     await restoreFiles(context, backup, plan, task);
     await task.yieldToEventLoop();
     commitAndDeleteFiles(context, (transaction) => {
-      for (const insertRows of insertions) insertRows(transaction);
+      for (const [table] of insertions) insertStagedRecords(transaction, table);
+      clearLesionClosures(transaction, plan.reopenedLesionIds);
       for (const reference of plan.lostReferences) restoreReference(transaction, reference);
       const replacedPhotos = plan.relinkedPhotos.flatMap((photo) =>
         relinkPhoto(transaction, photo),
@@ -45,6 +42,7 @@ export async function applyRestore(
       return replacedPhotos;
     });
   } finally {
+    for (const [table] of insertions) runIgnoringFailure(() => resetStagingTable(database, table));
     await deleteUncommittedFiles(context, plan);
   }
 }

@@ -17,6 +17,7 @@ import { BackupError } from './backupError';
 import { backupHistorySchema, type BackupHistory } from './backupReminder';
 import {
   BACKUP_WORK_DIRECTORY,
+  runIgnoringFailure,
   type BackupContext,
   type BackupStage,
   type BackupTask,
@@ -189,13 +190,4 @@ export function createBackupController(context: ControllerContext): BackupContro
     deleteWorkFiles,
     reset: () => setSnapshot({ activity: IDLE, history: EMPTY_HISTORY }),
   };
-}
-
-/** For bookkeeping whose failure must not turn a finished backup or restore into a failed one. */
-function runIgnoringFailure(task: () => void): void {
-  try {
-    task();
-  } catch {
-    // At worst the reminder comes early, or the next launch deletes the work files.
-  }
 }

@@ -1,22 +1,10 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  isNull,
-  not,
-  notInArray,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, notInArray, or, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { DatabaseReader, Transaction } from '../../database/appDatabase';
 import { pendingFiles, photoEntries } from '../../database/schema/photos';
 import { BACKUP_TABLES } from './backupTables';
-import { BATCH_SIZE, mapBatches, type BackupTask } from './backupTask';
+import { BATCH_SIZE, type BackupTask } from './backupTask';
 import type { BackupRecord, BackupTable } from './defineBackupTable';
 
 /** An optional reference that was cleared when its parent was deleted. */
@@ -59,44 +47,6 @@ export async function readRecords(
     await yieldToEventLoop();
   }
   return records;
-}
-
-/**
- * Returns the function that inserts `records`. A transaction cannot yield, so the rows are encoded
- * beforehand as one JSON parameter, which SQLite unpacks in a single statement.
- */
-export async function prepareInsertion(
-  { table, keyColumns, deviceValues, rowFilter }: BackupTable,
-  records: BackupRecord[],
-  task: BackupTask,
-): Promise<(transaction: Transaction) => void> {
-  const fields = Object.entries<SQLiteColumn>(getTableColumns(table));
-  const encodedRows = await mapBatches(records, task, (record) =>
-    JSON.stringify(
-      fields.map(([fieldName, column]) => {
-        const value = record[fieldName] ?? deviceValues[fieldName] ?? null;
-        return value === null ? null : column.mapToDriverValue(value);
-      }),
-    ),
-  );
-  const values = sql.raw(fields.map((_, index) => `value ->> ${index}`).join(', '));
-  // Without a WHERE clause, SQLite parses the ON CONFLICT that follows as a join constraint.
-  const selection = sql`SELECT ${values} FROM json_each(${`[${encodedRows.join()}]`}) WHERE true`;
-
-  return (transaction) => {
-    const insertion = transaction.insert(table).select(selection);
-    if (!rowFilter) {
-      insertion.onConflictDoNothing().run();
-      return;
-    }
-    // A row outside `rowFilter`, such as a cached automatic alignment, gives way to user data.
-    const set: Record<string, SQL> = Object.fromEntries(
-      fields.map(([fieldName, { name }]) => [fieldName, sql`excluded.${sql.identifier(name)}`]),
-    );
-    insertion
-      .onConflictDoUpdate({ target: Object.values(keyColumns), set, setWhere: not(rowFilter) })
-      .run();
-  };
 }
 
 /** Sets the reference only if the row has not been given another since. */

@@ -33,12 +33,16 @@ export const PHOTO_TABLE = defineBackupTable('photos', photoEntries, {
   },
 });
 
+export const LESION_EVENT_TABLE = defineBackupTable('lesionEvents', lesionEvents, {
+  fieldSchemas: { localDate },
+});
+
 /** Each table comes after the tables that it refers to. */
 export const BACKUP_TABLES: readonly BackupTable[] = [
   defineBackupTable('lesions', lesions, {
     fieldSchemas: { firstNoticedDate: localDate, healedDate: localDate, examinedDate: localDate },
   }),
-  defineBackupTable('lesionEvents', lesionEvents, { fieldSchemas: { localDate } }),
+  LESION_EVENT_TABLE,
   PHOTO_TABLE,
   defineBackupTable('photoAlignments', photoAlignments, {
     rowFilter: isNotNull(photoAlignments.manualTransform),

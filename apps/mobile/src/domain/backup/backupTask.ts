@@ -48,3 +48,12 @@ export async function mapBatches<Item, Result>(
   }
   return results;
 }
+
+/** For bookkeeping whose failure must not turn a finished backup or restore into a failed one. */
+export function runIgnoringFailure(step: () => void): void {
+  try {
+    step();
+  } catch {
+    // At worst the reminder comes early, or the next launch deletes the temporary data.
+  }
+}

@@ -5,6 +5,7 @@ import { getPhotoRecords, PHOTO_TABLE } from './backupTables';
 import type { BackupContext, BackupTask } from './backupTask';
 import { planPhotoFiles, type PhotoFilePlan } from './planPhotoFiles';
 import { planRecords, type RecordPlan } from './planRecords';
+import { planReopenedLesions } from './planReopenedLesions';
 import type { StagedBackup } from './stageBackup';
 
 export interface RestoreSummary {
@@ -22,6 +23,7 @@ export interface RestoreSummary {
 
 export interface RestorePlan
   extends RecordPlan, Pick<PhotoFilePlan, 'fileRestores' | 'relinkedPhotos'> {
+  reopenedLesionIds: string[];
   summary: RestoreSummary;
 }
 
@@ -42,6 +44,7 @@ export async function planRestore(
   const photos = excludeFileConflicts(context, getPhotoRecords(backup.records), localPhotos);
   const candidates = new Map(backup.records).set(PHOTO_TABLE, photos);
   const { newRecords, lostReferences } = await planRecords(context, candidates, task);
+  const reopenedLesionIds = await planReopenedLesions(context, newRecords, task);
 
   const { fileRestores, relinkedPhotos, addedPhotoCount, ...photoCounts } = await planPhotoFiles(
     context,
@@ -68,7 +71,7 @@ export async function planRestore(
       fileRestores.length > 0 || Object.values(counts).some(({ addedCount }) => addedCount > 0),
     hasEveryLocalPhoto: localPhotos.every(({ id }) => backupImageIds.has(id)),
   };
-  return { newRecords, lostReferences, fileRestores, relinkedPhotos, summary };
+  return { newRecords, lostReferences, fileRestores, relinkedPhotos, reopenedLesionIds, summary };
 }
 
 /** Leaves out photos whose files belong to a draft or to another photo on this device. */

@@ -11,7 +11,7 @@ const URGENT_NOTE = 'My face is swollen and it is hard to swallow';
 function getAdvice({ kind = 'sore', daysAgo = 0, note = '', changes = [], checkInNote = '' }) {
   const firstNoticedDate = shiftLocalDate(CURRENT_DATE, -daysAgo);
   const events = changes.map((type) => ({ type, note: checkInNote }));
-  return getLesionAdvice({ kind, firstNoticedDate, note, events }, CURRENT_DATE);
+  return getLesionAdvice({ kind, firstNoticedDate, note, events, photoNotes: [] }, CURRENT_DATE);
 }
 
 const seeDentist = (reason) => ({ action: 'seeDentist', reason });
@@ -56,6 +56,13 @@ test('an urgent symptom in a check-in’s note advises a dentist now', () => {
     seeDentist('urgentNote'),
   );
 });
+
+test.each([{ kind: 'lump' }, { daysAgo: 14 }, { changes: ['redder'] }])(
+  'the advice for an urgent symptom takes priority over that for %j',
+  (lesion) => {
+    expect(getAdvice({ ...lesion, note: URGENT_NOTE })).toEqual(seeDentist('urgentNote'));
+  },
+);
 
 test('an ordinary note does not change the advice', () => {
   expect(getAdvice({ note: 'Stings with orange juice' }).action).toBe('watch');

@@ -30,21 +30,21 @@ export function isWorsening(type: string): boolean {
   return WORSENING_CHANGES.some((change) => change === type);
 }
 
-/** The most recent note that mentions an urgent symptom. */
-export function findUrgentNote({ note, events }: LesionWithEvents): string | undefined {
-  const notes = [note, ...events.map((event) => event.note)].reverse();
+/** A note of the lesion, its events or its photos that mentions an urgent symptom. */
+export function findUrgentNote({ note, events, photoNotes }: LesionWithEvents): string | undefined {
+  const notes = [note, ...events.map((event) => event.note), ...photoNotes];
   return notes.find((text) => text !== '' && detectUrgentSymptoms(text).length > 0);
 }
 
 function findDentistReason(lesion: LesionWithEvents, currentDate: string): DentistReason | null {
+  if (findUrgentNote(lesion)) return 'urgentNote';
   // Every check-in counts: a later "better" does not withdraw the advice.
   const worsening = WORSENING_CHANGES.find((change) =>
     lesion.events.some(({ type }) => type === change),
   );
   if (worsening) return worsening;
   if (lesion.kind === 'lump' || lesion.kind === 'patch') return lesion.kind;
-  if (currentDate >= getDueDate(lesion)) return 'duration';
-  return findUrgentNote(lesion) ? 'urgentNote' : null;
+  return currentDate >= getDueDate(lesion) ? 'duration' : null;
 }
 
 /** For an active lesion. */

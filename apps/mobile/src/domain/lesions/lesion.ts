@@ -1,6 +1,6 @@
 import {
   LESION_CHANGES,
-  type LESION_OUTCOMES,
+  LESION_OUTCOMES,
   type lesionEvents,
   type lesions,
 } from '../../database/schema/lesions';
@@ -20,6 +20,8 @@ export type LesionFields = Pick<Lesion, 'kind' | 'location' | 'firstNoticedDate'
 export interface LesionWithEvents extends Lesion {
   /** Oldest first. */
   events: LesionEvent[];
+  /** The notes of its photos that are not empty, oldest first. */
+  photoNotes: string[];
 }
 
 export const MAX_LESION_NOTE_LENGTH = 500;
@@ -38,4 +40,8 @@ export function getClosure(lesion: Lesion): { outcome: LesionOutcome; localDate:
 
 export function isLesionChange(type: string): type is LesionChange {
   return LESION_CHANGES.some((change) => change === type);
+}
+
+export function isLesionOutcome(type: string): type is LesionOutcome {
+  return LESION_OUTCOMES.some((outcome) => outcome === type);
 }

@@ -8,8 +8,10 @@ import {
   restoreBackup,
   saveBackup,
 } from '../../../test/backup/backupTestUtilities';
+import { toLocalDate } from '../dates/localDate';
 import { listLesionPhotos } from '../photos/photoRepository';
-import { getLesion } from './lesionRepository';
+import { addCheckIn, closeLesion, deleteCheckIn, reopenLesion } from './lesionEdits';
+import { getLesion, listActiveLesions } from './lesionRepository';
 
 const LESION_TABLE_NAMES = ['lesions', 'lesionEvents'];
 
@@ -59,4 +61,46 @@ test('a backup without the lesion tables and the photos’ lesionId restores', a
   await restoreBackup(target, removeLesionData(await saveBackup(source)));
 
   expect(readJournal(target)).toEqual(readJournal(source));
+});
+
+describe('a lesion that is healed on this device', () => {
+  let lesionId;
+  let firstArchive;
+
+  beforeEach(async () => {
+    const events = [
+      { type: 'same', daysAgo: 8 },
+      { type: 'healed', daysAgo: 5 },
+    ];
+    lesionId = seedLesion(source, { daysAgo: 9, events }).id;
+    firstArchive = await saveBackup(source);
+    await restoreBackup(target, firstArchive);
+  });
+
+  test('is reopened by a backup in which it has recurred since', async () => {
+    await reopenLesion(source, lesionId);
+    await addCheckIn(source, lesionId, { change: 'bleeding', note: '' });
+
+    await restoreBackup(target, await saveBackup(source));
+
+    expect(listActiveLesions(target.database)).toMatchObject([{ id: lesionId }]);
+  });
+
+  test('stays closed when the recurrence has healed too', async () => {
+    const localDate = toLocalDate(source.clock.getCurrentTime());
+    await reopenLesion(source, lesionId);
+    await closeLesion(source, lesionId, { outcome: 'healed', localDate, note: '' });
+
+    await restoreBackup(target, await saveBackup(source));
+
+    expect(listActiveLesions(target.database)).toEqual([]);
+  });
+
+  test('stays closed when a deleted earlier check-in returns', async () => {
+    deleteCheckIn(target, getLesion(target.database, lesionId).events[0].id);
+
+    await restoreBackup(target, firstArchive);
+
+    expect(listActiveLesions(target.database)).toEqual([]);
+  });
 });

@@ -85,6 +85,17 @@ describe('edits', () => {
     ]);
   });
 
+  test('a check-in reopens a lesion that another window has closed', async () => {
+    const id = addLesion(context, FIELDS);
+    await closeLesion(context, id, HEALED);
+
+    await addCheckIn(context, id, { change: 'bleeding', note: '' });
+
+    expect(listActiveLesions(context.database)).toMatchObject([
+      { events: [{ type: 'healed' }, { type: 'reopened' }, { type: 'bleeding' }] },
+    ]);
+  });
+
   test('deleting a lesion deletes its events and leaves its photos in the journal', async () => {
     const { id } = seedLesion(context, {
       events: [{ type: 'same', daysAgo: 0 }],
@@ -115,9 +126,9 @@ describe('edits', () => {
 });
 
 describe('history', () => {
-  test('the shared text dates every entry, oldest first', () => {
+  test('the shared text dates every entry, oldest first', async () => {
     const { id } = seedLesion(context, { daysAgo: 3, note: 'Stings', photoDaysAgo: [2] });
-    addCheckIn(context, id, { change: 'bigger', note: '' });
+    await addCheckIn(context, id, { change: 'bigger', note: '' });
     const formatDate = (localDate) => context.dateFormatter.formatDate(localDate, 'full');
 
     const text = formatLesionHistory(

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
-import type { DatabaseReader } from '../../database/appDatabase';
+import type { DatabaseReader, Transaction } from '../../database/appDatabase';
 import { getNextUpdatedAt } from '../../database/columns';
 import { lesionEvents, lesions } from '../../database/schema/lesions';
 import { toLocalDate } from '../dates/localDate';
@@ -8,6 +8,7 @@ import type { DomainContext } from '../domainContext';
 import { updateRecord } from '../undo/recordChanges';
 import {
   findLesionNoteError,
+  getClosure,
   MAX_LESION_NOTE_LENGTH,
   type Lesion,
   type LesionChange,
@@ -20,6 +21,8 @@ import { refreshLesionReminder, type LesionReminderContext } from './lesionRemin
 import { getLesion } from './lesionRepository';
 
 type LesionContext = LesionReminderContext & Pick<DomainContext, 'randomSource'>;
+
+const NO_CLOSURE = { healedDate: null, examinedDate: null };
 
 function requireLesion(database: DatabaseReader, lesionId: string): LesionWithEvents {
   const lesion = getLesion(database, lesionId);
@@ -119,12 +122,21 @@ function recordEvent(
   });
 }
 
+function recordReopening(context: LesionContext, lesionId: string): void {
+  recordEvent(context, lesionId, { type: 'reopened', note: '' }, NO_CLOSURE);
+}
+
+/** Reopens a lesion that another window has closed meanwhile, so that the check-in gets advice. */
 export function addCheckIn(
   context: LesionContext,
   lesionId: string,
   { change, note }: { change: LesionChange; note: string },
-): void {
-  recordEvent(context, lesionId, { type: change, note });
+): Promise<void> {
+  context.database.write((transaction) => {
+    if (getClosure(requireLesion(transaction, lesionId))) recordReopening(context, lesionId);
+    recordEvent(context, lesionId, { type: change, note });
+  });
+  return refreshLesionReminder(context, lesionId);
 }
 
 export function deleteCheckIn({ database }: LesionContext, eventId: string): void {
@@ -150,9 +162,13 @@ export function closeLesion(
 
 /** The days still count from the date first noticed, since a recurrence may never have healed. */
 export function reopenLesion(context: LesionContext, lesionId: string): Promise<void> {
-  const fields = { healedDate: null, examinedDate: null };
-  recordEvent(context, lesionId, { type: 'reopened', note: '' }, fields);
+  recordReopening(context, lesionId);
   return refreshLesionReminder(context, lesionId);
+}
+
+/** Reopens without adding an event, for a restore that brings the events itself. */
+export function clearLesionClosures(transaction: Transaction, lesionIds: string[]): void {
+  transaction.update(lesions).set(NO_CLOSURE).where(inArray(lesions.id, lesionIds)).run();
 }
 
 /** Foreign keys delete the lesion's events, and leave its photos in the journal. */

@@ -1,7 +1,11 @@
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { seedLesion } from '../../../dev/scenarios/seedLesions';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { toLocalDate } from '../dates/localDate';
+import { updatePhotoDetails } from '../photos/editPhoto';
 import { getPreviousPhoto, listLesionPhotos, listPhotoIds } from '../photos/photoRepository';
+import { getLesionAdvice } from './getLesionAdvice';
+import { listActiveLesions } from './lesionRepository';
 
 let context;
 let otherPhoto;
@@ -25,4 +29,15 @@ test('a lesion’s first photo has no previous photo', () => {
 
 test.each(['all', 'other'])('the "%s" filter leaves out the photos of lesions', (filter) => {
   expect(listPhotoIds(context.database, filter)).toEqual([otherPhoto.id]);
+});
+
+test('an urgent symptom in a photo’s note advises a dentist for that lesion only', () => {
+  updatePhotoDetails(context, lesionPhotos[0].id, { note: 'It is hard to swallow' });
+  const currentDate = toLocalDate(context.clock.getCurrentTime());
+
+  const advice = listActiveLesions(context.database).map((lesion) =>
+    getLesionAdvice(lesion, currentDate),
+  );
+
+  expect(advice).toMatchObject([{ action: 'watch' }, { reason: 'urgentNote' }]);
 });

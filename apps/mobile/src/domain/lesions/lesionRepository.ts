@@ -1,13 +1,14 @@
-import { and, desc, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { lesionEvents, lesions } from '../../database/schema/lesions';
+import { photoEntries } from '../../database/schema/photos';
 import type { Lesion, LesionEvent, LesionWithEvents } from './lesion';
 
 const IS_ACTIVE = and(isNull(lesions.healedDate), isNull(lesions.examinedDate));
 const IS_CLOSED = or(isNotNull(lesions.healedDate), isNotNull(lesions.examinedDate));
 
-function attachEvents(database: DatabaseReader, rows: Lesion[]): LesionWithEvents[] {
+function attachHistory(database: DatabaseReader, rows: Lesion[]): LesionWithEvents[] {
   if (rows.length === 0) return [];
   const lesionIds = rows.map(({ id }) => id);
   const events = database
@@ -16,15 +17,22 @@ function attachEvents(database: DatabaseReader, rows: Lesion[]): LesionWithEvent
     .where(inArray(lesionEvents.lesionId, lesionIds))
     .orderBy(lesionEvents.localDate, lesionEvents.createdAt)
     .all();
+  const photos = database
+    .select({ lesionId: photoEntries.lesionId, note: photoEntries.note })
+    .from(photoEntries)
+    .where(and(inArray(photoEntries.lesionId, lesionIds), ne(photoEntries.note, '')))
+    .orderBy(photoEntries.takenAt)
+    .all();
   return rows.map((row) => ({
     ...row,
     events: events.filter(({ lesionId }) => lesionId === row.id),
+    photoNotes: photos.filter(({ lesionId }) => lesionId === row.id).map(({ note }) => note),
   }));
 }
 
 export function getLesion(database: DatabaseReader, lesionId: string): LesionWithEvents | null {
   const rows = database.select().from(lesions).where(eq(lesions.id, lesionId)).all();
-  return attachEvents(database, rows)[0] ?? null;
+  return attachHistory(database, rows)[0] ?? null;
 }
 
 /** The longest-standing first. */
@@ -35,7 +43,7 @@ export function listActiveLesions(database: DatabaseReader): LesionWithEvents[] 
     .where(IS_ACTIVE)
     .orderBy(lesions.firstNoticedDate, lesions.createdAt)
     .all();
-  return attachEvents(database, rows);
+  return attachHistory(database, rows);
 }
 
 /** The most recently noticed first. */
@@ -47,7 +55,7 @@ export function listClosedLesions(database: DatabaseReader, limit: number): Lesi
     .orderBy(desc(lesions.firstNoticedDate))
     .limit(limit)
     .all();
-  return attachEvents(database, rows);
+  return attachHistory(database, rows);
 }
 
 export function hasClosedLesions(database: DatabaseReader): boolean {

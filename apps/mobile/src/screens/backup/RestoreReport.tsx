@@ -26,6 +26,7 @@ interface RestoreReportProps {
 const TABLE_LABELS = {
   photos: 'Photo entries',
   lesions: 'Watched spots',
+  lesionEvents: 'Spot updates',
   careSessions: 'Care sessions',
   readings: 'Readings',
   askItems: 'Ask answers',

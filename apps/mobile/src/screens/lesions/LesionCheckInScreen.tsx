@@ -43,10 +43,10 @@ export function LesionCheckInScreen({
   useCloseWhenGone(!lesion);
   const error = findFormError(change, note);
 
-  const save = useAction((shouldAddPhoto: boolean) => {
+  const save = useAction(async (shouldAddPhoto: boolean) => {
     setHasAttemptedSave(true);
     if (!change || error) return;
-    addCheckIn(context, lesionId, { change, note });
+    await addCheckIn(context, lesionId, { change, note });
     allowLeaving();
     navigation.popTo('LesionDetail', { lesionId, shouldAddPhoto });
   }, 'The check-in couldn’t be saved');
