@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Icon, type IconComponent } from '../ui/Icon';
 import { createStyles } from '../ui/theme';
 import { radius, space } from '../ui/tokens';
+import { CameraButton } from './CameraButton';
 
 const tabIcons: Record<string, IconComponent> = {
   You: FaceSlightlySmiling,
@@ -24,7 +25,7 @@ const tabIcons: Record<string, IconComponent> = {
   More: Ellipsis,
 };
 
-/** A bottom bar, or a side rail when the `tabBarPosition` option is `left`. */
+/** The tabs and the camera button: a bottom bar, or a side rail when `tabBarPosition` is `left`. */
 export function TabBar({
   state,
   descriptors,
@@ -39,7 +40,6 @@ export function TabBar({
 
   return (
     <View
-      role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={
         isRail
@@ -50,51 +50,54 @@ export function TabBar({
           : [styles.bar, { paddingBottom: Math.max(insets.bottom - space.xs, space.xs) }]
       }
     >
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        const icon = tabIcons[route.name];
-        const selectTab = (): void => {
-          const event = navigation.emit({
-            type: 'tabPress',
-            target: route.key,
-            canPreventDefault: true,
-          });
-          if (!isSelected && !event.defaultPrevented) {
-            navigation.navigate(route.name, route.params);
-          }
-        };
-        return (
-          <AppPressable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={route.name}
-            onPress={selectTab}
-            style={[
-              styles.tab,
-              isRail
-                ? styles.railTab
-                : [styles.barTab, { minWidth: `${90 / state.routes.length}%` }],
-              isRail && isSelected && styles.selectedRailTab,
-            ]}
-          >
-            {icon && (
-              <Icon icon={icon} size={25} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
-            )}
-            <AppText
-              variant={isSelected ? 'label' : 'caption'}
-              color={color}
-              maxFontSizeMultiplier={1.3}
-              style={styles.label}
+      <View role="tablist" style={isRail ? styles.railTabs : styles.barTabs}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          const icon = tabIcons[route.name];
+          const selectTab = (): void => {
+            const event = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!isSelected && !event.defaultPrevented) {
+              navigation.navigate(route.name, route.params);
+            }
+          };
+          return (
+            <AppPressable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={route.name}
+              onPress={selectTab}
+              style={[
+                styles.tab,
+                isRail
+                  ? styles.railTab
+                  : [styles.barTab, { minWidth: `${90 / state.routes.length}%` }],
+                isRail && isSelected && styles.selectedRailTab,
+              ]}
             >
-              {route.name}
-            </AppText>
-          </AppPressable>
-        );
-      })}
+              {icon && (
+                <Icon icon={icon} size={25} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
+              )}
+              <AppText
+                variant={isSelected ? 'label' : 'caption'}
+                color={color}
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
+                {route.name}
+              </AppText>
+            </AppPressable>
+          );
+        })}
+      </View>
+      <CameraButton />
     </View>
   );
 }
@@ -102,19 +105,24 @@ export function TabBar({
 const useStyles = createStyles((colors) => ({
   bar: {
     flexDirection: 'row',
-    justifyContent: 'space-around',
-    paddingHorizontal: space.sm,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingStart: space.xs,
+    paddingEnd: space.lg,
     borderTopWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  barTabs: { flex: 1, flexDirection: 'row', justifyContent: 'space-around' },
   rail: {
-    gap: space.sm,
+    alignItems: 'center',
+    gap: space.xl,
     paddingRight: space.sm,
     borderRightWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  railTabs: { gap: space.sm },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   barTab: { minHeight: 53, paddingTop: space.xs },
   railTab: { minWidth: 72, minHeight: 64, borderRadius: radius.button },

@@ -1,6 +1,8 @@
 import type { DeviceLocale } from '../../services/deviceInfo';
 import { countDaysBetween } from './localDate';
 
+const HALF_YEAR_DAY_COUNT = 183;
+
 const DATE_STYLES = {
   /** 22 Dec */
   dayMonth: { day: 'numeric', month: 'short' },
@@ -22,7 +24,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 /** Formats local dates (YYYY-MM-DD) and times in the device's locale. */
 export interface DateFormatter {
   formatDate(localDate: string, style: DateStyle): string;
-  /** Day and month, with the year when it is not the year of `currentDate`. */
+  /** Day and month, with the year unless it is `currentDate`'s or within six months of it. */
   formatShortDate(localDate: string, currentDate: string): string;
   /** "Today", "Yesterday" or the short date. */
   formatRelativeDate(localDate: string, currentDate: string): string;
@@ -46,7 +48,8 @@ export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLoca
 
   function formatShortDate(localDate: string, currentDate: string): string {
     const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
-    return formatDate(localDate, isCurrentYear ? 'dayMonth' : 'dayMonthYear');
+    const isNear = Math.abs(countDaysBetween(localDate, currentDate)) <= HALF_YEAR_DAY_COUNT;
+    return formatDate(localDate, isCurrentYear || isNear ? 'dayMonth' : 'dayMonthYear');
   }
 
   const timeOptions: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };

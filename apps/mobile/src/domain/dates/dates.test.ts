@@ -27,7 +27,11 @@ test.each([
   ['2027-01-12', 'Today'],
   ['2027-01-11', 'Yesterday'],
   ['2027-01-03', '3 Jan'],
-  ['2026-12-22', '22 Dec 2026'],
+  ['2026-12-22', '22 Dec'],
+  ['2026-07-13', '13 Jul'],
+  ['2026-07-12', '12 Jul 2026'],
+  ['2027-11-02', '2 Nov'],
+  ['2028-01-03', '3 Jan 2028'],
 ])('on 2027-01-12, %s is formatted as %s', (localDate, expectedText) => {
   expect(createFormatter('en-GB').formatRelativeDate(localDate, '2027-01-12')).toBe(expectedText);
 });

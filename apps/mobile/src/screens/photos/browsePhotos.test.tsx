@@ -41,9 +41,9 @@ describe('You', () => {
   test('selecting each side and then a date picks any pair', async () => {
     const app = await renderApp({ scenarios: ['photos'] });
 
-    await pressButtons(app, 'Nov 3, 2026');
+    await pressButtons(app, 'Nov 3');
     await app.user.press(screen.getByRole('radio', { name: /^Later photo/ }));
-    await pressButtons(app, 'Dec 1, 2026');
+    await pressButtons(app, 'Dec 1');
 
     expect(getPairLabels()).toEqual([
       'Front photo, November 3, 2026',
@@ -67,7 +67,7 @@ describe('You', () => {
   test('a new photo replaces a chosen pair', async () => {
     const app = await renderApp({ scenarios: ['photos'] });
 
-    await pressButtons(app, 'Upper', 'Nov 3, 2026', 'Add photo', 'Take photo', 'Save photo');
+    await pressButtons(app, 'Upper', 'Nov 3', 'Add photo', 'Take photo', 'Save photo');
 
     expect(getPairLabels()).toEqual([
       'Upper photo, December 22, 2026',
