@@ -24,7 +24,7 @@ async function shareReport(page: Page, behavior: 'fail' | 'hang'): Promise<void>
   await openReport(page);
   await page.evaluate((value) => (previewContext.pdfRenderer.behavior = value), behavior);
   await pressButton(page, 'Share or print PDF');
-  await waitForText(page, behavior === 'fail' ? 'Could not make' : 'Making your report');
+  await waitForText(page, behavior === 'fail' ? 'Couldn’t make' : 'Making your report');
 }
 
 async function openCharts(page: Page): Promise<void> {

@@ -31,7 +31,7 @@ export function useUndoableEdits(): UndoableEdits {
       return;
     }
     showToast({ message: `Undone: ${result.description}` });
-  }, 'Could not undo');
+  }, 'Couldn’t undo');
 
   const { run: applyEdit } = useAction((writeEdit: () => UndoableEdit, onApplied?: () => void) => {
     const edit = writeEdit();
@@ -43,7 +43,7 @@ export function useUndoableEdits(): UndoableEdits {
       });
     }
     onApplied?.();
-  }, 'Could not save');
+  }, 'Couldn’t save');
 
   return { applyEdit, undoEdit };
 }

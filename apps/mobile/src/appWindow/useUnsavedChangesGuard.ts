@@ -5,7 +5,7 @@ import { useDialogs } from './dialogs';
 
 const discardChangesConfirmation = {
   title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
+  message: 'What you entered here hasn’t been saved.',
   confirmLabel: 'Discard',
   cancelLabel: 'Keep editing',
   isDestructive: true,

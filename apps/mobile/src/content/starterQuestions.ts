@@ -3,7 +3,7 @@ export const STARTER_QUESTION_GROUPS: readonly { title: string; questions: reado
     title: 'About symptoms',
     questions: [
       'What could be causing the change I’ve noticed?',
-      'Are there spots I miss when I clean?',
+      'Are there places I miss when I clean?',
       'What should make me come back sooner?',
     ],
   },

@@ -13,6 +13,6 @@ test('a second photo appears beside the previous one, each with its date', async
   expect(photos).toHaveLength(2);
   expect(photos[0]).toHaveAccessibleName('Front photo, December 22, 2026');
   expect(photos[1]).toHaveAccessibleName('Front photo, January 12, 2027');
-  expect(screen.getByRole('radio', { name: /^Earlier photo/ })).toHaveTextContent(/Dec 22/);
-  expect(screen.getByRole('radio', { name: /^Later photo/ })).toHaveTextContent(/Today/);
+  expect(screen.getByRole('radio', { name: /^Older photo/ })).toHaveTextContent(/Dec 22/);
+  expect(screen.getByRole('radio', { name: /^Newer photo/ })).toHaveTextContent(/Today/);
 });

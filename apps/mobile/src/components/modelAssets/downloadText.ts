@@ -52,7 +52,7 @@ export const FAILURE_TEXTS: Record<FailureReason, { title: string; message: stri
   },
   fileSystem: {
     title: 'The model couldn’t be saved',
-    message: 'Your journal is not affected. Try again, or restart the app if it keeps happening.',
+    message: 'Your journal isn’t affected. Try again, or restart the app if it keeps happening.',
   },
 };
 

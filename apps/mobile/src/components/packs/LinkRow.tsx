@@ -17,7 +17,7 @@ interface LinkRowProps {
 export function LinkRow({ title, subtitle, href }: LinkRowProps): ReactElement {
   const { linkOpener } = useSharedState();
   const isOffline = useIsOffline();
-  const openLink = useAction(() => linkOpener.openUrl(href), 'Could not open the link');
+  const openLink = useAction(() => linkOpener.openUrl(href), 'Couldn’t open the link');
   if (isOffline) return <ListRow title={title} subtitle={subtitle} />;
   return (
     <ListRow

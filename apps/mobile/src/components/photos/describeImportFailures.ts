@@ -8,7 +8,7 @@ import { formatCount } from '../../domain/text/formatCount';
 const EXPLANATIONS: Record<ImportFailureReason, string> = {
   unreadable: 'is damaged or isn’t a supported photo.',
   tooLarge: `is larger than ${MAX_IMPORT_MEGAPIXELS} megapixels. Choose a smaller copy.`,
-  storageFull: 'didn’t fit because your storage is full. Free some space and try again.',
+  storageFull: 'didn’t fit because your storage is full. Free up some space, then try again.',
   unknown: 'couldn’t be stored. Try again.',
 };
 

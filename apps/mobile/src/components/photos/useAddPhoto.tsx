@@ -35,7 +35,7 @@ export function useAddPhoto(): AddPhoto {
         <Banner
           tone="warning"
           title="Camera access is off"
-          message="Turn it on in Settings to take photos here. Until then, Add photo opens your library."
+          message="Turn it on in your device’s settings to take photos here. Until then, Add photo opens your library."
           action={{ label: 'Open Settings', onPress: cameraAccess.openSystemSettings }}
         />
       )}

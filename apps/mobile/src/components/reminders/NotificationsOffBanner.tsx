@@ -9,7 +9,7 @@ import type { LabeledAction } from '../../ui/labeledAction';
 /** Without `action`, it links to the system settings. */
 export function NotificationsOffBanner({ action }: { action?: LabeledAction }): ReactElement {
   const { linkOpener } = useSharedState();
-  const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings didn’t open');
+  const openSettings = useAction(() => linkOpener.openAppSettings(), 'Settings couldn’t be opened');
   return (
     <Banner
       tone="warning"

@@ -28,16 +28,16 @@ export function AccountCard(): ReactElement {
   const describeSignInFailure = (): string =>
     `Sign-in with ${providerLabel} didn’t finish, and nothing has changed. Check your connection, then try again.`;
 
-  const signIn = useAction(syncController.signIn, 'Could not sign in', describeSignInFailure);
+  const signIn = useAction(syncController.signIn, 'Couldn’t sign in', describeSignInFailure);
   const linkDevice = useAction(
     async () => {
       if ((await syncController.signIn()) !== 'notLinked') return;
       await showMessage({
-        title: 'Could not link this device',
-        message: 'Sync isn’t reachable right now. You are still signed in, so try again later.',
+        title: 'Couldn’t link this device',
+        message: 'Sync isn’t reachable right now. You’re still signed in, so try again later.',
       });
     },
-    'Could not link this device',
+    'Couldn’t link this device',
     describeSignInFailure,
   );
   const signOut = useAction(async () => {
@@ -48,7 +48,7 @@ export function AccountCard(): ReactElement {
       confirmLabel: 'Sign out',
     });
     if (isConfirmed) await syncController.signOut();
-  }, 'Could not sign out');
+  }, 'Couldn’t sign out');
 
   return (
     <Card>

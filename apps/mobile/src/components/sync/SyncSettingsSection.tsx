@@ -32,7 +32,7 @@ export function SyncSettingsSection(): ReactElement {
   const navigation = useNavigation();
   const setSyncOn = useAction(
     (syncOn: boolean) => settings.update({ syncOn }),
-    'Could not change sync',
+    'Couldn’t change sync',
   );
 
   return (

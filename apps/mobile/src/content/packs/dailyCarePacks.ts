@@ -124,7 +124,7 @@ Have it checked if hot, cold, sweet or sour things hurt your teeth. Worn enamel 
   {
     id: 'plaque',
     title: 'Plaque and tartar',
-    summary: 'What brushing can’t shift',
+    summary: 'What brushing leaves behind',
     conditionCode: 'K03.6',
     keywords: 'calculus buildup build-up deposit film scale scaling polish hygienist',
     bodyMd: `## What it is

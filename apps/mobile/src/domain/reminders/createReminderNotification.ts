@@ -5,7 +5,7 @@ import type { ReminderId, ReminderSettings } from './reminderSettings';
 const REMINDER_TEXTS: Record<ReminderId, Pick<LocalNotification, 'title' | 'body'>> = {
   morning: { title: 'Good morning', body: 'Have two minutes? Tap to start.' },
   evening: { title: 'Good evening', body: 'Two minutes before bed? Tap to start.' },
-  photoDay: { title: 'Time for your check-in', body: 'It only takes a moment.' },
+  photoDay: { title: 'Have a minute today?', body: 'Tap to open.' },
 };
 
 export function createReminderNotification(

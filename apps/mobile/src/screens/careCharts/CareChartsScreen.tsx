@@ -31,7 +31,10 @@ export function CareChartsScreen({ navigation }: ScreenProps<'CareCharts'>): Rea
           message="Each care session you log fills in a day on these charts."
           illustration={<ChartsIllustration />}
         >
-          <Button label="Go to Do" onPress={() => navigation.popTo('Tabs', { screen: 'Do' })} />
+          <Button
+            label="Go to the timer"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Do' })}
+          />
         </EmptyState>
       )}
       {isProActive && hasSessions && <CareYearCharts />}

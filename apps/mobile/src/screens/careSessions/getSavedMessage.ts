@@ -10,7 +10,7 @@ export function getSavedMessage(
 ): string {
   if (session.status === 'completed') {
     if (currentDayCount === 0) return 'Saved to your record.';
-    if (currentDayCount === 1) return 'That’s day one. Come back tomorrow to keep it going.';
+    if (currentDayCount === 1) return 'That’s day one. See you tomorrow.';
     const streakText = `That’s ${currentDayCount} days in a row`;
     return currentDayCount === bestDayCount ? `${streakText}, your best yet.` : `${streakText}.`;
   }

@@ -30,7 +30,7 @@ test('a failed save is shown and keeps the form', async () => {
 
   await addTreatment(user, 'Crown', '200', '50');
 
-  expect(screen.getByText('Could not save')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Crown', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 

@@ -30,7 +30,7 @@ export function CostEstimateScreen({ navigation }: ScreenProps<'CostEstimate'>):
   const estimate = calculateCostEstimate(items, plan);
   const shareList = useAction(
     () => context.shareSheet.shareText(formatCostEstimate({ items, plan }, formatter)),
-    'Could not share',
+    'Couldn’t share',
   );
 
   const editLimits = (): void => navigation.navigate('InsurancePlan');

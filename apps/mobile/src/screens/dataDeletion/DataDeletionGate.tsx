@@ -22,8 +22,8 @@ export function DataDeletionGate({ children }: { children: ReactNode }): ReactNo
         <EmptyState
           icon={TriangleAlert}
           tone="danger"
-          title="Delete All did not finish"
-          message="Some of your data may still be on this device. Try again. If that does not help, close the app and open it again."
+          title="Delete All didn’t finish"
+          message="Some of your data may still be on this device. Try again. If that doesn’t help, close the app and open it again."
         >
           <Button label="Try again" onPress={() => void dataDeletion.finishPendingDeletion()} />
         </EmptyState>

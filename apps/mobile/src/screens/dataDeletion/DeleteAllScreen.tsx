@@ -33,7 +33,7 @@ export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>): React
       </AppText>
       <AppText color="textSecondary">
         This erases your photos, notes, spots, care history, readings, questions, costs, reminders,
-        settings and sign-in from this device, and what sync stored. It cannot be undone.
+        settings and sign-in from this device, and what sync stored. This can’t be undone.
       </AppText>
       <Card>
         <ListRow

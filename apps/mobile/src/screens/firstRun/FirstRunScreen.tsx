@@ -26,9 +26,9 @@ export function FirstRunScreen(): ReactElement {
   const isSyncOn = useSetting('syncOn');
   const setSyncOn = useAction(
     (syncOn: boolean) => sharedState.settings.update({ syncOn }),
-    'Could not change sync',
+    'Couldn’t change sync',
   );
-  const accept = useAction(() => acceptDisclaimer(sharedState), 'Could not continue');
+  const accept = useAction(() => acceptDisclaimer(sharedState), 'Couldn’t continue');
 
   return (
     <Screen contentStyle={styles.content}>

@@ -78,7 +78,7 @@ function AlignmentEditor({ pair, onClose }: AlignmentEditorProps): ReactElement 
       <AppText variant="secondary" color="textSecondary" align="center">
         {suggestion
           ? 'This is a suggestion. Check that the teeth match, and move the older photo if they don’t.'
-          : 'Drag, pinch and turn the older photo until the teeth match. Your photos are not changed.'}
+          : 'Drag, pinch and turn the older photo until the teeth match. Your photos aren’t changed.'}
       </AppText>
       <NudgeButtons
         onNudge={(change) => changeTransform(adjustTransform(transform.get(), change))}

@@ -48,7 +48,7 @@ export function ComparisonNotes({
         <ListRow
           icon={ImageOff}
           tone="warning"
-          title="A photo is not on this device"
+          title="A photo isn’t on this device"
           subtitle="A backup can restore it"
         />
       )}

@@ -98,7 +98,7 @@ export function TimeLapsePlayer({
           <ListRow
             icon={Scan}
             title={`${formatCount(unalignedCount, 'photo')} not lined up`}
-            subtitle="Check the match to steady it"
+            subtitle="Line them up for steadier playback"
             hasChevron
             onPress={() => {
               playback.showFrame(firstUnalignedIndex);

@@ -87,7 +87,7 @@ describe('Compare', () => {
   test('a missing file is named, and the pair cannot be shared', async () => {
     await openCompare(['comparisonMissingFile']);
 
-    expect(screen.getByText('A photo is not on this device')).toBeVisible();
+    expect(screen.getByText('A photo isn’t on this device')).toBeVisible();
     expect(getButton('Share both photos')).toBeDisabled();
   });
 

@@ -82,7 +82,7 @@ export function ReadingScreen({ navigation, route }: ScreenProps<'Reading'>): Re
         <EmptyState
           icon={ImageOff}
           title={photo ? 'This reading was deleted' : 'This photo was deleted'}
-          message="It is no longer in your journal."
+          message="It’s no longer in your journal."
         >
           <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
         </EmptyState>

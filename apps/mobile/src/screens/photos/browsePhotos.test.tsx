@@ -42,7 +42,7 @@ describe('You', () => {
     const app = await renderApp({ scenarios: ['photos'] });
 
     await pressButtons(app, 'Nov 3');
-    await app.user.press(screen.getByRole('radio', { name: /^Later photo/ }));
+    await app.user.press(screen.getByRole('radio', { name: /^Newer photo/ }));
     await pressButtons(app, 'Dec 1');
 
     expect(getPairLabels()).toEqual([

@@ -41,11 +41,11 @@ export function ProOffer({ header }: { header: ReactNode }): ReactElement {
   const buy = useAction(async (productId: string) => {
     setOutcome(null);
     setOutcome(`purchase:${await purchases.buyPlan(productId, windowId)}`);
-  }, 'Could not buy Pro');
+  }, 'Couldn’t buy Pro');
   const restore = useAction(async () => {
     setOutcome(null);
     setOutcome(`restore:${await purchases.restorePurchases()}`);
-  }, 'Could not restore');
+  }, 'Couldn’t restore');
 
   const footer = selectedPlan && (
     <Button

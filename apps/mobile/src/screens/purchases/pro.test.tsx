@@ -159,7 +159,7 @@ describe('the visit report', () => {
 
     await pressButton(app, 'Share or print PDF');
 
-    expect(screen.getByText('Could not make the report')).toBeVisible();
+    expect(screen.getByText('Couldn’t make the report')).toBeVisible();
   });
 });
 

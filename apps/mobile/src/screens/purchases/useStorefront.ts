@@ -11,7 +11,7 @@ interface StorefrontActions {
 export function useStorefront(): StorefrontActions {
   const { deviceInfo, linkOpener } = useSharedState();
   const { name, termsUrl, subscriptionsUrl } = STOREFRONTS[deviceInfo.platform];
-  const openLink = useAction((url: string) => linkOpener.openUrl(url), 'Could not open the link');
+  const openLink = useAction((url: string) => linkOpener.openUrl(url), 'Couldn’t open the link');
   return {
     storeName: name,
     openTerms: () => openLink.run(termsUrl),

@@ -19,7 +19,7 @@ test('a failed Retry says so', async () => {
 
   await user.press(getButton('Retry'));
 
-  expect(await screen.findByText(/still does not open/)).toBeOnTheScreen();
+  expect(await screen.findByText(/still doesn’t open/)).toBeOnTheScreen();
 });
 
 test('a failed export is shown', async () => {
@@ -28,7 +28,7 @@ test('a failed export is shown', async () => {
 
   await user.press(getButton('Export raw files'));
 
-  expect(await screen.findByText('Could not export the files')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t export the files')).toBeOnTheScreen();
 });
 
 test.each([

@@ -20,9 +20,9 @@ import { ErrorDetails } from './ErrorDetails';
 type RecoveryTask = 'retry' | 'export' | 'deleteAll';
 
 const FAILURE_TITLES: Record<RecoveryTask, string> = {
-  retry: 'Could not open the journal',
-  export: 'Could not export the files',
-  deleteAll: 'Could not delete everything',
+  retry: 'Couldn’t open the journal',
+  export: 'Couldn’t export the files',
+  deleteAll: 'Couldn’t delete everything',
 };
 
 interface RecoveryScreenProps {
@@ -36,7 +36,7 @@ interface RecoveryScreenProps {
 function getAdvice(error: unknown): string {
   return isStorageFullError(error)
     ? 'This device is out of storage. Free up some space, then try again.'
-    : 'Try again, and restart your device if that does not help.';
+    : 'Try again, and restart your device if that doesn’t help.';
 }
 
 export function RecoveryScreen({
@@ -73,7 +73,7 @@ export function RecoveryScreen({
       <EmptyState
         icon={BookAlert}
         tone="warning"
-        title="Your journal did not open"
+        title="Your journal didn’t open"
         message={`Nothing has been erased. ${getAdvice(error)}`}
       >
         <Button
@@ -87,7 +87,7 @@ export function RecoveryScreen({
       {hasRetried && !isBusy && (
         <Banner
           tone="warning"
-          message="It still does not open. You can export the files to keep a copy."
+          message="It still doesn’t open. You can export the files to keep a copy."
         />
       )}
       <Card>
@@ -113,7 +113,7 @@ export function RecoveryScreen({
       {isDeleteSheetOpen && (
         <Sheet title="Delete everything?" onClose={() => setIsDeleteSheetOpen(false)}>
           <AppText color="textSecondary">
-            This erases your photos, notes and care history from this device, and cannot be undone.
+            This erases your photos, notes and care history from this device, and can’t be undone.
             Export the raw files first if you want a copy.
           </AppText>
           <TypedDeleteConfirmation

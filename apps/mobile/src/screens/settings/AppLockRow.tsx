@@ -8,7 +8,7 @@ import { useSetting } from '../../appWindow/useSetting';
 import { describeAuthenticationFailure } from '../../domain/appLock/describeAuthenticationFailure';
 import { SwitchRow } from '../../ui/SwitchRow';
 
-const FAILURE_TITLE = 'App lock was not changed';
+const FAILURE_TITLE = 'App lock wasn’t changed';
 
 export function AppLockRow(): ReactElement {
   const { appLock, settings } = useSharedState();

@@ -7,7 +7,7 @@ import { ListRow } from '../../ui/ListRow';
 
 export function NewWindowRow(): ReactElement {
   const { windowManager } = useSharedState();
-  const openWindow = useAction(windowManager.openWindow, 'Could not open a window');
+  const openWindow = useAction(windowManager.openWindow, 'Couldn’t open a window');
   return (
     <ListRow
       icon={AppWindow}

@@ -109,7 +109,7 @@ function listPrivacySections(platform: DeviceInfo['platform']): PrivacySection[]
         {
           icon: Share,
           title: 'What you save or share',
-          text: 'Photos, reports and backup files go only where you send them. Delete All cannot remove those copies.',
+          text: 'Photos, reports and backup files go only where you send them. Delete All can’t remove those copies.',
         },
       ],
     },

@@ -39,7 +39,7 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
       await syncController.removeSyncedValues();
       showToast({ message: 'Removed from the server' });
     },
-    'Could not remove the values',
+    'Couldn’t remove the values',
     () => 'Sync isn’t reachable right now. Check your connection, then try again.',
   );
 

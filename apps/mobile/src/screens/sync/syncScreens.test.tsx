@@ -50,7 +50,7 @@ describe('Settings', () => {
 
     await pressButton(app, 'Sign in with Apple');
 
-    expect(screen.getByText('Could not sign in')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t sign in')).toBeOnTheScreen();
   });
 
   test('after a sign-in without the server, Link this device signs in again', async () => {
@@ -70,7 +70,7 @@ describe('Settings', () => {
 
     await pressButton(app, 'Link this device');
 
-    expect(screen.getByText('Could not link this device')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t link this device')).toBeOnTheScreen();
   });
 
   test('a confirmed sign-out shows the sign-in button again', async () => {

@@ -63,7 +63,7 @@ export function VisitQuestionsScreen({ navigation }: ScreenProps<'VisitQuestions
     return context.shareSheet.shareText(
       formatVisitQuestions(openQuestions, askedQuestions, visitDateLabel),
     );
-  }, 'Could not share');
+  }, 'Couldn’t share');
 
   const questionHandlers: QuestionHandlers = {
     onEdit: (questionId) => navigation.navigate('VisitQuestionEditor', { questionId }),

@@ -48,7 +48,7 @@ export function ReportBuilder({ header }: { header: ReactNode }): ReactElement {
   const sharePdf = useAction(() => {
     abortControllerRef.current = new AbortController();
     return shareVisitReport(context, report, abortControllerRef.current.signal);
-  }, 'Could not make the report');
+  }, 'Couldn’t make the report');
 
   if (sectionRows.length === 0 && allPairs.length === 0) {
     return (

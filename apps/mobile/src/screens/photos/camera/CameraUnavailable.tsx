@@ -7,7 +7,7 @@ import { EmptyState } from '../../../ui/EmptyState';
 const TEXTS = {
   denied: {
     title: 'Camera access is off',
-    message: 'Turn it on in Settings to take photos here.',
+    message: 'Turn it on in your device’s settings to take photos here.',
     remedyLabel: 'Open Settings',
   },
   failed: {

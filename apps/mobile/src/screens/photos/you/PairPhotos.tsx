@@ -25,7 +25,7 @@ interface PairPhotosProps {
   onAddPhoto: () => void;
 }
 
-const SIDE_LABELS: Record<PairSide, string> = { older: 'Earlier photo', newer: 'Later photo' };
+const SIDE_LABELS: Record<PairSide, string> = { older: 'Older photo', newer: 'Newer photo' };
 
 /** Two photos side by side. Their captions select the side that a date chip replaces. */
 export function PairPhotos({
