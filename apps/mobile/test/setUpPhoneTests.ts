@@ -5,9 +5,11 @@ import './seedPropertyTests';
 
 setUpTests();
 
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => {
+  // This mock scrolls with the preset's ScrollView, which lacks the view tag that Reanimated reads.
+  jest.requireActual('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+  return jest.requireActual('react-native-keyboard-controller/jest');
+});
 
 // Without measurements FlashList renders every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createBackupController } from '../../src/domain/backup/backupController';
 import { addCostItem } from '../../src/domain/costEstimate/costEdits';
 import { deletePhoto } from '../../src/domain/photos/editPhoto';
@@ -8,8 +10,6 @@ import type { Scenarios } from './scenario';
 import { seedCareSessions } from './seedCareSessions';
 import { seedPhotoHistory, seedPhotos } from './seedPhotos';
 
-const DAY_MS = 86_400_000;
-
 /** Seeds a journal and saves it into the fake picker's directory, as of `daysAgo`. */
 async function seedBackup(
   context: FakeContext,
@@ -17,7 +17,7 @@ async function seedBackup(
   missingPhotoCount = 0,
 ): Promise<PhotoEntry[]> {
   const currentTime = context.clock.getCurrentTime();
-  context.clock.setCurrentTime(new Date(currentTime.getTime() - daysAgo * DAY_MS));
+  context.clock.setCurrentTime(new Date(currentTime.getTime() - daysAgo * millisecondsInDay));
   const photos = seedPhotoHistory(context, 25);
   for (const photo of photos.slice(0, missingPhotoCount)) {
     context.documentFiles.deletePath(photo.localUri);

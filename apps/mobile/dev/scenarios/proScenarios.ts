@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { shiftLocalDate, toLocalDate } from '../../src/domain/dates/localDate';
 import type { StoreSubscription } from '../../src/services/purchaseStore';
 import type { FakeContext } from '../fakes/createFakeContext';
@@ -5,10 +7,8 @@ import type { FakePurchaseStore } from '../fakes/createFakePurchaseStore';
 import type { Scenario, Scenarios } from './scenario';
 import { buildCareSession, insertCareSessions } from './seedCareSessions';
 
-const DAY_MS = 86_400_000;
-
 function getTimeInDays({ clock }: FakeContext, dayCount: number): number {
-  return clock.getCurrentTime().getTime() + dayCount * DAY_MS;
+  return clock.getCurrentTime().getTime() + dayCount * millisecondsInDay;
 }
 
 function activatePro(context: FakeContext, overrides: Partial<StoreSubscription>): void {

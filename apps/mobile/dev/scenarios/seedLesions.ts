@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { lesionEvents, lesions } from '../../src/database/schema/lesions';
 import { toLocalDate } from '../../src/domain/dates/localDate';
 import type { Lesion, LesionEventType } from '../../src/domain/lesions/lesion';
@@ -14,13 +16,11 @@ interface LesionSeed extends Partial<Pick<Lesion, 'kind' | 'location' | 'note' |
   photoDaysAgo?: number[];
 }
 
-const DAY_MS = 86_400_000;
-
 /** Defaults to a sore on the left cheek, first noticed today. */
 export function seedLesion(context: SeedContext, seed: LesionSeed = {}): Lesion {
   const { daysAgo = 0, events = [], photoDaysAgo = [], ...fields } = seed;
   const getTime = (dayCount: number): Date =>
-    new Date(context.clock.getCurrentTime().getTime() - dayCount * DAY_MS);
+    new Date(context.clock.getCurrentTime().getTime() - dayCount * millisecondsInDay);
   const lesionId = context.randomSource.generateUuid();
 
   const eventRows = events.map((event) => ({

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { askItems, type AskItem } from '../../src/database/schema/ask';
 import { readings, type Reading } from '../../src/database/schema/photoReadings';
 import { resolveSelection } from '../../src/domain/photoReadings/interpretLabels';
@@ -6,8 +8,6 @@ import type { FakeContext } from '../fakes/createFakeContext';
 import { SAMPLE_ANSWER, SAMPLE_DESCRIPTION } from '../fakes/createFakeLanguageModel';
 
 type SeedContext = Pick<FakeContext, 'clock' | 'database' | 'randomSource'>;
-
-const DAY_MS = 86_400_000;
 
 /** A finished reading of red gums and build-up, unless `overrides` says otherwise. Returns its id. */
 export function seedReading(
@@ -44,7 +44,7 @@ export function seedAskItems(context: SeedContext, seeds: readonly Partial<AskIt
   const currentTimeMs = context.clock.getCurrentTime().getTime();
   context.database.write((transaction) => {
     seeds.forEach((seed, daysAgo) => {
-      const createdAt = new Date(currentTimeMs - daysAgo * DAY_MS);
+      const createdAt = new Date(currentTimeMs - daysAgo * millisecondsInDay);
       transaction
         .insert(askItems)
         .values({

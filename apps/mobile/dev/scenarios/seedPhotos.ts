@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { photoEntries } from '../../src/database/schema/photos';
 import { toLocalDate } from '../../src/domain/dates/localDate';
 import { PHOTO_DIRECTORY, type PhotoEntry, type PhotoView } from '../../src/domain/photos/photo';
@@ -18,7 +20,6 @@ export interface PhotoSeed {
   variantIndex?: number;
 }
 
-const DAY_MS = 86_400_000;
 const ROWS_PER_INSERT = 500;
 
 /** Inserts saved photos with their files, without going through the image processor. */
@@ -28,7 +29,7 @@ export function seedPhotos(context: SeedContext, seeds: readonly PhotoSeed[]): P
 
   const photos = seeds.map((seed): PhotoEntry => {
     const { photoView = 'front', daysAgo = 0, note = '', variantIndex } = seed;
-    const takenAt = seed.takenAt ?? new Date(currentTimeMs - daysAgo * DAY_MS);
+    const takenAt = seed.takenAt ?? new Date(currentTimeMs - daysAgo * millisecondsInDay);
     const sampleKey = `${photoView}-${variantIndex}`;
     const sample = samples.get(sampleKey) ?? getSamplePhoto(photoView, variantIndex);
     samples.set(sampleKey, sample);

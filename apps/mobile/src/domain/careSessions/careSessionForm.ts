@@ -4,13 +4,14 @@ import type { CareSession } from '../../database/schema/careSessions';
 import { getStartOfLocalDate, shiftLocalDate } from '../dates/localDate';
 import type { TimeOfDay } from '../dates/timeOfDay';
 import type { DomainContext } from '../domainContext';
+import { clampValue } from '../numbers/clampValue';
 import { hasTickedStep, MIN_DURATION_SEC, TARGET_DURATION_SEC, type CareSteps } from './careRules';
 import {
   insertCareSession,
   updateCareSession,
   type CareSessionChanges,
 } from './careSessionRepository';
-import { getLocalDate } from './getLocalDate';
+import { getCareDate } from './getCareDate';
 import { getFirstRecentDate } from './listRecentCareDays';
 
 const DURATION_STEP_SEC = 10;
@@ -51,7 +52,7 @@ export function createEditSessionForm(session: CareSession): CareSessionForm {
 export function stepDuration(durationSec: number, direction: 1 | -1): number {
   const round = direction === 1 ? Math.floor : Math.ceil;
   const steppedSec = (round(durationSec / DURATION_STEP_SEC) + direction) * DURATION_STEP_SEC;
-  return Math.min(Math.max(steppedSec, MIN_DURATION_SEC), MAX_FORM_DURATION_SEC);
+  return clampValue(steppedSec, MIN_DURATION_SEC, MAX_FORM_DURATION_SEC);
 }
 
 export function isEditableDate(localDate: string, currentDate: string): boolean {
@@ -120,7 +121,7 @@ function validateForm(
 }
 
 function getCurrentDate({ clock, settings }: FormContext): string {
-  return getLocalDate(clock.getCurrentTime(), settings.getSnapshot().dayStartHour);
+  return getCareDate(clock.getCurrentTime(), settings.getSnapshot().dayStartHour);
 }
 
 /** A time before `dayStartHour` is at the end of the care day, on the next calendar day. */

@@ -8,7 +8,7 @@ import { MIN_DURATION_SEC, type CareStep } from './careRules';
 import { careSessionMachine } from './careSessionMachine';
 import { getCareSession, insertCareSession } from './careSessionRepository';
 import type { CareTimerSnapshot } from './careTimerSnapshot';
-import { getLocalDate } from './getLocalDate';
+import { getCareDate } from './getCareDate';
 import { runTimerEffects, type TimerEffectsContext } from './runTimerEffects';
 import { createCheckpointStore, type SessionCheckpoint } from './sessionCheckpoint';
 
@@ -98,7 +98,7 @@ export function createCareTimerController(
       const start = {
         id: randomSource.generateUuid(),
         startedAtMs: currentTime.getTime(),
-        localDate: getLocalDate(currentTime, settings.getSnapshot().dayStartHour),
+        localDate: getCareDate(currentTime, settings.getSnapshot().dayStartHour),
       };
       actor.send({ type: 'start', start });
     },

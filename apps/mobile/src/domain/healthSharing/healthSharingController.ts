@@ -6,6 +6,7 @@ import { updateCareSession } from '../careSessions/careSessionRepository';
 import { getStartOfLocalDate, shiftLocalDate, toLocalDate } from '../dates/localDate';
 import type { DomainContext } from '../domainContext';
 import { throwIfAborted } from '../operations/abortError';
+import { createSerialQueue } from '../operations/serialQueue';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createStoredValue } from '../storage/storedValue';
 import { clearPendingWrites, listPendingSessions } from './pendingHealthWrites';
@@ -60,7 +61,7 @@ export function createHealthSharingController(
     accessProblemsSchema,
   );
   const problems = createSnapshotStore(storedProblems.read() ?? {});
-  let writeQueue = Promise.resolve();
+  const writeQueue = createSerialQueue();
 
   function isSharingOn(dataType: HealthDataType): boolean {
     return settings.getSnapshot()[SETTING_BY_DATA_TYPE[dataType]];
@@ -112,10 +113,7 @@ export function createHealthSharingController(
 
   function writePendingSessions(): Promise<void> {
     // Queued, so that two overlapping calls never write the same session.
-    writeQueue = writeQueue
-      .then(() => operations.runOperation(writeSessions))
-      .catch(() => undefined);
-    return writeQueue;
+    return writeQueue.run(() => operations.runOperation(writeSessions)).catch(() => undefined);
   }
 
   appLifecycle.subscribe((state) => {

@@ -1,4 +1,4 @@
-import { clampValue } from '../photos/clampValue';
+import { clampValue } from '../numbers/clampValue';
 import type { SimilarityTransform } from './similarityTransform';
 
 /** The limits keep the photo from leaving the frame or shrinking out of sight. */

@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers/clampValue';
 import { sampleBandPass, type SummedAreaTable } from './planeFilters';
 
 /** In pixels of the source image. */
@@ -31,8 +32,8 @@ function findSpan(energies: Float64Array): { center: number; size: number } {
 
   const mean = positionSum / total;
   const deviation = Math.sqrt(Math.max(0, squareSum / total - mean * mean));
-  const size = Math.min(1, Math.max(MIN_REGION_FRACTION, DEVIATIONS_PER_REGION * deviation));
-  return { center: Math.min(Math.max(mean, size / 2), 1 - size / 2), size };
+  const size = clampValue(DEVIATIONS_PER_REGION * deviation, MIN_REGION_FRACTION, 1);
+  return { center: clampValue(mean, size / 2, 1 - size / 2), size };
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { ImageSize, PixelRect } from '../../services/imageProcessor';
-import { clampValue } from './clampValue';
+import { clampValue } from '../numbers/clampValue';
 
 /** Edges as fractions of the image's width and height, from 0 to 1. */
 export interface CropRect {

@@ -1,5 +1,5 @@
 import type { ImageSize } from '../../services/imageProcessor';
-import { clampValue } from './clampValue';
+import { clampValue } from '../numbers/clampValue';
 
 export interface ZoomTransform {
   scale: number;

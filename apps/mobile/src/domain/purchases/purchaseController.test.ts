@@ -1,8 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { createSharedState } from '../../createSharedState';
 import { createPurchaseController } from './purchaseController';
-
-const DAY_MS = 86_400_000;
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
@@ -183,14 +183,14 @@ describe('an active subscription', () => {
 
   test('stays on during the grace period and ends with it', async () => {
     const app = await launchWithPro();
-    const gracePeriodEndsAtMs = app.clock.getCurrentTime().getTime() + DAY_MS;
+    const gracePeriodEndsAtMs = app.clock.getCurrentTime().getTime() + millisecondsInDay;
 
     app.purchaseStore.deliverSubscription({ state: 'unpaid', gracePeriodEndsAtMs });
     await flushPromises();
     expect(app.purchases.getSnapshot().entitlement.status).toBe('gracePeriod');
     expect(app.isProActive()).toBe(true);
 
-    app.clock.advanceByMs(DAY_MS);
+    app.clock.advanceByMs(millisecondsInDay);
     await returnToForeground(app);
     expect(app.isProActive()).toBe(false);
   });

@@ -1,5 +1,6 @@
 import type { DomainContext } from '../domainContext';
 import { throwIfAborted } from '../operations/abortError';
+import { createSerialQueue } from '../operations/serialQueue';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createStoredValue } from '../storage/storedValue';
 import { createReminderNotification } from './createReminderNotification';
@@ -33,18 +34,16 @@ export function createReminderController({
 }: Pick<DomainContext, 'keyValueStore' | 'localNotifications' | 'operations'>): ReminderController {
   const storedReminders = createStoredValue(keyValueStore, 'reminders', reminderSettingsSchema);
   const store = createSnapshotStore(storedReminders.read() ?? DEFAULT_REMINDER_SETTINGS);
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const queue = createSerialQueue();
 
   /** Runs changes in order, so that the system's schedule ends up equal to the last one. */
   function enqueueOperation(operation: (signal: AbortSignal) => Promise<void>): Promise<void> {
-    const previousOperation = lastOperation;
-    const result = operations.runOperation(async (signal) => {
-      await previousOperation;
-      throwIfAborted(signal);
-      await operation(signal);
-    });
-    lastOperation = Promise.allSettled([result]);
-    return result;
+    return operations.runOperation((signal) =>
+      queue.run(() => {
+        throwIfAborted(signal);
+        return operation(signal);
+      }),
+    );
   }
 
   function applyReminder(id: ReminderId, reminders: ReminderSettings): Promise<void> {

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import {
   launchLinkedDevices,
@@ -7,8 +9,6 @@ import {
 } from '../../../test/launchSyncDevice';
 import { photoEntries } from '../../database/schema/photos';
 import { getContinueTarget } from './continueNote';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 jest.useFakeTimers();
 
@@ -91,7 +91,7 @@ describe('the Continue note', () => {
 
   test('is offered to a device whose clock is a day fast', async () => {
     const { phone, tablet } = await launchLinkedDevices();
-    phone.clock.setCurrentTime(new Date(Date.now() + DAY_MS));
+    phone.clock.setCurrentTime(new Date(Date.now() + millisecondsInDay));
     await phone.changeSettings({ lastTab: 'Record' });
 
     await tablet.changeSettings({ lastTab: 'Do' });

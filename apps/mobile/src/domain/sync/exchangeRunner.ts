@@ -1,8 +1,8 @@
 import type { DomainContext } from '../domainContext';
+import type { SerialQueue } from '../operations/serialQueue';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { sendQueuedRequests } from './deviceToken';
 import { uploadChanges } from './exchangeValues';
-import type { SerialQueue } from './serialQueue';
 import type { SyncContext } from './syncContext';
 import { isSyncAllowed, type ExchangeStatus } from './syncStatus';
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
 import {
@@ -10,7 +11,6 @@ import {
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { getPreferences } from './preferences';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const defaultPreferences = getPreferences(DEFAULT_SETTINGS);
 
 jest.useFakeTimers();
@@ -132,7 +132,7 @@ describe('preferences', () => {
 
   test('the later write wins, even over a device whose clock is a day fast', async () => {
     const { phone, tablet } = await launchLinkedDevices();
-    phone.clock.setCurrentTime(new Date(Date.now() + DAY_MS));
+    phone.clock.setCurrentTime(new Date(Date.now() + millisecondsInDay));
     await phone.changeSettings({ colorScheme: 'dark' });
 
     await tablet.changeSettings({ colorScheme: 'light' });
@@ -234,7 +234,7 @@ describe('failures', () => {
     phone.syncBackend.failureReason = 'unreachable';
     await phone.changeSettings({ colorScheme: 'dark' });
 
-    await jest.advanceTimersByTimeAsync(DAY_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInDay);
 
     expect(phone.takeRequestNames()).toEqual(['get prefs']);
   });

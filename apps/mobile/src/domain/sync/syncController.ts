@@ -3,6 +3,7 @@ import { getRawNonce, type ContinueNote } from '@dental-photo-journal/sync-proto
 import type { Identity } from '../../services/signInProvider';
 import { SyncError } from '../../services/syncBackend';
 import type { DomainContext } from '../domainContext';
+import { createSerialQueue } from '../operations/serialQueue';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createContinueNote } from './continueNote';
 import { createCredentialStore, mergeIdentity } from './credentials';
@@ -10,7 +11,6 @@ import { generateDeviceToken, linkDevice, retireDeviceToken } from './deviceToke
 import { createExchangeRunner, type Exchange } from './exchangeRunner';
 import { downloadValues, removeValues, uploadChanges } from './exchangeValues';
 import { createPreferenceTracker } from './preferenceTracker';
-import { createSerialQueue } from './serialQueue';
 import { createSyncStateStore, type SyncState } from './syncState';
 import { getSyncStatus, isSyncAllowed, type SyncStatus } from './syncStatus';
 

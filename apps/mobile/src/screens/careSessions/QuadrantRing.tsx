@@ -3,6 +3,7 @@ import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reani
 import Svg, { Path } from 'react-native-svg';
 
 import { QUADRANT_COUNT } from '../../domain/careSessions/careRules';
+import { clampValue } from '../../domain/numbers/clampValue';
 import { useTheme } from '../../ui/theme';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -50,7 +51,7 @@ interface QuadrantArcProps {
 function QuadrantArc({ path, index, progress }: QuadrantArcProps): ReactElement {
   const { colors } = useTheme();
   const animatedProps = useAnimatedProps(() => {
-    const fraction = Math.min(Math.max(progress.get() * QUADRANT_COUNT - index, 0), 1);
+    const fraction = clampValue(progress.get() * QUADRANT_COUNT - index, 0, 1);
     // A dash of length 0 would still draw its round cap.
     return { strokeDashoffset: ARC_LENGTH * (1 - fraction), strokeOpacity: fraction > 0 ? 1 : 0 };
   });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clampValue } from '../../domain/numbers/clampValue';
 import { ThemeProvider } from '../../ui/theme';
 import { palettes, radius } from '../../ui/tokens';
 
@@ -19,7 +20,7 @@ export function PhotoMat({
   minAspectRatio = 3 / 4,
   children,
 }: PhotoMatProps): ReactElement {
-  const limitedRatio = Math.min(MAX_ASPECT_RATIO, Math.max(minAspectRatio, aspectRatio));
+  const limitedRatio = clampValue(aspectRatio, minAspectRatio, MAX_ASPECT_RATIO);
   return (
     <View style={[styles.mat, { aspectRatio: limitedRatio }]}>
       <ThemeProvider themeName="viewer">{children}</ThemeProvider>
