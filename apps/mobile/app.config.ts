@@ -55,6 +55,7 @@ const config: ExpoConfig = {
     './plugins/withMultipleWindows.ts',
     './plugins/withBackupRules.ts',
     './plugins/withoutRemoteServices.ts',
+    './plugins/withoutRightToLeftLayout.ts',
     [
       'expo-build-properties',
       {
@@ -106,7 +107,7 @@ const config: ExpoConfig = {
     'react-native-health-connect',
     'expo-apple-authentication',
     'expo-iap',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     [
       '@react-native-community/datetimepicker',

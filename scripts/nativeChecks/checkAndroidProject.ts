@@ -68,6 +68,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   assert.equal(getMainActivityOrThrow(manifest).$['android:launchMode'], 'singleTask');
 
   const application = getMainApplicationOrThrow(manifest);
+  assert.equal(application.$['android:supportsRtl'], 'false');
   assert.equal(application.$['android:allowBackup'], 'true');
   assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
   assert.equal(application.$['android:fullBackupContent'], '@xml/full_backup_content');

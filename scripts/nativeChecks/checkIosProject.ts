@@ -62,6 +62,7 @@ export function checkIosProject(projectDirectory: string): void {
   checkUsageStrings(infoPlist);
   assert.equal(infoPlist.UIBackgroundModes, undefined);
   assert.deepEqual(infoPlist.UIApplicationSceneManifest, EXPECTED_SCENE_MANIFEST);
+  assert.equal(infoPlist.ExpoLocalization_supportsRTL, false);
   assert.notEqual(infoPlist.UIRequiresFullScreen, true);
 
   const appDelegate = readFileSync(path.join(targetDirectory, 'AppDelegate.swift'), 'utf8');

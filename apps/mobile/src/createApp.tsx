@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { useHasWindowClosed } from './appWindow/useHasWindowClosed';
 import { createLauncher, type Launcher } from './createLauncher';
 import type { Services } from './services/services';
 import { DEFAULT_WINDOW_ID } from './services/windowManager';
@@ -21,7 +22,9 @@ export function createApp(services: Services): App {
   const launcher = createLauncher(services);
   void launcher.launch();
 
-  function WindowRoot({ windowId = DEFAULT_WINDOW_ID }: WindowProps): ReactElement {
+  function WindowRoot({ windowId = DEFAULT_WINDOW_ID }: WindowProps): ReactElement | null {
+    const hasClosed = useHasWindowClosed(services.windowManager, windowId);
+    if (hasClosed) return null;
     return <WindowShell windowId={windowId} services={services} launcher={launcher} />;
   }
 
