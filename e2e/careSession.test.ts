@@ -1,4 +1,4 @@
-import { advanceTimer, startSession, tickStep } from './support/careActions';
+import { advanceTimer, startSession, checkStep } from './support/careActions';
 import { pressButton, waitForText } from './support/pageActions';
 import { startPreviewBrowser } from './support/previewBrowser';
 
@@ -10,15 +10,15 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-test('a timed session, with a step ticked afterwards, extends the streak', async () => {
+test('a timed session, with a step checked afterwards, extends the streak', async () => {
   const page = await browser.openPage({ scenario: 'careStreak' });
 
   await startSession(page);
-  await tickStep(page, 'Brush');
+  await checkStep(page, 'Brush');
   await advanceTimer(page, 120);
   await pressButton(page, 'Finish');
   await waitForText(page, 'Forgot to tick a step?');
-  await tickStep(page, 'Between teeth');
+  await checkStep(page, 'Between teeth');
   await waitForText(page, 'Care completed');
   await pressButton(page, 'Done');
 

@@ -20,7 +20,7 @@ const MAX_ALIGNMENT_ERROR = 0.03;
 
 type ImageLoader = (path: string) => Promise<FramedImage>;
 
-function formatTally(results: boolean[]): string {
+function formatSuccessRate(results: boolean[]): string {
   return `${results.filter(Boolean).length}/${results.length}`;
 }
 
@@ -68,7 +68,7 @@ async function evaluateAlignment(
     );
     results.push(error <= MAX_ALIGNMENT_ERROR);
   }
-  console.log(`  within 3%: ${formatTally(results)}`);
+  console.log(`  within 3%: ${formatSuccessRate(results)}`);
   return results;
 }
 
@@ -88,7 +88,7 @@ async function reportUnrelatedScores(directory: string, photos: LabeledPhoto[]):
     }
   }
   const highestScore = scores.reduce((highest, score) => Math.max(highest, score), 0);
-  const appliedTally = formatTally(scores.map((score) => score > MAX_UNRELATED_SCORE));
+  const appliedTally = formatSuccessRate(scores.map((score) => score > MAX_UNRELATED_SCORE));
   console.log(
     `\nDifferent mouths: highest score ${highestScore.toFixed(2)}, applied ${appliedTally}`,
   );
@@ -110,8 +110,8 @@ async function evaluatePhotos(directory: string): Promise<void> {
   await evaluateAlignment('One mouth small', directory, pairs, [loadOriginal, loadRightCopy]);
   await reportUnrelatedScores(directory, photos);
 
-  console.log(`\nquality: ${formatTally(quality)}`);
-  console.log(`aligned: ${formatTally(alignment)}`);
+  console.log(`\nquality: ${formatSuccessRate(quality)}`);
+  console.log(`aligned: ${formatSuccessRate(alignment)}`);
 }
 
 const directory = process.argv[2];

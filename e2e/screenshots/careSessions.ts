@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { advanceTimer, startSession, tickStep } from '../support/careActions';
+import { advanceTimer, startSession, checkStep } from '../support/careActions';
 import { openMoreEntry, openTab, pressButton, waitForText } from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
@@ -8,7 +8,7 @@ const CELEBRATION_DURATION_MS = 800;
 
 async function runTimer(page: Page, durationSec: number, steps: string[]): Promise<void> {
   await startSession(page);
-  for (const step of steps) await tickStep(page, step);
+  for (const step of steps) await checkStep(page, step);
   await advanceTimer(page, durationSec);
 }
 
@@ -66,7 +66,7 @@ export const screenshotCases: ScreenshotCase[] = [
     },
   },
   {
-    name: 'no-step-ticked',
+    name: 'no-step-checked',
     scenario: 'careStreak',
     arrange: (page) => finishSession(page, 120, []),
   },
@@ -124,8 +124,8 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await openHistory(page);
       await pressButton(page, 'Add a session: Yesterday');
-      await tickStep(page, 'Brush');
-      await tickStep(page, 'Between teeth');
+      await checkStep(page, 'Brush');
+      await checkStep(page, 'Between teeth');
       await pressButton(page, 'Save');
       await waitForText(page, 'Tick at least one step.');
     },

@@ -1,18 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton, waitForText } from '../support/pageActions';
+import { openTab, pressButton, pressButtons, waitForText } from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
 const DUE_SORE = 'Sore on left cheek';
 const NEW_SORE = 'Sore on right side of tongue';
 
 /** Presses each button in turn. */
-function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await pressButton(page, name);
-  };
-}
-
 async function scrollToButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name }).last().scrollIntoViewIfNeeded();
 }
@@ -29,7 +23,12 @@ export const screenshotCases: ScreenshotCase[] = [
     arrange: (page) => scrollToButton(page, 'Watch a new spot'),
   },
   { name: 'you-without-photos', scenario: 'worseningSpot' },
-  { name: 'new', isMainState: true, scenario: 'empty', arrange: pressButtons('Watch a new spot') },
+  {
+    name: 'new',
+    isMainState: true,
+    scenario: 'empty',
+    arrange: (page) => pressButtons(page, 'Watch a new spot'),
+  },
   {
     name: 'new-filled',
     scenario: 'empty',
@@ -43,14 +42,19 @@ export const screenshotCases: ScreenshotCase[] = [
   {
     name: 'new-incomplete',
     scenario: 'empty',
-    arrange: pressButtons('Watch a new spot', 'Start watching'),
+    arrange: (page) => pressButtons(page, 'Watch a new spot', 'Start watching'),
   },
   {
     name: 'location-list',
     scenario: 'spots',
-    arrange: pressButtons(DUE_SORE, 'Edit spot', /^Left cheek/),
+    arrange: (page) => pressButtons(page, DUE_SORE, 'Edit spot', /^Left cheek/),
   },
-  { name: 'see-dentist', isMainState: true, scenario: 'spots', arrange: pressButtons(DUE_SORE) },
+  {
+    name: 'see-dentist',
+    isMainState: true,
+    scenario: 'spots',
+    arrange: (page) => pressButtons(page, DUE_SORE),
+  },
   {
     name: 'history',
     scenario: 'spots',
@@ -59,7 +63,7 @@ export const screenshotCases: ScreenshotCase[] = [
       await scrollToButton(page, 'Delete spot');
     },
   },
-  { name: 'watching', scenario: 'spots', arrange: pressButtons(NEW_SORE) },
+  { name: 'watching', scenario: 'spots', arrange: (page) => pressButtons(page, NEW_SORE) },
   {
     name: 'notifications-denied',
     scenario: 'spots',
@@ -72,48 +76,75 @@ export const screenshotCases: ScreenshotCase[] = [
       await waitForText(page, 'Notifications are off');
     },
   },
-  { name: 'urgent-note', scenario: 'worseningSpot', arrange: pressButtons('Patch on') },
+  {
+    name: 'urgent-note',
+    scenario: 'worseningSpot',
+    arrange: (page) => pressButtons(page, 'Patch on'),
+  },
   {
     name: 'check-in',
     isMainState: true,
     scenario: 'spots',
     async arrange(page) {
-      await pressButtons(NEW_SORE, /^Check in$/)(page);
+      await pressButtons(page, NEW_SORE, /^Check in$/);
       await page.getByRole('radio', { name: 'Better' }).click();
     },
   },
-  { name: 'camera', scenario: 'spots', arrange: pressButtons(DUE_SORE, 'Add photo') },
+  {
+    name: 'camera',
+    scenario: 'spots',
+    arrange: (page) => pressButtons(page, DUE_SORE, 'Add photo'),
+  },
   {
     name: 'confirm-photo',
     scenario: 'spots',
     async arrange(page) {
-      await pressButtons(DUE_SORE, 'Add photo', 'Take photo')(page);
+      await pressButtons(page, DUE_SORE, 'Add photo', 'Take photo');
       await waitForText(page, 'Save photo');
     },
   },
-  { name: 'compare', scenario: 'spots', arrange: pressButtons(DUE_SORE, 'Compare') },
+  {
+    name: 'compare',
+    scenario: 'spots',
+    arrange: (page) => pressButtons(page, DUE_SORE, 'Compare'),
+  },
   {
     name: 'close',
     isMainState: true,
     scenario: 'spots',
-    arrange: pressButtons(NEW_SORE, 'It has healed'),
+    arrange: (page) => pressButtons(page, NEW_SORE, 'It has healed'),
   },
-  { name: 'past', isMainState: true, scenario: 'spots', arrange: pressButtons('Past spots') },
-  { name: 'healed', scenario: 'spots', arrange: pressButtons('Past spots', 'Sore on lower lip') },
+  {
+    name: 'past',
+    isMainState: true,
+    scenario: 'spots',
+    arrange: (page) => pressButtons(page, 'Past spots'),
+  },
+  {
+    name: 'healed',
+    scenario: 'spots',
+    arrange: (page) => pressButtons(page, 'Past spots', 'Sore on lower lip'),
+  },
   {
     name: 'past-empty',
     scenario: 'spots',
-    arrange: pressButtons(
-      'Past spots',
-      'Sore on lower lip',
-      'Reopen',
-      'Back',
-      'Lump on',
-      'Reopen',
-      'Back',
-    ),
+    arrange: (page) =>
+      pressButtons(
+        page,
+        'Past spots',
+        'Sore on lower lip',
+        'Reopen',
+        'Back',
+        'Lump on',
+        'Reopen',
+        'Back',
+      ),
   },
-  { name: 'past-long', scenario: 'tenYearsOfSpots', arrange: pressButtons('Past spots') },
+  {
+    name: 'past-long',
+    scenario: 'tenYearsOfSpots',
+    arrange: (page) => pressButtons(page, 'Past spots'),
+  },
   {
     name: 'reading-offer',
     scenario: 'readingReady,soreNoticed',

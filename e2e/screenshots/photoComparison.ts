@@ -19,7 +19,7 @@ async function openFromCompare(page: Page, buttonName: string, status?: string):
 }
 
 /** Stands in for another window. The app sees the deletion at its next query. */
-async function deletePhotosElsewhere(page: Page): Promise<void> {
+async function deletePhotosInOtherWindow(page: Page): Promise<void> {
   await page.evaluate(() => previewContext.database.deleteAllRows());
 }
 
@@ -64,7 +64,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'comparison',
     async arrange(page) {
       await openCompare(page);
-      await deletePhotosElsewhere(page);
+      await deletePhotosInOtherWindow(page);
       await pressButton(page, 'Front photo, December 1,');
       await waitForText(page, 'A photo was deleted');
     },
@@ -91,7 +91,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'comparison,pro',
     async arrange(page) {
       await openCompare(page);
-      await deletePhotosElsewhere(page);
+      await deletePhotosInOtherWindow(page);
       await pressButton(page, 'Time-lapse');
       await waitForText(page, 'Not enough photos yet');
     },

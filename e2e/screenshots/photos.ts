@@ -1,16 +1,9 @@
-import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 
 import { getSamplePhoto } from '../../apps/mobile/dev/samplePhotos/getSamplePhoto';
 import { choosePhotoFiles } from '../support/choosePhotoFiles';
-import { pressButton, waitForText } from '../support/pageActions';
+import { pressButton, pressButtons, waitForText } from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
-
-function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await pressButton(page, name);
-  };
-}
 
 const LATEST_PHOTO = /^Front photo, January 12/;
 
@@ -18,33 +11,43 @@ export const screenshotCases: ScreenshotCase[] = [
   { name: 'you-empty', isMainState: true, scenario: 'empty' },
   { name: 'you-one-photo', scenario: 'onePhoto' },
   { name: 'you-pair', isMainState: true, scenario: 'photos' },
-  { name: 'you-all-views', scenario: 'manyPhotos', arrange: pressButtons(/^All$/) },
+  { name: 'you-all-views', scenario: 'manyPhotos', arrange: (page) => pressButtons(page, /^All$/) },
   {
     name: 'you-choose-date',
     isMainState: true,
     scenario: 'manyPhotos',
-    arrange: pressButtons('All dates', /^2020$/),
+    arrange: (page) => pressButtons(page, 'All dates', /^2020$/),
   },
   { name: 'you-camera-denied', scenario: 'cameraDenied' },
   { name: 'you-unsaved-draft', scenario: 'onePhoto,photoDraft' },
   { name: 'you-missing-file', scenario: 'missingPhoto' },
-  { name: 'camera', isMainState: true, scenario: 'photos', arrange: pressButtons('Add photo') },
+  {
+    name: 'camera',
+    isMainState: true,
+    scenario: 'photos',
+    arrange: (page) => pressButtons(page, 'Add photo'),
+  },
   {
     name: 'camera-set',
     scenario: 'empty',
-    arrange: pressButtons('Add photo', 'Full set'),
+    arrange: (page) => pressButtons(page, 'Add photo', 'Full set'),
   },
   {
     name: 'camera-set-timer',
     scenario: 'empty',
-    arrange: pressButtons('Add photo', 'Full set', 'Skip', '3 s timer', 'Take photo'),
+    arrange: (page) =>
+      pressButtons(page, 'Add photo', 'Full set', 'Skip', '3 s timer', 'Take photo'),
   },
-  { name: 'camera-failure', scenario: 'cameraFailure', arrange: pressButtons('Add photo') },
+  {
+    name: 'camera-failure',
+    scenario: 'cameraFailure',
+    arrange: (page) => pressButtons(page, 'Add photo'),
+  },
   {
     name: 'camera-denied',
     scenario: 'empty',
     async arrange(page) {
-      await pressButtons('Add photo', 'Take photo')(page);
+      await pressButtons(page, 'Add photo', 'Take photo');
       await page.evaluate(() => (previewContext.cameraPermission.status = 'denied'));
       await pressButton(page, 'Retake');
       await waitForText(page, 'Camera access is off');
@@ -66,14 +69,14 @@ export const screenshotCases: ScreenshotCase[] = [
     isMainState: true,
     scenario: 'empty',
     async arrange(page) {
-      await pressButtons('Add photo', 'Take photo')(page);
+      await pressButtons(page, 'Add photo', 'Take photo');
       await waitForText(page, 'New photo');
     },
   },
   {
     name: 'confirm-no-date',
     scenario: 'photoDraft',
-    arrange: pressButtons('Review and save'),
+    arrange: (page) => pressButtons(page, 'Review and save'),
   },
   {
     name: 'confirm-blurry',
@@ -96,31 +99,40 @@ export const screenshotCases: ScreenshotCase[] = [
   {
     name: 'confirm-leave',
     scenario: 'photoDraft',
-    arrange: pressButtons('Review and save', 'Back'),
+    arrange: (page) => pressButtons(page, 'Review and save', 'Back'),
   },
   {
     name: 'crop',
     isMainState: true,
     scenario: 'photoDraft',
-    arrange: pressButtons('Review and save', 'Crop', 'Tighter', 'Tighter'),
+    arrange: (page) => pressButtons(page, 'Review and save', 'Crop', 'Tighter', 'Tighter'),
   },
-  { name: 'detail', isMainState: true, scenario: 'photos', arrange: pressButtons(LATEST_PHOTO) },
-  { name: 'detail-missing-file', scenario: 'missingPhoto', arrange: pressButtons(LATEST_PHOTO) },
+  {
+    name: 'detail',
+    isMainState: true,
+    scenario: 'photos',
+    arrange: (page) => pressButtons(page, LATEST_PHOTO),
+  },
+  {
+    name: 'detail-missing-file',
+    scenario: 'missingPhoto',
+    arrange: (page) => pressButtons(page, LATEST_PHOTO),
+  },
   {
     name: 'detail-delete',
     scenario: 'photos',
-    arrange: pressButtons(LATEST_PHOTO, 'Delete photo'),
+    arrange: (page) => pressButtons(page, LATEST_PHOTO, 'Delete photo'),
   },
   {
     name: 'edit',
     isMainState: true,
     scenario: 'photos',
-    arrange: pressButtons(LATEST_PHOTO, 'Edit note'),
+    arrange: (page) => pressButtons(page, LATEST_PHOTO, 'Edit note'),
   },
   {
     name: 'viewer',
     isMainState: true,
     scenario: 'photos',
-    arrange: pressButtons(LATEST_PHOTO, 'Zoom'),
+    arrange: (page) => pressButtons(page, LATEST_PHOTO, 'Zoom'),
   },
 ];

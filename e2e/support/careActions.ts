@@ -7,7 +7,7 @@ export async function startSession(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Start', exact: true }).click();
 }
 
-export async function tickStep(page: Page, name: string): Promise<void> {
+export async function checkStep(page: Page, name: string): Promise<void> {
   await page.getByRole('checkbox', { name }).last().click();
 }
 

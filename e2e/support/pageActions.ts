@@ -11,6 +11,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name }).last().click();
 }
 
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressButton(page, name);
+}
+
 export async function openMoreEntry(page: Page, name: string): Promise<void> {
   await openTab(page, 'More');
   await pressButton(page, name);

@@ -8,7 +8,7 @@ import type { DomainContext } from './domain/domainContext';
 import { createHealthSharingController } from './domain/healthSharing/healthSharingController';
 import { createInferenceQueue } from './domain/inference/inferenceQueue';
 import { createSystemModelAvailability } from './domain/inference/systemModelAvailability';
-import { createModelAssetController } from './domain/modelAssets/createModelAssetController';
+import { createModelAssetController } from './domain/modelAssets/modelAssetController';
 import { createPackSearch } from './domain/packs/createPackSearch';
 import { createPurchaseController } from './domain/purchases/purchaseController';
 import { createReminderController } from './domain/reminders/reminderController';

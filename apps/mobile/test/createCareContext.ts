@@ -11,7 +11,7 @@ export async function createCareContext(services) {
   const careTimer = createCareTimerController(context, healthSharing);
   const hideTimer = careTimer.registerVisibleTimer();
 
-  /** Starts a session, ticks `steps`, waits `durationSec` and finishes it. */
+  /** Starts a session, checks `steps`, waits `durationSec` and finishes it. */
   async function runSession(durationSec, steps = ['brushed', 'interdental']) {
     careTimer.startSession();
     for (const step of steps) careTimer.toggleStep(step);

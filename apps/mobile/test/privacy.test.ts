@@ -13,7 +13,7 @@ import { addCostItem } from '../src/domain/costEstimate/costEdits';
 import { toLocalDate } from '../src/domain/dates/localDate';
 import { addCheckIn, addLesion } from '../src/domain/lesions/lesionEdits';
 import { setLesionReminder } from '../src/domain/lesions/lesionReminders';
-import { createModelAssetController } from '../src/domain/modelAssets/createModelAssetController';
+import { createModelAssetController } from '../src/domain/modelAssets/modelAssetController';
 import { MODEL_MANIFEST } from '../src/domain/modelAssets/modelManifest';
 import { analyzeTimeLapse } from '../src/domain/photoComparison/timeLapse';
 import { getReading } from '../src/domain/photoReadings/readingRepository';
@@ -180,7 +180,7 @@ test.each(Object.keys(featureCases))('%s: nothing personal is sent', async (feat
   for (const text of [MARKER, ...privateStrings]) expect(traffic).not.toContain(text);
 });
 
-test('acceptance check 10: PostgreSQL holds only preferences, the tab and the photo id', async () => {
+test('PostgreSQL holds only preferences, the tab and the photo id', async () => {
   const photo = seedPhoto(app, { note: MARKER });
   await featureCases['care sessions and health sharing'](app);
 

@@ -21,13 +21,13 @@ export interface FakePurchaseStore extends PurchaseStore {
   deliverSubscription(overrides?: Partial<StoreSubscription>): void;
 }
 
-const waitForever = (): Promise<never> => new Promise(() => undefined);
+const createPendingPromise = (): Promise<never> => new Promise(() => undefined);
 
 export function createFakePurchaseStore(): FakePurchaseStore {
   const updates = createEmitter();
 
   async function connect(): Promise<void> {
-    if (store.availability === 'unresponsive') await waitForever();
+    if (store.availability === 'unresponsive') await createPendingPromise();
     if (store.availability === 'unavailable') throw new Error('Fake store is unavailable');
   }
 
@@ -69,7 +69,7 @@ export function createFakePurchaseStore(): FakePurchaseStore {
       await connect();
       store.purchaseRequests.push({ productId, windowId });
       const result = store.purchaseResult;
-      if (result === 'unanswered') return waitForever();
+      if (result === 'unanswered') return createPendingPromise();
       if (result === 'failed') throw new Error(`Fake purchase failed: productId=${productId}`);
       if (result === 'purchased') store.deliverSubscription({ productId });
       return result;

@@ -28,7 +28,7 @@ export function TabNavigator(): ReactElement {
   // In an effect, so that the first screen never waits for the store library.
   useEffect(() => purchases.start(), [purchases]);
 
-  function rememberTab(tabName: TabName): void {
+  function saveLastTab(tabName: TabName): void {
     if (settings.getSnapshot().lastTab !== tabName) settings.update({ lastTab: tabName });
   }
 
@@ -36,7 +36,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       initialRouteName={launchTab === 'Ask' && !isAskVisible ? 'You' : launchTab}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-      screenListeners={({ route }) => ({ focus: () => rememberTab(route.name) })}
+      screenListeners={({ route }) => ({ focus: () => saveLastTab(route.name) })}
       screenLayout={({ children }) => (
         <>
           {children}

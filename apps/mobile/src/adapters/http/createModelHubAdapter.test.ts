@@ -9,7 +9,7 @@ import { createNodeModelFileStore } from '../../../test/modelAssets/createNodeMo
 import { startLoopbackHub } from '../../../test/modelAssets/startLoopbackHub';
 import { createSyntheticModel, generateContent } from '../../../test/modelAssets/syntheticModels';
 import { waitForModel } from '../../../test/modelAssets/waitForModel';
-import { createModelAssetController } from '../../domain/modelAssets/createModelAssetController';
+import { createModelAssetController } from '../../domain/modelAssets/modelAssetController';
 import { createModelHubAdapter } from './createModelHubAdapter';
 
 const STALL_TIMEOUT_MS = 2000;

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useQuery } from '../../appWindow/useQuery';
+import { getFirstDateOfMonth, getMonth, getYear } from '../../domain/dates/calendarMonth';
 import { usePhotoLabel } from './usePhotoLabel';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { listPhotoMonths, listPhotosInMonth } from '../../domain/photos/photoRepository';
@@ -20,8 +21,6 @@ interface PhotoChooserSheetProps {
   onClose: () => void;
 }
 
-const getYear = (month: string): string => month.slice(0, 4);
-
 /** Reaches any photo of ten years in three taps: year, month, photo. */
 export function PhotoChooserSheet({
   filter,
@@ -31,7 +30,7 @@ export function PhotoChooserSheet({
 }: PhotoChooserSheetProps): ReactElement {
   const { dateFormatter } = useSharedState();
   const getPhotoLabel = usePhotoLabel();
-  const [selectedMonth, setSelectedMonth] = useState(currentPhoto.localDate.slice(0, 7));
+  const [selectedMonth, setSelectedMonth] = useState(getMonth(currentPhoto.localDate));
   const months = useQuery(listPhotoMonths, filter);
   const photos = useQuery(listPhotosInMonth, filter, selectedMonth);
   const firstMonthsOfYears = months.filter(
@@ -56,8 +55,8 @@ export function PhotoChooserSheet({
         {months.filter(isInSelectedYear).map((month) => (
           <Chip
             key={month}
-            label={dateFormatter.formatDate(`${month}-01`, 'shortMonth')}
-            aria-label={dateFormatter.formatDate(`${month}-01`, 'monthYear')}
+            label={dateFormatter.formatDate(getFirstDateOfMonth(month), 'shortMonth')}
+            aria-label={dateFormatter.formatDate(getFirstDateOfMonth(month), 'monthYear')}
             isSelected={month === selectedMonth}
             onPress={() => setSelectedMonth(month)}
           />

@@ -9,7 +9,7 @@ import {
   scaleZoomTransform,
   type ZoomTransform,
 } from '../../domain/photos/zoomTransform';
-import { useLayoutSize } from './useLayoutSize';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import {
   animateZoom,
   getZoomTransform,

@@ -1,9 +1,8 @@
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { seedAskItems } from '../../../dev/scenarios/seedModelOutput';
+import { flushPromises } from '../../../test/flushPromises';
 import { createSharedState } from '../../createSharedState';
 import { listAskItems } from './askRepository';
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function setUpAsk(modelBehavior = {}) {
   const context = await createFakeContext();

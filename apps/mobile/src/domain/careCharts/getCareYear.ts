@@ -1,17 +1,10 @@
-import { addMonths } from 'date-fns/addMonths';
 import { between, min, sql } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { careSessions } from '../../database/schema/careSessions';
-import {
-  getStartOfLocalDate,
-  getWeekdayIndex,
-  listLocalDates,
-  shiftLocalDate,
-  toLocalDate,
-} from '../dates/localDate';
+import { DAYS_PER_WEEK, getFirstDateOfMonth, getMonth, shiftMonth } from '../dates/calendarMonth';
+import { getWeekdayIndex, listLocalDates, shiftLocalDate } from '../dates/localDate';
 
-const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 
 /** `completedAndRepeated` is a completed day with at least two sessions. */
@@ -67,8 +60,9 @@ export function getCareYear(
   yearsAgo: number,
   firstWeekdayIndex: number,
 ): CareYear {
+  const firstMonth = shiftMonth(getMonth(currentDate), 1 - MONTHS_PER_YEAR * (yearsAgo + 1));
   const getMonthStart = (monthIndex: number): string =>
-    shiftMonth(currentDate, monthIndex + 1 - MONTHS_PER_YEAR * (yearsAgo + 1));
+    getFirstDateOfMonth(shiftMonth(firstMonth, monthIndex));
   const yearStart = getMonthStart(0);
   const firstCareDate = getFirstCareDate(database) ?? currentDate;
   const days = listDayTotals(
@@ -79,8 +73,8 @@ export function getCareYear(
 
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
     const startDate = getMonthStart(monthIndex);
-    const monthPrefix = startDate.slice(0, 7);
-    const monthDays = days.filter(({ localDate }) => localDate.startsWith(monthPrefix));
+    const month = getMonth(startDate);
+    const monthDays = days.filter(({ localDate }) => localDate.startsWith(month));
     return { startDate, days: monthDays, ...sumDays(monthDays) };
   });
   return {
@@ -89,11 +83,6 @@ export function getCareYear(
     weeks: groupByWeek(days, firstWeekdayIndex),
     hasEarlierYear: firstCareDate < yearStart,
   };
-}
-
-/** The first day of the month that is `monthCount` months from the month of `localDate`. */
-function shiftMonth(localDate: string, monthCount: number): string {
-  return toLocalDate(addMonths(getStartOfLocalDate(`${localDate.slice(0, 7)}-01`), monthCount));
 }
 
 function listDayTotals(database: DatabaseReader, startDate: string, endDate: string): DayTotals[] {

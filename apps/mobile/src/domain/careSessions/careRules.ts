@@ -25,7 +25,7 @@ export function getSessionStatus({
   return brushed && interdental && durationSec >= TARGET_DURATION_SEC ? 'completed' : 'partial';
 }
 
-export function hasTickedStep({ brushed, interdental, rinsed }: CareSteps): boolean {
+export function hasCheckedStep({ brushed, interdental, rinsed }: CareSteps): boolean {
   return brushed || interdental || rinsed === true;
 }
 

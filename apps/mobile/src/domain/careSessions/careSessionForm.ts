@@ -5,7 +5,7 @@ import { getStartOfLocalDate, shiftLocalDate } from '../dates/localDate';
 import type { TimeOfDay } from '../dates/timeOfDay';
 import type { DomainContext } from '../domainContext';
 import { clampValue } from '../numbers/clampValue';
-import { hasTickedStep, MIN_DURATION_SEC, TARGET_DURATION_SEC, type CareSteps } from './careRules';
+import { hasCheckedStep, MIN_DURATION_SEC, TARGET_DURATION_SEC, type CareSteps } from './careRules';
 import {
   insertCareSession,
   updateCareSession,
@@ -117,7 +117,7 @@ function validateForm(
 ): CareSessionFormError | null {
   if (!isEditableDate(form.localDate, getCurrentDate(context))) return 'dateTooOld';
   if (startedAt > context.clock.getCurrentTime()) return 'futureTime';
-  return hasTickedStep(form) ? null : 'noStep';
+  return hasCheckedStep(form) ? null : 'noStep';
 }
 
 function getCurrentDate({ clock, settings }: FormContext): string {

@@ -95,7 +95,7 @@ export const careSessionMachine = setup({
           actions: [assign({ start: ({ event }) => event.start }), 'startMeasuring'],
         },
         recover: { target: 'paused', actions: assign(({ event }) => event.checkpoint) },
-        // Steps can be ticked before Start, but must not carry over to another visit.
+        // Steps can be checked before Start, but must not carry over to another visit.
         hide: { actions: 'clearSession' },
       },
     },

@@ -81,7 +81,7 @@ describe('finishing', () => {
 });
 
 describe('steps', () => {
-  test('can be ticked after 0:00', () => {
+  test('can be checked after 0:00', () => {
     startSessionFor(150);
 
     careTimer.toggleStep('interdental');
@@ -90,7 +90,7 @@ describe('steps', () => {
     expect(careTimer.finishSession()).toMatchObject({ status: 'completed', durationSec: 150 });
   });
 
-  test('ticked before Start are cleared when the timer is hidden', () => {
+  test('checked before Start are cleared when the timer is hidden', () => {
     careTimer.toggleStep('interdental');
 
     context.hideTimer();
@@ -108,7 +108,7 @@ describe('steps', () => {
     expect(await context.runSession(120, ['rinsed'])).toMatchObject({ rinsed: null });
   });
 
-  test('ticking a forgotten step completes the saved session', async () => {
+  test('checking a forgotten step completes the saved session', async () => {
     const session = await context.runSession(120, ['brushed']);
 
     toggleSavedStep(context, context.healthSharing, session, 'interdental');

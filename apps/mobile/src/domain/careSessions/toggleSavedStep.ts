@@ -6,7 +6,7 @@ import { updateCareSession, type CareSessionChanges } from './careSessionReposit
 
 /**
  * Corrects a step of the session that was just finished. Unlike a later edit, this is still part
- * of finishing, so ticking Brush also queues the health store write.
+ * of finishing, so checking Brush also queues the health store write.
  */
 export function toggleSavedStep(
   context: Pick<DomainContext, 'clock' | 'database' | 'settings'>,
@@ -14,11 +14,11 @@ export function toggleSavedStep(
   session: CareSession,
   step: CareStep,
 ): CareSession | null {
-  const isTicked = !session[step];
-  const changes: CareSessionChanges = { [step]: isTicked };
+  const isChecked = !session[step];
+  const changes: CareSessionChanges = { [step]: isChecked };
   if (step === 'brushed') {
     const { healthBrushing } = context.settings.getSnapshot();
-    changes.isHealthWritePending = isTicked && healthBrushing && !session.healthWritten;
+    changes.isHealthWritePending = isChecked && healthBrushing && !session.healthWritten;
   }
   const updatedSession = updateCareSession(context, session.id, changes);
   if (changes.isHealthWritePending) void healthSharing.writePendingSessions();

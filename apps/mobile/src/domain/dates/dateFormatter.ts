@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '../../services/deviceInfo';
+import { getYear } from './calendarMonth';
 import { countDaysBetween } from './localDate';
 
 const HALF_YEAR_DAY_COUNT = 183;
@@ -47,7 +48,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLoca
   }
 
   function formatShortDate(localDate: string, currentDate: string): string {
-    const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
+    const isCurrentYear = getYear(localDate) === getYear(currentDate);
     const isNear = Math.abs(countDaysBetween(localDate, currentDate)) <= HALF_YEAR_DAY_COUNT;
     return formatDate(localDate, isCurrentYear || isNear ? 'dayMonth' : 'dayMonthYear');
   }

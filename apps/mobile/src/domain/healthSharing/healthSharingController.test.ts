@@ -105,7 +105,7 @@ describe('toothbrushing', () => {
     expect(healthStore.writtenEvents).toEqual([]);
   });
 
-  test('ticking Brush on the saved session writes it', async () => {
+  test('checking Brush on the saved session writes it', async () => {
     const session = await context.runSession(120, ['interdental']);
 
     toggleSavedStep(context, healthSharing, session, 'brushed');
@@ -135,7 +135,7 @@ describe('toothbrushing', () => {
     expect(healthStore.writtenEvents).toHaveLength(1);
   });
 
-  test('a pending write is dropped when an edit unticks Brush', async () => {
+  test('a pending write is dropped when an edit unchecks Brush', async () => {
     failNextWrite();
     const session = await context.runSession(120);
 
@@ -145,12 +145,12 @@ describe('toothbrushing', () => {
     expect(healthStore.writtenEvents).toEqual([]);
   });
 
-  test('unticking and ticking Brush does not write the session again', async () => {
+  test('unchecking and checking Brush does not write the session again', async () => {
     await context.runSession(120);
     const [writtenSession] = listAllCareSessions(context.database);
 
-    const untickedSession = toggleSavedStep(context, healthSharing, writtenSession, 'brushed');
-    toggleSavedStep(context, healthSharing, untickedSession, 'brushed');
+    const uncheckedSession = toggleSavedStep(context, healthSharing, writtenSession, 'brushed');
+    toggleSavedStep(context, healthSharing, uncheckedSession, 'brushed');
     await healthSharing.writePendingSessions();
 
     expect(healthStore.writtenEvents).toHaveLength(1);

@@ -1,9 +1,8 @@
 import { createFakeAppLifecycle } from '../../../dev/fakes/createFakeAppLifecycle';
 import { createFakeKeepAwake } from '../../../dev/fakes/createFakeKeepAwake';
+import { flushPromises } from '../../../test/flushPromises';
 import { AbortError } from '../operations/abortError';
 import { createInferenceQueue, InferenceInterruptedError } from './inferenceQueue';
-
-const flushPromises = () => new Promise(setImmediate);
 
 function setUpQueue() {
   const appLifecycle = createFakeAppLifecycle();

@@ -1,10 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { flushPromises } from '../../../test/flushPromises';
 import { createSharedState } from '../../createSharedState';
 import { createPurchaseController } from './purchaseController';
-
-const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function launch(previousContext?) {
   const context = await createFakeContext(previousContext);

@@ -163,7 +163,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
       continueOffer = null;
       runner.resetStatus();
       if (method === 'deleteAccount') state.reset();
-      else state.forgetAccount();
+      else state.clearAccount();
     });
     runner.retryQueuedRequests();
   }

@@ -39,7 +39,7 @@ export interface SyncStateStore extends SnapshotSource<SyncState> {
   recordEdit(names: readonly PreferenceName[]): void;
   clearSentValues(): void;
   /** For sign-out. Keeps unsent edits, and which notes the user has already seen. */
-  forgetAccount(): void;
+  clearAccount(): void;
   reset(): void;
 }
 
@@ -69,7 +69,7 @@ export function createSyncStateStore(keyValueStore: KeyValueStore): SyncStateSto
         update({ sentValues: INITIAL_SYNC_STATE.sentValues });
       }
     },
-    forgetAccount() {
+    clearAccount() {
       const { pendingNote, sentValues, isSuspended } = INITIAL_SYNC_STATE;
       update({ pendingNote, sentValues, isSuspended });
     },

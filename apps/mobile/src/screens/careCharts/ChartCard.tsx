@@ -3,12 +3,12 @@ import List from 'lucide-react-native/icons/list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLayoutSize } from '../../components/photos/useLayoutSize';
 import type { ChartText } from '../../domain/careCharts/describeCareYear';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { space } from '../../ui/tokens';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 
 interface ChartCardProps {
   title: string;

@@ -11,7 +11,7 @@ let app;
 
 const getButton = (name) => screen.getByRole('button', { name });
 const pressButton = (name) => app.user.press(getButton(name));
-const tickStep = (name) => app.user.press(screen.getByRole('checkbox', { name }));
+const checkStep = (name) => app.user.press(screen.getByRole('checkbox', { name }));
 
 async function openDo(options) {
   app = await renderApp({ initialTab: 'Do', ...options });
@@ -130,7 +130,7 @@ describe('an interrupted session', () => {
 });
 
 describe('finishing', () => {
-  test('asks what was done when no step is ticked', async () => {
+  test('asks what was done when no step is checked', async () => {
     await openDo();
     await runTimerFor(120);
 
@@ -149,13 +149,13 @@ describe('finishing', () => {
     expect(screen.getByLabelText('Streak: 0 days')).toBeOnTheScreen();
   });
 
-  test('lets a forgotten step be ticked on the saved screen', async () => {
+  test('lets a forgotten step be checked on the saved screen', async () => {
     await openDo({ scenarios: ['careStreak'] });
-    await tickStep('Brush');
+    await checkStep('Brush');
     await runTimerFor(120);
     await pressButton('Finish');
 
-    await tickStep('Between teeth');
+    await checkStep('Between teeth');
 
     expect(screen.getByLabelText('Streak: 9 days')).toBeOnTheScreen();
   });
@@ -244,7 +244,7 @@ describe('the 14-day list', () => {
   test('asks before dropping an edit', async () => {
     await openList();
     await pressButton(/Care completed/);
-    await tickStep('Brush');
+    await checkStep('Brush');
 
     await pressButton('Back');
 

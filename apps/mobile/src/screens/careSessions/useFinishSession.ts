@@ -5,7 +5,7 @@ import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
 import { useSharedState } from '../../appWindow/sharedState';
 import {
-  hasTickedStep,
+  hasCheckedStep,
   MIN_DURATION_SEC,
   type CareStep,
 } from '../../domain/careSessions/careRules';
@@ -46,7 +46,8 @@ export function useFinishSession(): () => void {
     if (phase === 'idle') return;
 
     const rinsed = settings.getSnapshot().isRinseIncluded && steps.rinsed;
-    const isQuestionNeeded = elapsedSec >= MIN_DURATION_SEC && !hasTickedStep({ ...steps, rinsed });
+    const isQuestionNeeded =
+      elapsedSec >= MIN_DURATION_SEC && !hasCheckedStep({ ...steps, rinsed });
     if (isQuestionNeeded && !(await askForSteps())) return;
 
     const session = careTimer.finishSession();

@@ -6,6 +6,7 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { usePhotoLabel } from '../../components/photos/usePhotoLabel';
+import { getYear } from '../../domain/dates/calendarMonth';
 import type { ComparedPair } from '../../domain/photoComparison/comparedPair';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { getPhoto } from '../../domain/photos/photoRepository';
@@ -56,7 +57,7 @@ function FilmstripItem({ photoId, isSelected, onSelect }: FilmstripItemProps): R
       >
         {dateFormatter.formatDate(photo.localDate, 'dayMonth')}
         {'\n'}
-        {photo.localDate.slice(0, 4)}
+        {getYear(photo.localDate)}
       </AppText>
     </AppPressable>
   );

@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useLayoutSize } from '../../components/photos/useLayoutSize';
 import { Icon } from '../../ui/Icon';
 import { createStyles } from '../../ui/theme';
 import { layout, radius } from '../../ui/tokens';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 
 interface FractionSliderProps {
   label: string;
@@ -44,7 +44,7 @@ export function FractionSlider({
   const [{ width }, handleLayout] = useLayoutSize();
   const thumbSize = THUMB_SIZES[variant];
   const inset = variant === 'track' ? thumbSize / 2 : 0;
-  const travel = Math.max(1, width - 2 * inset);
+  const trackLength = Math.max(1, width - 2 * inset);
 
   const [stepIndex, setStepIndex] = useState(0);
   useAnimatedReaction(
@@ -56,7 +56,7 @@ export function FractionSlider({
 
   function moveThumb({ x }: { x: number }): void {
     'worklet';
-    fraction.set(clamp((x - inset) / travel, 0, 1));
+    fraction.set(clamp((x - inset) / trackLength, 0, 1));
   }
 
   function startSliding(event: { x: number }): void {
@@ -74,7 +74,7 @@ export function FractionSlider({
   const pan = Gesture.Pan().activeOffsetX([-4, 4]).onStart(startSliding).onChange(moveThumb);
   const tap = Gesture.Tap().onStart(startSliding);
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: inset + fraction.get() * travel - thumbSize / 2 }],
+    transform: [{ translateX: inset + fraction.get() * trackLength - thumbSize / 2 }],
   }));
   const percentage = Math.round((100 * stepIndex) / stepCount);
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import { useLayoutSize } from '../../components/photos/useLayoutSize';
 import type { PairAlignment } from '../../domain/photoAlignment/alignmentRepository';
 import { isIdentityTransform } from '../../domain/photoAlignment/similarityTransform';
 import { getFrameAspectRatio, type ComparedPair } from '../../domain/photoComparison/comparedPair';
@@ -16,6 +15,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { createStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { AlignedPhoto } from './AlignedPhoto';
 
 interface SharePairSheetProps {

@@ -123,7 +123,7 @@ describe('the visit report', () => {
     expect(screen.getByRole('button', { name: /^Buy/ })).toBeVisible();
   });
 
-  test('prints what is ticked', async () => {
+  test('prints what is checked', async () => {
     const app = await openReport(['pro', 'visitQuestions', 'costEstimate']);
 
     await app.user.press(screen.getByRole('checkbox', { name: /^Questions/ }));
@@ -145,7 +145,7 @@ describe('the visit report', () => {
     expect(app.pdfRenderer.requests[0].html).toContain('Photo of Dec 1, 2026');
   });
 
-  test('cannot be shared with nothing ticked', async () => {
+  test('cannot be shared with nothing checked', async () => {
     const app = await openReport(['pro', 'onePhoto']);
 
     await app.user.press(screen.getByRole('checkbox', { name: 'Front' }));

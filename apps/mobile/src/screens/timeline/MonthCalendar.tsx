@@ -8,10 +8,12 @@ import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
 import {
   clampMonth,
+  getFirstDateOfMonth,
   getMonth,
+  getYear,
   listCalendarWeeks,
   shiftMonth,
-} from '../../domain/timeline/calendarMonth';
+} from '../../domain/dates/calendarMonth';
 import { getOldestTimelineDate, listKindsByDate } from '../../domain/timeline/timelineRepository';
 import type { TimelineFilter } from '../../domain/timeline/timelineSources';
 import { useChangeAnnouncement } from '../../ui/announcements';
@@ -46,7 +48,7 @@ export function MonthCalendar({
   const kindsByDate = useQuery(listKindsByDate, filter, month);
   const weeks = listCalendarWeeks(month, deviceInfo.getLocale().firstWeekdayIndex);
   const years = listYearsNewestFirst(firstMonth, lastMonth);
-  const monthTitle = dateFormatter.formatDate(`${month}-01`, 'monthYear');
+  const monthTitle = dateFormatter.formatDate(getFirstDateOfMonth(month), 'monthYear');
   useChangeAnnouncement(monthTitle);
 
   return (
@@ -122,8 +124,8 @@ export function MonthCalendar({
 }
 
 function listYearsNewestFirst(firstMonth: string, lastMonth: string): string[] {
-  const lastYear = Number(lastMonth.slice(0, 4));
-  const length = lastYear - Number(firstMonth.slice(0, 4)) + 1;
+  const lastYear = Number(getYear(lastMonth));
+  const length = lastYear - Number(getYear(firstMonth)) + 1;
   return Array.from({ length }, (_, index) => String(lastYear - index));
 }
 

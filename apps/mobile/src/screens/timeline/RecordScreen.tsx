@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
+import { getYear } from '../../domain/dates/calendarMonth';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
@@ -29,7 +30,7 @@ export function RecordScreen(): ReactElement {
   // The list reports its top date a moment after a jump or a change of filter.
   const topDate = timeline.dates.find((date) => date === scrolledDate) ?? timeline.dates[0];
   const headerDate = topDate ?? currentDate;
-  const isCurrentYear = headerDate.slice(0, 4) === currentDate.slice(0, 4);
+  const isCurrentYear = getYear(headerDate) === getYear(currentDate);
 
   const calendar = (
     <MonthCalendar

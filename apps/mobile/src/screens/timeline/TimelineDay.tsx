@@ -7,6 +7,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { CareSessionRow } from '../../components/careSessions/CareSessionRow';
 import { useDailySugar } from '../../components/healthSharing/useDailySugar';
 import { LesionEventRow } from '../../components/lesions/LesionEventRow';
+import { getYear } from '../../domain/dates/calendarMonth';
 import type { DateFormatter } from '../../domain/dates/dateFormatter';
 import { countDaysBetween } from '../../domain/dates/localDate';
 import { listDayEvents } from '../../domain/timeline/timelineRepository';
@@ -60,7 +61,7 @@ function formatDayTitle(
   if (countDaysBetween(localDate, currentDate) <= 1) {
     return dateFormatter.formatRelativeDate(localDate, currentDate);
   }
-  const isCurrentYear = localDate.slice(0, 4) === currentDate.slice(0, 4);
+  const isCurrentYear = getYear(localDate) === getYear(currentDate);
   return dateFormatter.formatDate(localDate, isCurrentYear ? 'weekdayDayMonth' : 'full');
 }
 

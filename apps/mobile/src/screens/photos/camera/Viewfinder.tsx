@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '../../../components/photos/PhotoImage';
-import { useLayoutSize } from '../../../components/photos/useLayoutSize';
 import { CAPTURE_ASPECT_RATIO } from '../../../domain/photos/cropRect';
 import { fitAspectRatio } from '../../../domain/photos/fitAspectRatio';
 import type { PhotoEntry, PhotoView } from '../../../domain/photos/photo';
@@ -10,6 +9,7 @@ import { useAnnouncement } from '../../../ui/announcements';
 import { AppText } from '../../../ui/AppText';
 import { createStyles } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
+import { useLayoutSize } from '../../../ui/useLayoutSize';
 import { VIEW_GUIDES } from './viewGuides';
 
 interface ViewfinderProps {

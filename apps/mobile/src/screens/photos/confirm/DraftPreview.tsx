@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '../../../components/photos/PhotoImage';
-import { useLayoutSize } from '../../../components/photos/useLayoutSize';
 import { usePhotoLabel } from '../../../components/photos/usePhotoLabel';
 import { FULL_CROP_RECT, toPixelRect } from '../../../domain/photos/cropRect';
 import { fitAspectRatio } from '../../../domain/photos/fitAspectRatio';
 import type { PhotoDraft } from '../../../domain/photos/photo';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
+import { useLayoutSize } from '../../../ui/useLayoutSize';
 import { PhotoMat } from '../PhotoMat';
 
 interface DraftPreviewProps {

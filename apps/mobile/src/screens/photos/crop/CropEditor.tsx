@@ -4,7 +4,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { PhotoImage } from '../../../components/photos/PhotoImage';
-import { useLayoutSize } from '../../../components/photos/useLayoutSize';
 import {
   moveCropCorner,
   moveCropRect,
@@ -16,6 +15,7 @@ import type { PhotoFiles } from '../../../domain/photos/photo';
 import type { ImageSize } from '../../../services/imageProcessor';
 import { createStyles } from '../../../ui/theme';
 import { layout, radius, space } from '../../../ui/tokens';
+import { useLayoutSize } from '../../../ui/useLayoutSize';
 
 const CORNERS: CropCorner[] = [
   { horizontalEdge: 'left', verticalEdge: 'top' },

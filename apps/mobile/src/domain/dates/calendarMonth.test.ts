@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { getWeekdayIndex, listLocalDates, shiftLocalDate } from '../dates/localDate';
 import { clampMonth, getMonth, listCalendarWeeks, shiftMonth } from './calendarMonth';
+import { getWeekdayIndex, listLocalDates, shiftLocalDate } from './localDate';
 
 test('shifting a month crosses the year in both directions', () => {
   expect([shiftMonth('2026-12', 1), shiftMonth('2027-01', -13)]).toEqual(['2027-01', '2025-12']);

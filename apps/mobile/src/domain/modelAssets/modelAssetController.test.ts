@@ -1,5 +1,5 @@
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
-import { createModelAssetController } from './createModelAssetController';
+import { createModelAssetController } from './modelAssetController';
 
 const VISION_BYTES = 1_926_804_800;
 

@@ -1,16 +1,25 @@
 // A month is written YYYY-MM.
-import { getWeekdayIndex, listLocalDates, shiftLocalDate } from '../dates/localDate';
+import { getWeekdayIndex, listLocalDates, shiftLocalDate } from './localDate';
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 /** Every month fits in six weeks, and a fixed count keeps the calendar's height constant. */
 const WEEKS_PER_GRID = 6;
+
+/** Takes a local date or a month. */
+export function getYear(localDate: string): string {
+  return localDate.slice(0, 4);
+}
 
 export function getMonth(localDate: string): string {
   return localDate.slice(0, 7);
 }
 
+export function getFirstDateOfMonth(month: string): string {
+  return `${month}-01`;
+}
+
 export function shiftMonth(month: string, monthCount: number): string {
-  const firstDay = new Date(`${month}-01`);
+  const firstDay = new Date(getFirstDateOfMonth(month));
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
   return getMonth(firstDay.toISOString());
 }
@@ -22,7 +31,7 @@ export function clampMonth(month: string, firstMonth: string, lastMonth: string)
 
 /** The rows of a month's grid, with the adjacent months' dates. `firstWeekdayIndex` 0 is Sunday. */
 export function listCalendarWeeks(month: string, firstWeekdayIndex: number): string[][] {
-  const firstDate = `${month}-01`;
+  const firstDate = getFirstDateOfMonth(month);
   const leadingDayCount =
     (getWeekdayIndex(firstDate) - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return Array.from({ length: WEEKS_PER_GRID }, (_, weekIndex) => {

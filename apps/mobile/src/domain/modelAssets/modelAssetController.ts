@@ -2,6 +2,7 @@ import { createActor, type SnapshotFrom } from 'xstate';
 
 import type { DomainContext } from '../domainContext';
 import { createSnapshotStore } from '../operations/snapshotStore';
+import { createWakeLock } from '../operations/wakeLock';
 import { createModelTransfer, type TransferContext } from './createModelTransfer';
 import {
   isInQueue,
@@ -21,7 +22,6 @@ import {
 import { deleteModelFiles, getModelBytes } from './storedModelFiles';
 
 const MIN_MEMORY_BYTES = 5e9;
-const KEEP_AWAKE_TAG = 'modelDownload';
 
 type ControllerContext = TransferContext &
   Pick<DomainContext, 'appLifecycle' | 'keepAwake' | 'networkMonitor'>;
@@ -59,8 +59,8 @@ export function createModelAssetController(
   const getAsset = (kind: ModelKind): ModelAsset =>
     createModelAsset(manifest[kind], actors[kind].getSnapshot());
   const store = createSnapshotStore({ vision: getAsset('vision'), text: getAsset('text') });
+  const wakeLock = createWakeLock(keepAwake, 'modelDownload');
   let isCellularConfirmed = false;
-  let isScreenKeptAwake = false;
 
   function getPauseReason(asset: ModelAsset, isFirstInQueue: boolean): PauseReason | null {
     if (!isFirstInQueue) return 'queued';
@@ -85,17 +85,6 @@ export function createModelAssetController(
     }
   }
 
-  function updateKeepAwake(): void {
-    const isTransferRunning = MODEL_KINDS.map(getAsset).some(isTransferring);
-    if (isTransferRunning === isScreenKeptAwake) return;
-    isScreenKeptAwake = isTransferRunning;
-    const request = isTransferRunning
-      ? keepAwake.activate(KEEP_AWAKE_TAG)
-      : keepAwake.deactivate(KEEP_AWAKE_TAG);
-    // If the screen locks after all, the download pauses and later continues.
-    request.catch(() => undefined);
-  }
-
   function hasEnoughMemory(): boolean {
     const memoryBytes = deviceInfo.getTotalMemoryBytes();
     return memoryBytes === null || memoryBytes >= MIN_MEMORY_BYTES;
@@ -113,7 +102,7 @@ export function createModelAssetController(
     actors[kind].start().subscribe(() => {
       store.setSnapshot({ ...store.getSnapshot(), [kind]: getAsset(kind) });
       updateQueue();
-      updateKeepAwake();
+      wakeLock.setIsHeld(MODEL_KINDS.map(getAsset).some(isTransferring));
     });
   }
   appLifecycle.subscribe(updateQueue);
