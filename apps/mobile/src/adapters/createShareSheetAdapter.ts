@@ -1,12 +1,15 @@
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
+import { getIosModule } from '../../modules/journal-platform';
 import type { ShareSheet } from '../services/shareSheet';
 
 export function createShareSheetAdapter(): ShareSheet {
   return {
     async shareText(text) {
-      await Share.share({ message: text });
+      // `Share` presents in the first active scene, which on iPad can be another window.
+      if (Platform.OS === 'ios' && Platform.isPad) await getIosModule().shareTextInKeyWindow(text);
+      else await Share.share({ message: text });
     },
     // With no anchor, the iPad popover points at the bottom center of the focused window.
     shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
