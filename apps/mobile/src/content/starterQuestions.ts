@@ -8,6 +8,13 @@ export const STARTER_QUESTION_GROUPS: readonly { title: string; questions: reado
     ],
   },
   {
+    title: 'If you’re nervous',
+    questions: [
+      'Can you talk me through each step before you start?',
+      'Can we agree on a signal for when I need a break?',
+    ],
+  },
+  {
     title: 'About cost',
     questions: [
       'Can I have a written estimate before we start?',

@@ -39,6 +39,9 @@ const useStyles = createStyles((colors) => ({
     gap: space.lg,
     paddingHorizontal: space.lg,
     borderRadius: radius.button,
+    // Separates a dark toast from the photo viewer, which is dark in both themes.
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.inverseSurface,
   },
   message: { flex: 1, paddingVertical: 14 },

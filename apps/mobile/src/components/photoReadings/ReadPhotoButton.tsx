@@ -20,15 +20,17 @@ export function ReadPhotoButton({
 }: ReadPhotoButtonProps): ReactElement {
   const navigation = useNavigation();
   const { dateFormatter } = useSharedState();
-  const photoDate = dateFormatter.formatShortDate(photo.localDate, useCurrentDate());
+  const currentDate = useCurrentDate();
+  const photoName =
+    photo.localDate === currentDate
+      ? 'Today’s photo'
+      : `${dateFormatter.formatShortDate(photo.localDate, currentDate)} photo`;
   return (
     <Card>
       <ListRow
         icon={ScanSearch}
         title="Read this photo on-device"
-        subtitle={
-          isDateShown ? `Photo of ${photoDate} · nothing is uploaded` : 'Nothing is uploaded'
-        }
+        subtitle={isDateShown ? `${photoName} · nothing is uploaded` : 'Nothing is uploaded'}
         onPress={() => navigation.navigate('Reading', { photoId: photo.id })}
       />
     </Card>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
+import { shiftLocalDate } from '../../domain/dates/localDate';
 import {
   countOpenQuestions,
   getNextVisitDate,
@@ -16,13 +17,15 @@ export function VisitQuestionsRow(): ReactElement {
   const questionCount = useQuery(countOpenQuestions);
   const visitDate = useQuery(getNextVisitDate, currentDate);
 
+  function formatVisitDay(localDate: string): string {
+    if (localDate === currentDate) return 'today';
+    if (localDate === shiftLocalDate(currentDate, 1)) return 'tomorrow';
+    return `on ${dateFormatter.formatShortDate(localDate, currentDate)}`;
+  }
+
   const details = questionCount > 0 ? [`${questionCount} to ask`] : [];
   if (visitDate) {
-    const day =
-      visitDate === currentDate
-        ? 'today'
-        : `on ${dateFormatter.formatShortDate(visitDate, currentDate)}`;
-    details.push(`${questionCount > 0 ? 'visit' : 'Visit'} ${day}`);
+    details.push(`${questionCount > 0 ? 'visit' : 'Visit'} ${formatVisitDay(visitDate)}`);
   }
   return (
     <RouteRow

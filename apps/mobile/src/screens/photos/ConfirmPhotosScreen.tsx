@@ -20,6 +20,7 @@ import { IconButton } from '../../ui/IconButton';
 import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { BatchViewHint } from './confirm/BatchViewHint';
 import { DraftPreview } from './confirm/DraftPreview';
 import { QualityAdvice } from './confirm/QualityAdvice';
 import { useDraftNotes } from './confirm/useDraftNotes';
@@ -152,6 +153,7 @@ export function ConfirmPhotosScreen({
         key={draft.id}
         details={{ ...draft, note: getNote(draft) }}
         dateWarning={draft.dateIssue && DATE_WARNINGS[draft.dateIssue]}
+        viewHint={<BatchViewHint draft={draft} drafts={drafts} />}
         onChange={({ note, ...changes }) =>
           note === undefined ? change.run(draft.id, changes) : setNote(draft.id, note)
         }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentDate } from '../../appWindow/useClockValue';
@@ -26,12 +26,15 @@ interface PhotoDetailsFieldsProps {
   onChange: (changes: Partial<PhotoDetails>) => void;
   /** Says why the date is only a proposal. */
   dateWarning?: string | null;
+  /** Shown under the choice of view. */
+  viewHint?: ReactNode;
 }
 
 export function PhotoDetailsFields({
   details: { photoView, lesionId, localDate, note },
   onChange,
   dateWarning,
+  viewHint,
 }: PhotoDetailsFieldsProps): ReactElement {
   const currentDate = useCurrentDate();
   return (
@@ -58,6 +61,7 @@ export function PhotoDetailsFields({
             value={photoView}
             onChange={(value) => onChange({ photoView: value })}
           />
+          {viewHint}
         </View>
       )}
       <TextField

@@ -173,6 +173,29 @@ describe('the library', () => {
     expect(screen.getByRole('button', { name: 'Save 4 photos' })).toBeOnTheScreen();
   });
 
+  test('the view of one imported photo can be used for all', async () => {
+    const app = await renderApp();
+    app.photoLibrary.nextSelection = [{}, {}, {}];
+    await pressButtons(app, 'Choose from library');
+
+    await app.user.press(screen.getByRole('radio', { name: 'Upper' }));
+    await pressButtons(app, 'Use Upper for all 3', 'Save 3 photos');
+
+    expect(listPhotos(app.database, 'upper', 10)).toHaveLength(3);
+  });
+
+  test('one view for all is not offered once the user sorts photos into views', async () => {
+    const app = await renderApp();
+    app.photoLibrary.nextSelection = [{}, {}, {}];
+    await pressButtons(app, 'Choose from library');
+    await app.user.press(screen.getByRole('radio', { name: 'Upper' }));
+
+    await pressButtons(app, /^Photo 2,/);
+    await app.user.press(screen.getByRole('radio', { name: 'Lower' }));
+
+    expect(screen.queryByRole('button', { name: /for all/ })).toBeNull();
+  });
+
   test('when nothing can be imported, the message says why', async () => {
     const app = await renderApp();
     app.photoLibrary.nextSelection = [{ fileName: 'huge.jpg', width: 20_000, height: 20_000 }];
