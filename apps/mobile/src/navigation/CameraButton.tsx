@@ -10,14 +10,12 @@ import { IconButton } from '../ui/IconButton';
 export function CameraButton(): ReactElement {
   const navigation = useNavigation();
   const { database } = useSharedState();
-  return (
-    <IconButton
-      icon={Camera}
-      label="Open camera"
-      variant="tinted"
-      onPress={() =>
-        navigation.navigate('Camera', { photoView: getLatestPhoto(database)?.photoView })
-      }
-    />
-  );
+
+  function openCamera(): void {
+    // The camera closes onto You, which shows the new pair or the unsaved draft.
+    navigation.navigate('Tabs', { screen: 'You' });
+    navigation.navigate('Camera', { photoView: getLatestPhoto(database)?.photoView });
+  }
+
+  return <IconButton icon={Camera} label="Open camera" variant="primary" onPress={openCamera} />;
 }
