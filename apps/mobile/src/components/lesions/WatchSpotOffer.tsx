@@ -2,18 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { VisionLabel } from '../../database/schema/photoReadings';
+import { suggestLesionKind } from '../../domain/lesions/suggestLesionKind';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { HISTORY_ICONS } from './lesionIcons';
 import { PhotoLesionRow } from './PhotoLesionRow';
-
-/** The kinds that need a dentist at once come first. */
-const LABEL_KINDS = [
-  { label: 'softTissueLump', kind: 'lump' },
-  { label: 'softTissuePatch', kind: 'patch' },
-  { label: 'softTissueUlcer', kind: 'sore' },
-] as const;
 
 interface WatchSpotOfferProps {
   photo: PhotoEntry;
@@ -23,7 +17,7 @@ interface WatchSpotOfferProps {
 /** Renders only when a reading of `photo` noticed a sore, patch or lump. */
 export function WatchSpotOffer({ photo, labels }: WatchSpotOfferProps): ReactElement | null {
   const navigation = useNavigation();
-  const kind = LABEL_KINDS.find(({ label }) => labels.includes(label))?.kind;
+  const kind = suggestLesionKind(labels);
   if (!kind) return null;
   if (photo.lesionId) return <PhotoLesionRow lesionId={photo.lesionId} />;
   return (

@@ -4,12 +4,9 @@ import { useAppWindow } from '../../appWindow/appWindow';
 import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import {
-  importPhotos,
-  MAX_IMPORT_COUNT,
-  type ImportFailure,
-} from '../../domain/photos/createDrafts';
+import { importPhotos, type ImportFailure } from '../../domain/photos/createDrafts';
 import { listDrafts } from '../../domain/photos/draftRepository';
+import { pickLibraryPhotos } from '../../domain/photos/librarySelection';
 import type { PhotoSubject } from '../../domain/photos/photo';
 import { describeImportFailures } from './describeImportFailures';
 
@@ -33,7 +30,7 @@ export function usePhotoImport(onImported: (failures: ImportFailure[]) => void):
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
   const { run: openLibrary } = useAction(async (subject: PhotoSubject) => {
-    const photos = await context.photoLibrary.pickPhotos(MAX_IMPORT_COUNT);
+    const photos = await pickLibraryPhotos(context, subject);
     if (photos.length === 0) return;
 
     const initialDraftCount = listDrafts(context.database, windowId).length;

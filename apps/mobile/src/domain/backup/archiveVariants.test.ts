@@ -158,6 +158,16 @@ test('refuses an archive whose content exceeds the free storage, without extract
   expect(extractArchive).not.toHaveBeenCalled();
 });
 
+test('refuses an archive that exceeds the free storage, without copying it', async () => {
+  const { backup, disk } = await createDevice();
+  const file = { size: disk.freeBytes, importTo: jest.fn(async () => undefined) };
+
+  await backup.restoreBackup(file);
+
+  expect(backup.getSnapshot().activity.failure.reason).toBe('insufficientStorage');
+  expect(file.importTo).not.toHaveBeenCalled();
+});
+
 test('refuses a records file past the size limit', async () => {
   const target = await createDevice();
   overrideListedSize(target, MAX_JSON_FILE_BYTES + 1);

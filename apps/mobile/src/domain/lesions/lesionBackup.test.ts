@@ -8,9 +8,10 @@ import {
   restoreBackup,
   saveBackup,
 } from '../../../test/backup/backupTestUtilities';
+import { photoEntries } from '../../database/schema/photos';
 import { toLocalDate } from '../dates/localDate';
 import { listLesionPhotos } from '../photos/photoRepository';
-import { addCheckIn, closeLesion, deleteCheckIn, reopenLesion } from './lesionEdits';
+import { addCheckIn, closeLesion, deleteCheckIn, deleteLesion, reopenLesion } from './lesionEdits';
 import { getLesion, listActiveLesions } from './lesionRepository';
 
 const LESION_TABLE_NAMES = ['lesions', 'lesionEvents'];
@@ -45,6 +46,34 @@ test('a lesion is restored with its events and photos', async () => {
 
   expect(getLesion(target.database, id)).toEqual(getLesion(source.database, id));
   expect(listLesionPhotos(target.database, id)).toEqual(listLesionPhotos(source.database, id));
+});
+
+describe('a lesion that was deleted after the backup', () => {
+  let lesionId;
+  let archive;
+
+  beforeEach(async () => {
+    lesionId = seedLesion(source, { photoDaysAgo: [0] }).id;
+    archive = await saveBackup(source);
+    await deleteLesion(source, lesionId);
+  });
+
+  test('gets its photo back', async () => {
+    await restoreBackup(source, archive);
+
+    expect(listLesionPhotos(source.database, lesionId)).toHaveLength(1);
+  });
+
+  test('does not take a photo that now belongs to another lesion', async () => {
+    const otherLesionId = seedLesion(source).id;
+    source.database.write((transaction) =>
+      transaction.update(photoEntries).set({ lesionId: otherLesionId }).run(),
+    );
+
+    await restoreBackup(source, archive);
+
+    expect(listLesionPhotos(source.database, otherLesionId)).toHaveLength(1);
+  });
 });
 
 test('a restored lesion’s reminder is scheduled', async () => {

@@ -2,8 +2,11 @@ import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { seedLesion } from '../../../dev/scenarios/seedLesions';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { toLocalDate } from '../dates/localDate';
+import { listDrafts } from '../photos/draftRepository';
 import { updatePhotoDetails } from '../photos/editPhoto';
+import { pickLibraryPhotos } from '../photos/librarySelection';
 import { getPreviousPhoto, listLesionPhotos, listPhotoIds } from '../photos/photoRepository';
+import { recoverDrafts } from '../photos/recoverDrafts';
 import { getLesionAdvice } from './getLesionAdvice';
 import { listActiveLesions } from './lesionRepository';
 
@@ -40,4 +43,15 @@ test('an urgent symptom in a photo’s note advises a dentist for that lesion on
   );
 
   expect(advice).toMatchObject([{ action: 'watch' }, { reason: 'urgentNote' }]);
+});
+
+test('a library photo recovered after a process kill keeps its lesion', async () => {
+  const subject = { photoView: 'other', lesionId: lesionPhotos[0].lesionId };
+  context.photoLibrary.pickPhotos = () => new Promise(() => undefined);
+  void pickLibraryPhotos(context, subject);
+  context.photoLibrary.interruptedSelection.push({});
+
+  await recoverDrafts(context, 'main');
+
+  expect(listDrafts(context.database, 'main')).toMatchObject([subject]);
 });

@@ -62,6 +62,14 @@ export function hasClosedLesions(database: DatabaseReader): boolean {
   return database.select({ id: lesions.id }).from(lesions).where(IS_CLOSED).get() !== undefined;
 }
 
+export function hasLesionPhotos(database: DatabaseReader): boolean {
+  const { id, lesionId } = photoEntries;
+  return (
+    database.select({ id }).from(photoEntries).where(isNotNull(lesionId)).limit(1).get() !==
+    undefined
+  );
+}
+
 export function listLesionsNoticedOn(database: DatabaseReader, localDate: string): Lesion[] {
   return database.select().from(lesions).where(eq(lesions.firstNoticedDate, localDate)).all();
 }

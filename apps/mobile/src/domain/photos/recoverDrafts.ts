@@ -1,14 +1,15 @@
 import type { DomainContext } from '../domainContext';
 import { importPhotos, type DraftContext, type ImportFailure } from './createDrafts';
 import { adoptOrphanedDrafts } from './draftRepository';
+import { getInterruptedSubject } from './librarySelection';
 
 /** Gives `windowId` what a closed window, or an activity that Android destroyed, left unsaved. */
 export async function recoverDrafts(
-  context: DraftContext & Pick<DomainContext, 'photoLibrary' | 'windowManager'>,
+  context: DraftContext & Pick<DomainContext, 'keyValueStore' | 'photoLibrary' | 'windowManager'>,
   windowId: string,
 ): Promise<ImportFailure[]> {
   adoptOrphanedDrafts(context, windowId);
   const photos = await context.photoLibrary.takeInterruptedSelection();
   if (photos.length === 0) return [];
-  return importPhotos(context, photos, { windowId, photoView: 'front' });
+  return importPhotos(context, photos, { ...getInterruptedSubject(context), windowId });
 }

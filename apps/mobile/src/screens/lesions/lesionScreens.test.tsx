@@ -77,6 +77,12 @@ describe('a new spot', () => {
 });
 
 describe('a watched spot', () => {
+  test('You does not say that there are no photos when only a spot has some', async () => {
+    await renderApp({ prepare: (context) => void seedLesion(context, { photoDaysAgo: [0] }) });
+
+    expect(screen.getByText('Only spot photos so far')).toBeOnTheScreen();
+  });
+
   test('You shows the advice once the 14th day has passed', async () => {
     await renderApp({
       currentTime: new Date(2027, 0, 12, 23, 59),

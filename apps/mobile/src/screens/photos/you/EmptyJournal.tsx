@@ -3,7 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useQuery } from '../../../appWindow/useQuery';
 import { SmileIllustration } from '../../../components/photos/SmileIllustration';
+import { hasLesionPhotos } from '../../../domain/lesions/lesionRepository';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -20,11 +22,12 @@ export function EmptyJournal({
   onOpenLibrary,
   onRestoreBackup,
 }: EmptyJournalProps): ReactElement {
+  const title = useQuery(hasLesionPhotos) ? 'Only spot photos so far' : 'No photos yet';
   return (
     <>
       <EmptyState
         illustration={<SmileIllustration />}
-        title="No photos yet"
+        title={title}
         message="Take one today and another in a few weeks. You will see them side by side."
       >
         <Button label="Add photo" icon={Camera} onPress={onAddPhoto} />

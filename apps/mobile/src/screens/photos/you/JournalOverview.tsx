@@ -108,8 +108,8 @@ export function JournalOverview({
         </ButtonRow>
       </Card>
       <ReadPhotoButton photo={newer} isDateShown />
-      <BackupReminder />
       <WatchingSection />
+      <BackupReminder />
       <SectionHeader title="More ways to add" />
       <Card>
         <ListRow
