@@ -120,7 +120,7 @@ describe('with a Delete All that was interrupted', () => {
     const { sharedState } = launcher.getSnapshot();
 
     acceptDisclaimer(sharedState);
-    await sharedState.syncController.syncNow();
+    await sharedState.sync.syncNow();
 
     expect(syncBackend.requests).toEqual([]);
   });

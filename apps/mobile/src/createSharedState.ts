@@ -32,7 +32,7 @@ export function createSharedState(context: DomainContext): SharedState {
     packSearch,
     purchases: createPurchaseController(context),
     reminders: createReminderController(context),
-    syncController: createSyncController(context),
+    sync: createSyncController(context),
     systemModelAvailability,
   };
   return { ...sharedState, dataDeletion: createDataDeletionController(sharedState) };

@@ -1,6 +1,7 @@
 import type { SharedState } from './appWindow/sharedState';
 import { stopInterruptedAskItems } from './domain/ask/askRepository';
 import { rescheduleLesionReminders } from './domain/lesions/lesionReminders';
+import { runIgnoringFailure } from './domain/operations/runIgnoringFailure';
 import { failInterruptedReadings } from './domain/photoReadings/readingRepository';
 import { cleanUpPendingFiles } from './domain/photos/pendingFiles';
 import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
@@ -11,7 +12,7 @@ import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
  */
 export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
   const { cacheFiles, database, settings, systemModelAvailability } = sharedState;
-  const { appLock, dataDeletion, healthSharing, reminders, syncController } = sharedState;
+  const { appLock, dataDeletion, healthSharing, reminders, sync } = sharedState;
 
   await dataDeletion.finishPendingDeletion();
   appLock.start();
@@ -31,10 +32,10 @@ export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
     healthSharing.writePendingSessions,
     reminders.rescheduleReminders,
     () => rescheduleLesionReminders(sharedState),
-    syncController.start,
+    sync.start,
   ]);
 }
 
 async function runIgnoringFailures(tasks: (() => unknown)[]): Promise<void> {
-  await Promise.allSettled(tasks.map(async (task) => await task()));
+  await Promise.all(tasks.map(runIgnoringFailure));
 }

@@ -141,7 +141,7 @@ const featureCases = {
   },
   async 'sign-in'(app) {
     app.signInProvider.identity = { userId: MARKER, name: MARKER, email: `${MARKER}@example.com` };
-    expect(await app.syncController.signIn()).toBe('linked');
+    expect(await app.sync.signIn()).toBe('linked');
   },
 };
 
@@ -157,7 +157,7 @@ beforeEach(async () => {
     testServer.getIdentityProvider().createIdToken({ sub, nonce: calculateSha256(rawNonce) });
   acceptDisclaimer(context);
   app = createSharedState({ ...context, syncBackend: createSyncBackendAdapter(serverUrl) });
-  app.syncController.start();
+  app.sync.start();
 });
 
 afterEach(() => fetchSpy.mockRestore());
@@ -165,7 +165,7 @@ afterEach(() => fetchSpy.mockRestore());
 async function syncEverything() {
   app.settings.update({ colorScheme: 'dark', lastTab: 'Record' });
   app.appLifecycle.setState('background');
-  await app.syncController.syncNow();
+  await app.sync.syncNow();
 }
 
 test.each(Object.keys(featureCases))('%s: nothing personal is sent', async (featureName) => {
@@ -201,11 +201,11 @@ test('PostgreSQL holds only preferences, the tab and the photo id', async () => 
 });
 
 test('Delete All leaves no row in PostgreSQL', async () => {
-  await app.syncController.signIn();
+  await app.sync.signIn();
   await syncEverything();
 
-  await app.syncController.reset();
-  await app.syncController.syncNow();
+  await app.sync.reset();
+  await app.sync.syncNow();
 
   expect(await testServer.readTables()).toEqual({ accounts: [], devices: [] });
 });

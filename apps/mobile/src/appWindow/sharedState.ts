@@ -29,7 +29,7 @@ export interface SharedState extends DomainContext {
   packSearch: PackSearch;
   purchases: PurchaseController;
   reminders: ReminderController;
-  syncController: SyncController;
+  sync: SyncController;
   systemModelAvailability: SystemModelAvailability;
 }
 

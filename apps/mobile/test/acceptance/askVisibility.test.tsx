@@ -2,25 +2,51 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimeBySeconds, renderApp } from '../renderApp';
 
-test('turning on-device answers on shows Ask, where an answer streams and can be stopped', async () => {
-  const { user, systemModel } = await renderApp({
+function renderWithSystemModel() {
+  return renderApp({
     initialTab: 'More',
     prepare: (context) => context.systemModel.setAvailable(true),
   });
-  Object.assign(systemModel, {
-    text: 'Floss daily. Brush twice daily. Spit afterward.',
-    wordIntervalMs: 1000,
-  });
-  expect(screen.queryByRole('tab', { name: 'Ask' })).toBeNull();
+}
 
+async function turnOnDeviceAnswersOn({ user }) {
   await user.press(screen.getByRole('button', { name: /Settings/ }));
   await user.press(screen.getByRole('switch', { name: /On-device answers/ }));
   await user.press(screen.getByRole('button', { name: 'Back' }));
-  await user.press(screen.getByRole('tab', { name: 'Ask' }));
-  await user.paste(screen.getByLabelText('Your question'), 'How do I care for my gums?');
-  await user.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+/** Returns when the first of the answer's three sentences has been generated. */
+async function startAnswer() {
+  const app = await renderWithSystemModel();
+  Object.assign(app.systemModel, {
+    text: 'Floss daily. Brush twice daily. Spit afterward.',
+    wordIntervalMs: 1000,
+  });
+  await turnOnDeviceAnswersOn(app);
+  await app.user.press(screen.getByRole('tab', { name: 'Ask' }));
+  await app.user.paste(screen.getByLabelText('Your question'), 'How do I care for my gums?');
+  await app.user.press(screen.getByRole('button', { name: 'Send' }));
   await advanceTimeBySeconds(3);
+  return app;
+}
+
+test('turning on-device answers on shows the Ask tab', async () => {
+  const app = await renderWithSystemModel();
+  expect(screen.queryByRole('tab', { name: 'Ask' })).toBeNull();
+
+  await turnOnDeviceAnswersOn(app);
+
+  expect(screen.getByRole('tab', { name: 'Ask' })).toBeOnTheScreen();
+});
+
+test('an answer streams sentence by sentence', async () => {
+  await startAnswer();
+
   expect(screen.getByText('Floss daily.')).toBeOnTheScreen();
+});
+
+test('Stop keeps the partial answer', async () => {
+  const { user } = await startAnswer();
 
   await user.press(screen.getByRole('button', { name: 'Stop' }));
   await advanceTimeBySeconds(10);

@@ -15,9 +15,14 @@ test('a fresh install shows the educational-only notice and no tabs', async () =
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
-test('after the disclaimer, You shows "No photos yet" and Record is empty', async () => {
-  const { user } = await acceptDisclaimer();
+test('after the disclaimer, You shows "No photos yet"', async () => {
+  await acceptDisclaimer();
+
   expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+});
+
+test('after the disclaimer, Record is empty', async () => {
+  const { user } = await acceptDisclaimer();
 
   await user.press(screen.getByRole('tab', { name: 'Record' }));
 

@@ -19,8 +19,8 @@ import { space } from '../../ui/tokens';
 const PROVIDER_LABELS = { apple: 'Apple', google: 'Google' } as const;
 
 export function AccountCard(): ReactElement {
-  const { SignInButton, signInProvider, syncController } = useSharedState();
-  const { status, identity } = useSnapshot(syncController);
+  const { SignInButton, signInProvider, sync } = useSharedState();
+  const { status, identity } = useSnapshot(sync);
   const navigation = useNavigation();
   const { confirm, showMessage } = useDialogs();
   const { isDark } = useTheme();
@@ -28,10 +28,10 @@ export function AccountCard(): ReactElement {
   const describeSignInFailure = (): string =>
     `Sign-in with ${providerLabel} didn’t finish, and nothing has changed. Check your connection, then try again.`;
 
-  const signIn = useAction(syncController.signIn, 'Couldn’t sign in', describeSignInFailure);
+  const signIn = useAction(sync.signIn, 'Couldn’t sign in', describeSignInFailure);
   const linkDevice = useAction(
     async () => {
-      if ((await syncController.signIn()) !== 'notLinked') return;
+      if ((await sync.signIn()) !== 'notLinked') return;
       await showMessage({
         title: 'Couldn’t link this device',
         message: 'Sync isn’t reachable right now. You’re still signed in, so try again later.',
@@ -47,7 +47,7 @@ export function AccountCard(): ReactElement {
         'This device will stop sharing preferences with your other devices. Your journal stays here.',
       confirmLabel: 'Sign out',
     });
-    if (isConfirmed) await syncController.signOut();
+    if (isConfirmed) await sync.signOut();
   }, 'Couldn’t sign out');
 
   return (

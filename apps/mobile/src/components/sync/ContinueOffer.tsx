@@ -19,8 +19,8 @@ const OFFER_TITLE = 'Continue where you left off';
 
 /** A bar under a tab's content. It takes up its own space, so it never covers a control. */
 export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): ReactElement | null {
-  const { database, syncController } = useSharedState();
-  const note = useSnapshot(syncController, ({ continueOffer }) => continueOffer);
+  const { database, sync } = useSharedState();
+  const note = useSnapshot(sync, ({ continueOffer }) => continueOffer);
   const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,7 +32,7 @@ export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): Reac
   const { tab, photoId } = getContinueTarget(database, note, isAskVisible);
 
   function acceptOffer(): void {
-    syncController.dismissContinueOffer();
+    sync.dismissContinueOffer();
     navigation.navigate('Tabs', { screen: tab });
     if (photoId !== null) navigation.navigate('PhotoDetail', { photoId });
   }
@@ -52,7 +52,7 @@ export function ContinueOffer({ isAskVisible }: { isAskVisible: boolean }): Reac
             icon={X}
             label="Not now"
             variant="plain"
-            onPress={syncController.dismissContinueOffer}
+            onPress={sync.dismissContinueOffer}
           />
         }
       />

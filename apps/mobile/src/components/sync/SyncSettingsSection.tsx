@@ -27,8 +27,8 @@ const STATUS_LABELS: Record<SyncStatus, string> = {
 };
 
 export function SyncSettingsSection(): ReactElement {
-  const { settings, syncController } = useSharedState();
-  const { status, identity } = useSnapshot(syncController);
+  const { settings, sync } = useSharedState();
+  const { status, identity } = useSnapshot(sync);
   const navigation = useNavigation();
   const setSyncOn = useAction(
     (syncOn: boolean) => settings.update({ syncOn }),
@@ -70,7 +70,7 @@ export function SyncSettingsSection(): ReactElement {
           tone="warning"
           title="Couldn’t sync just now"
           message="Your preferences are safe on this device. Sync will try again the next time you open the app."
-          action={{ label: 'Try again', onPress: () => void syncController.syncNow() }}
+          action={{ label: 'Try again', onPress: () => void sync.syncNow() }}
         />
       )}
       {status === 'notLinked' && identity === null && (

@@ -6,6 +6,7 @@ import type { SystemModelAvailability } from '../inference/systemModelAvailabili
 import { isAbortError } from '../operations/abortError';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import type { PackPassage, PackSearch } from '../packs/createPackSearch';
+import { findTextLengthError } from '../text/findTextLengthError';
 import { isSafeAnswerSentence } from './answerCheck/isSafeAnswerSentence';
 import { deleteAllAskItems, deleteAskItem, insertAskItem, updateAskItem } from './askRepository';
 import { createAskRequest } from './createAskRequest';
@@ -13,9 +14,8 @@ import { createAskRequest } from './createAskRequest';
 export const MAX_QUESTION_LENGTH = 1000;
 const MAX_PASSAGE_COUNT = 3;
 
-/** Counts code points, as the text field does. */
 export function isQuestionTooLong(question: string): boolean {
-  return Array.from(question).length > MAX_QUESTION_LENGTH;
+  return findTextLengthError(question, MAX_QUESTION_LENGTH) !== undefined;
 }
 
 /** The one conversation of all windows. Its snapshot is the id of the item being answered. */

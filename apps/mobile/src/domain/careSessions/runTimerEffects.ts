@@ -1,4 +1,5 @@
 import type { DomainContext } from '../domainContext';
+import { runIgnoringFailure } from '../operations/runIgnoringFailure';
 import { countFinishedQuadrants, QUADRANT_COUNT } from './careRules';
 import type { CareTimerSnapshot } from './careTimerSnapshot';
 
@@ -9,7 +10,10 @@ export type TimerEffectsContext = Pick<
   'cuePlayer' | 'haptics' | 'keepAwake' | 'settings'
 >;
 
-/** Keeps the screen awake while the timer runs, and plays a cue when a quadrant ends. */
+/**
+ * Keeps the screen awake while the timer runs, and plays a cue when a quadrant ends. The session
+ * continues without either, so their failures are ignored.
+ */
 export function runTimerEffects(
   { cuePlayer, haptics, keepAwake, settings }: TimerEffectsContext,
   previous: CareTimerSnapshot,
@@ -17,23 +21,15 @@ export function runTimerEffects(
 ): void {
   const wasRunning = previous.phase === 'running';
   const isRunning = current.phase === 'running';
-  if (isRunning && !wasRunning) void runBestEffort(() => keepAwake.activate(KEEP_AWAKE_TAG));
-  if (wasRunning && !isRunning) void runBestEffort(() => keepAwake.deactivate(KEEP_AWAKE_TAG));
+  if (isRunning && !wasRunning) void runIgnoringFailure(() => keepAwake.activate(KEEP_AWAKE_TAG));
+  if (wasRunning && !isRunning) void runIgnoringFailure(() => keepAwake.deactivate(KEEP_AWAKE_TAG));
 
   const finishedQuadrantCount = countFinishedQuadrants(current.elapsedSec);
   if (isRunning && finishedQuadrantCount > countFinishedQuadrants(previous.elapsedSec)) {
     const isTimerEnd = finishedQuadrantCount === QUADRANT_COUNT;
     haptics.playHaptic(isTimerEnd ? 'success' : 'impact');
     if (settings.getSnapshot().isCueSoundOn) {
-      void runBestEffort(() => cuePlayer.playCue(isTimerEnd ? 'timerEnd' : 'quadrantChange'));
+      void runIgnoringFailure(() => cuePlayer.playCue(isTimerEnd ? 'timerEnd' : 'quadrantChange'));
     }
-  }
-}
-
-async function runBestEffort(effect: () => Promise<void>): Promise<void> {
-  try {
-    await effect();
-  } catch {
-    // The session goes on without a sound or a wake lock, and the user has nothing to fix.
   }
 }

@@ -6,6 +6,7 @@ import { applyScenarios } from '../../../dev/scenarios/applyScenarios';
 import { seedAskItems, seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { getActivity, restoreBackup, saveBackup } from '../../../test/backup/backupTestUtilities';
+import { interceptStorageCalls } from '../../../test/interceptStorageCalls';
 import { listTableNames } from '../../database/appDatabase';
 import { addCostItem } from '../costEstimate/costEdits';
 import { runReading } from '../photoReadings/runReading';
@@ -250,33 +251,17 @@ describe('with a fault that persists', () => {
 });
 
 describe('after a storage fault and a relaunch', () => {
-  /** Calls `onCall` before every SQL statement and every change to a file, key or keychain item. */
-  function interceptStorageCalls(app, onCall) {
-    app.disk.onChange = app.databaseDriver.onStatement = onCall;
-    const methodsByStore = [
-      [app.keyValueStore, ['setString', 'remove']],
-      [app.keychain, ['setItem', 'removeItem']],
-    ];
-    for (const [store, methodNames] of methodsByStore) {
-      for (const name of methodNames) {
-        const method = store[name];
-        store[name] = (...args) => (onCall(), method(...args));
-      }
-    }
-  }
-
   async function deleteAllWithFault(faultIndex) {
     const app = await launchWithData('modelsInstalled');
     const initialState = describeStorage(app);
     let callCount = 0;
-    interceptStorageCalls(app, () => {
+    const stopIntercepting = interceptStorageCalls(app, () => {
       if (callCount++ === faultIndex) throw new Error(`Injected fault: faultIndex=${faultIndex}`);
     });
     await Promise.allSettled([deleteAll(app)]);
     const wasFaultReached = callCount > faultIndex;
 
-    // No fault is injected into the relaunch.
-    callCount = Infinity;
+    stopIntercepting();
     jest.clearAllTimers();
     const relaunchedApp = await launchWithoutScreens(app);
     await jest.advanceTimersByTimeAsync(5000);

@@ -17,7 +17,7 @@ export interface DeletionContext extends DomainContext {
   modelAssets: ModelAssetController;
   purchases: PurchaseController;
   reminders: ReminderController;
-  syncController: SyncController;
+  sync: SyncController;
 }
 
 /**
@@ -34,7 +34,7 @@ export async function deleteAllData(
   modelAssets.reset();
   await context.operations.runExclusively(async () => {
     await attemptAllSteps([
-      () => context.syncController.reset(),
+      () => context.sync.reset(),
       () => database.deleteAllRows(),
       () => database.purgeDeletedContent(),
       () => context.documentFiles.deletePath(PHOTO_DIRECTORY),

@@ -108,13 +108,21 @@ test.each(['notMouth', 'unclear'])('photoSubject=%s names no condition', async (
   });
 });
 
-test('with no labels no text model runs, and a general task and question are offered', async () => {
+test('with no labels no text model runs', async () => {
   const { readPhoto, modelRuntime, systemModel } = await setUpReading();
+  modelRuntime.setObservation([]);
+
+  await readPhoto();
+
+  expect(systemModel.requests).toEqual([]);
+});
+
+test('with no labels a general task and question are offered', async () => {
+  const { readPhoto, modelRuntime } = await setUpReading();
   modelRuntime.setObservation([]);
 
   const reading = await readPhoto();
 
-  expect(systemModel.requests).toEqual([]);
   expect(reading).toMatchObject({
     conditionName: null,
     careTask: expect.any(String),
@@ -135,7 +143,7 @@ test('a refusal falls back to the downloaded text model, and discards the partia
   expect(onDescriptionChange.mock.calls.slice(0, 2)).toEqual([['The gums may look red.'], ['']]);
 });
 
-test('a refusal without a downloaded text model fails, and still reports a lump', async () => {
+test('a refusal without a downloaded text model fails the reading', async () => {
   const { readPhoto, systemModel, modelRuntime } = await setUpReading(['vision']);
   systemModel.ending = 'error';
   modelRuntime.setObservation(['softTissueLump']);
@@ -143,6 +151,15 @@ test('a refusal without a downloaded text model fails, and still reports a lump'
   const reading = await readPhoto();
 
   expect(reading).toMatchObject({ status: 'failed', failureReason: 'refused' });
+});
+
+test('a reading that failed by refusal still reports a lump', async () => {
+  const { readPhoto, systemModel, modelRuntime } = await setUpReading(['vision']);
+  systemModel.ending = 'error';
+  modelRuntime.setObservation(['softTissueLump']);
+
+  const reading = await readPhoto();
+
   expect(summarizeReading(reading)).toBe('Have a dentist look at this');
 });
 

@@ -1,4 +1,5 @@
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { interceptStorageCalls } from '../../../test/interceptStorageCalls';
 import {
   draftTarget,
   importSelection,
@@ -72,14 +73,11 @@ async function runWithFaults(prepareOperation, shouldFail) {
   const initialState = describeState(context);
 
   let callCount = 0;
-  const handleStorageCall = (statementOrPath) => {
-    // SQLite itself rolls back the open transaction of a killed process.
-    if (statementOrPath === 'ROLLBACK') return;
-    if (shouldFail(callCount++)) throw new Error(`Injected fault: call=${statementOrPath}`);
-  };
-  context.disk.onChange = context.databaseDriver.onStatement = handleStorageCall;
+  const stopIntercepting = interceptStorageCalls(context, (call) => {
+    if (shouldFail(callCount++)) throw new Error(`Injected fault: call=${call}`);
+  });
   await Promise.allSettled([runOperation()]);
-  context.disk.onChange = context.databaseDriver.onStatement = null;
+  stopIntercepting();
 
   const relaunched = await createFakeContext(context);
   cleanUpPendingFiles(relaunched);

@@ -1,13 +1,13 @@
-import { getRawNonce, type ContinueNote } from '@dental-photo-journal/sync-protocol';
+import type { ContinueNote } from '@dental-photo-journal/sync-protocol';
 
 import type { Identity } from '../../services/signInProvider';
 import { SyncError } from '../../services/syncBackend';
 import type { DomainContext } from '../domainContext';
 import { createSerialQueue } from '../operations/serialQueue';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
+import { createAccountManager, type SignInResult } from './accountManager';
 import { createContinueNote } from './continueNote';
-import { createCredentialStore, mergeIdentity } from './credentials';
-import { generateDeviceToken, linkDevice, retireDeviceToken } from './deviceToken';
+import { createCredentialStore } from './credentials';
 import { createExchangeRunner, type Exchange } from './exchangeRunner';
 import { downloadValues, removeValues, uploadChanges } from './exchangeValues';
 import { createPreferenceTracker } from './preferenceTracker';
@@ -20,8 +20,6 @@ export interface SyncSnapshot {
   continueOffer: ContinueNote | null;
   sentValues: SyncState['sentValues'];
 }
-
-type SignInResult = 'linked' | 'notLinked' | 'cancelled';
 
 export interface SyncController extends SnapshotSource<SyncSnapshot> {
   /** Call once at launch. It returns at once and syncs in the background. */
@@ -68,7 +66,6 @@ export function createSyncController(context: SyncControllerContext): SyncContro
 
   let previousSettings = settings.getSnapshot();
   let continueOffer: ContinueNote | null = null;
-  let resetCount = 0;
 
   const createSnapshot = (): SyncSnapshot => ({
     status: getSyncStatus({
@@ -89,6 +86,17 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     continueOffer = await downloadValues(taskContext, signal);
     await uploadChanges(taskContext, signal);
   };
+
+  const account = createAccountManager(context, {
+    credentials,
+    queue,
+    runner,
+    state,
+    exchangeAllValues,
+    onLeaveAccount() {
+      continueOffer = null;
+    },
+  });
 
   async function syncNow(): Promise<void> {
     runner.retryQueuedRequests();
@@ -132,49 +140,6 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     publishSnapshot();
   }
 
-  async function signIn(): Promise<SignInResult> {
-    const initialResetCount = resetCount;
-    const { device } = credentials.getSnapshot() ?? (await queue.run(credentials.load));
-    const deviceToken = device.token ?? generateDeviceToken(randomSource);
-    const credential = await signInProvider.signIn(getRawNonce(deviceToken));
-    if (credential === null || resetCount !== initialResetCount) return 'cancelled';
-
-    runner.abortExchanges();
-    await queue.run(async () => {
-      const { identity } = await credentials.load();
-      await credentials.setIdentity(mergeIdentity(identity, credential.identity));
-    });
-    if (resetCount !== initialResetCount) return 'cancelled';
-
-    settings.update({ syncOn: true });
-    const link = { provider: signInProvider.name, idToken: credential.idToken };
-    await runner.runExchange(async (taskContext, signal) => {
-      await linkDevice(taskContext, link, { deviceToken, signal });
-      await exchangeAllValues(taskContext, signal);
-    });
-    return credentials.getSnapshot()?.device.isLinked ? 'linked' : 'notLinked';
-  }
-
-  async function leaveAccount(method: 'unlinkDevice' | 'deleteAccount'): Promise<void> {
-    runner.abortExchanges();
-    await queue.run(async () => {
-      await retireDeviceToken(credentials, method);
-      await credentials.setIdentity(null);
-      continueOffer = null;
-      runner.resetStatus();
-      if (method === 'deleteAccount') state.reset();
-      else state.clearAccount();
-    });
-    runner.retryQueuedRequests();
-  }
-
-  async function signOutIfRevoked(): Promise<void> {
-    const { identity } = await queue.run(credentials.load);
-    if (identity && (await signInProvider.isCredentialRevoked(identity.userId))) {
-      await leaveAccount('unlinkDevice');
-    }
-  }
-
   function start(): void {
     // A pending Delete All may have reset the settings since this controller was created.
     preferences.takeEditedNames();
@@ -198,7 +163,7 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     });
 
     // When the check fails the user stays signed in, and it runs again at the next launch.
-    const checkRevocation = (): void => void signOutIfRevoked().catch(() => undefined);
+    const checkRevocation = (): void => void account.signOutIfRevoked().catch(() => undefined);
     signInProvider.subscribeToRevocation(checkRevocation);
     checkRevocation();
     void syncNow();
@@ -209,15 +174,12 @@ export function createSyncController(context: SyncControllerContext): SyncContro
     subscribe,
     start,
     syncNow,
-    signIn,
-    signOut: () => leaveAccount('unlinkDevice'),
+    signIn: account.signIn,
+    signOut: account.signOut,
     dismissContinueOffer,
     async removeSyncedValues() {
       if (!(await runner.runExchange(removeValues))) throw new SyncError('unreachable');
     },
-    reset() {
-      resetCount += 1;
-      return leaveAccount('deleteAccount');
-    },
+    reset: account.deleteAccount,
   };
 }

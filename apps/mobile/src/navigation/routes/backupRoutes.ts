@@ -1,6 +1,4 @@
-import type { ReactElement } from 'react';
-
 import { BackupScreen } from '../../screens/backup/BackupScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const backupRoutes: ReactElement[] = [defineRoute('Backup', BackupScreen)];
+export const backupRoutes: RouteElement[] = [defineRoute('Backup', BackupScreen)];

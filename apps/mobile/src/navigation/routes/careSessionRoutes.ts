@@ -1,13 +1,11 @@
-import type { ReactElement } from 'react';
-
 import { CareHistoryScreen } from '../../screens/careSessions/CareHistoryScreen';
 import { CareSessionEditorScreen } from '../../screens/careSessions/CareSessionEditorScreen';
 import { CareSessionSavedScreen } from '../../screens/careSessions/CareSessionSavedScreen';
 import { HealthSharingScreen } from '../../screens/healthSharing/HealthSharingScreen';
 import { RemindersScreen } from '../../screens/reminders/RemindersScreen';
-import { defineRoute, TASK_OPTIONS } from './defineRoute';
+import { defineRoute, TASK_OPTIONS, type RouteElement } from './defineRoute';
 
-export const careSessionRoutes: ReactElement[] = [
+export const careSessionRoutes: RouteElement[] = [
   defineRoute('CareHistory', CareHistoryScreen),
   defineRoute('CareSessionSaved', CareSessionSavedScreen, TASK_OPTIONS),
   defineRoute('CareSessionEditor', CareSessionEditorScreen),

@@ -1,6 +1,4 @@
-import type { ReactElement } from 'react';
-
 import { ModelsScreen } from '../../screens/modelAssets/ModelsScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const modelAssetRoutes: ReactElement[] = [defineRoute('Models', ModelsScreen)];
+export const modelAssetRoutes: RouteElement[] = [defineRoute('Models', ModelsScreen)];

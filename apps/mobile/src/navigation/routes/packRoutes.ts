@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
-
 import { PackDetailScreen } from '../../screens/packs/PackDetailScreen';
 import { UrgentHelpScreen } from '../../screens/urgentCare/UrgentHelpScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const packRoutes: ReactElement[] = [
+export const packRoutes: RouteElement[] = [
   defineRoute('PackDetail', PackDetailScreen),
   defineRoute('UrgentHelp', UrgentHelpScreen),
 ];

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
-
 import { backupRoutes } from './backupRoutes';
 import { careSessionRoutes } from './careSessionRoutes';
+import type { RouteElement } from './defineRoute';
 import { modelAssetRoutes } from './modelAssetRoutes';
 import { packRoutes } from './packRoutes';
 import { proRoutes } from './proRoutes';
@@ -10,7 +9,7 @@ import { syncRoutes } from './syncRoutes';
 import { visitPlanningRoutes } from './visitPlanningRoutes';
 
 /** The routes that also fit a detail pane. Any other route, such as the camera, fills the window. */
-export const paneRoutes: ReactElement[] = [
+export const paneRoutes: RouteElement[] = [
   ...backupRoutes,
   ...careSessionRoutes,
   ...modelAssetRoutes,

@@ -1,6 +1,4 @@
-import type { ReactElement } from 'react';
-
 import { ReadingScreen } from '../../screens/photoReadings/ReadingScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const readingRoutes: ReactElement[] = [defineRoute('Reading', ReadingScreen)];
+export const readingRoutes: RouteElement[] = [defineRoute('Reading', ReadingScreen)];

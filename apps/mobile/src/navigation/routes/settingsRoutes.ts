@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
-
 import { DeleteAllScreen } from '../../screens/dataDeletion/DeleteAllScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const settingsRoutes: ReactElement[] = [
+export const settingsRoutes: RouteElement[] = [
   defineRoute('Settings', SettingsScreen),
   defineRoute('DeleteAll', DeleteAllScreen),
 ];

@@ -1,10 +1,8 @@
-import type { ReactElement } from 'react';
-
 import { PrivacyScreen } from '../../screens/sync/PrivacyScreen';
 import { SyncedValuesScreen } from '../../screens/sync/SyncedValuesScreen';
-import { defineRoute } from './defineRoute';
+import { defineRoute, type RouteElement } from './defineRoute';
 
-export const syncRoutes: ReactElement[] = [
+export const syncRoutes: RouteElement[] = [
   defineRoute('SyncedValues', SyncedValuesScreen),
   defineRoute('Privacy', PrivacyScreen),
 ];

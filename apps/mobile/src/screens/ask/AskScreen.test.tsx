@@ -122,13 +122,22 @@ test('a downloaded text model does not make Ask visible', async () => {
   expect(screen.queryByRole('tab', { name: 'Ask' })).toBeNull();
 });
 
-test('while Ask is hidden, Settings says why and can delete the history', async () => {
+test('while Ask is hidden, Settings says why', async () => {
+  const { user } = await renderApp({
+    scenarios: ['askHistory', 'systemModelUnavailable'],
+    initialTab: 'More',
+  });
+  await user.press(getButton(/Settings/));
+
+  expect(screen.getByText(/until Apple Intelligence is on/)).toBeOnTheScreen();
+});
+
+test('while Ask is hidden, Settings can delete the history', async () => {
   const { user, database } = await renderApp({
     scenarios: ['askHistory', 'systemModelUnavailable'],
     initialTab: 'More',
   });
   await user.press(getButton(/Settings/));
-  expect(screen.getByText(/until Apple Intelligence is on/)).toBeOnTheScreen();
 
   await user.press(getButton(/Delete Ask history/));
   await user.press(getButton('Delete'));

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildCareSession, insertCareSessions } from '../../../dev/scenarios/seedCareSessions';
-import { countRenders } from '../../../test/countRenders';
 import { listAllCareSessions } from '../../../test/createCareContext';
+import { createRenderCounter } from '../../../test/createRenderCounter';
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, getWindow, relaunchApp, renderApp } from '../../../test/renderApp';
 import { QuadrantRing } from './QuadrantRing';
@@ -85,8 +85,8 @@ describe('the timer', () => {
   test('re-renders only the dial, once a second', async () => {
     await openDo({ scenarios: ['careStreak'] });
     await runTimerFor(1);
-    const outsideDialCounter = countRenders(screen.root, screen.getByRole('timer'));
-    const dialCounter = countRenders(screen.getByRole('timer'));
+    const outsideDialCounter = createRenderCounter(screen.root, screen.getByRole('timer'));
+    const dialCounter = createRenderCounter(screen.getByRole('timer'));
 
     for (let sampleIndex = 0; sampleIndex < 20; sampleIndex += 1) {
       await advanceTimeBySeconds(0.25);

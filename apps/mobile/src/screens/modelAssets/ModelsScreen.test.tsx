@@ -61,21 +61,35 @@ test('Pause stops the requests', async () => {
   expect(modelHub.requests).toHaveLength(requestCount);
 });
 
-test('a change from Wi-Fi to cellular pauses and asks, and continues once allowed', async () => {
+test('a change from Wi-Fi to cellular pauses and asks', async () => {
   const { pressButton, networkMonitor } = await openModels();
   await pressButton('Download, Vision model');
 
   act(() => networkMonitor.setConnectionType('cellular'));
+
   expect(screen.getByRole('alert')).toHaveTextContent(/cellular data/);
+});
+
+test('a download continues on cellular once allowed', async () => {
+  const { pressButton, networkMonitor } = await openModels();
+  await pressButton('Download, Vision model');
+
+  act(() => networkMonitor.setConnectionType('cellular'));
 
   await pressButton('Use cellular, Vision model');
   expect(screen.getByText('Downloading')).toBeOnTheScreen();
 });
 
-test('a server error gives a plain reason, and Retry downloads the model', async () => {
+test('a server error gives a plain reason', async () => {
+  const { pressButton } = await openModels(['hubError']);
+  await pressButton('Download, Vision model');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The hub had a problem/);
+});
+
+test('Retry downloads the model after a server error', async () => {
   const { pressButton, modelHub } = await openModels(['hubError']);
   await pressButton('Download, Vision model');
-  expect(screen.getByRole('alert')).toHaveTextContent(/The hub had a problem/);
 
   modelHub.failure = null;
   await pressButton('Retry, Vision model');

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useIsZoomed, useZoom } from '../../components/photos/useZoom';
 import { ZoomableView } from '../../components/photos/ZoomableView';
+import { clampValue } from '../../domain/numbers/clampValue';
 import type { SimilarityTransform } from '../../domain/photoAlignment/similarityTransform';
 import { getFrameAspectRatio, type ComparedPair } from '../../domain/photoComparison/comparedPair';
 import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
@@ -57,7 +58,7 @@ export function ComparisonStage({ mode, pair, transform }: ComparisonStageProps)
     .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
     // The left edge is for swiping back.
     .hitSlop({ left: -layout.screenMargin })
-    .onChange(({ x }) => fraction.set(clamp(x / paneWidth, 0, 1)));
+    .onChange(({ x }) => fraction.set(clampValue(x / paneWidth, 0, 1)));
 
   function renderPane(side: PairSide): ReactElement {
     return (

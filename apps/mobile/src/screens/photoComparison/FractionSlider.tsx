@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedReaction,
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampValue } from '../../domain/numbers/clampValue';
 import { Icon } from '../../ui/Icon';
 import { createStyles } from '../../ui/theme';
 import { layout, radius } from '../../ui/tokens';
@@ -56,7 +56,7 @@ export function FractionSlider({
 
   function moveThumb({ x }: { x: number }): void {
     'worklet';
-    fraction.set(clamp((x - inset) / trackLength, 0, 1));
+    fraction.set(clampValue((x - inset) / trackLength, 0, 1));
   }
 
   function startSliding(event: { x: number }): void {
@@ -67,7 +67,9 @@ export function FractionSlider({
 
   function stepThumb(actionName: string): void {
     const direction = actionName === 'increment' ? 1 : -1;
-    fraction.set(clamp((Math.round(fraction.get() * stepCount) + direction) / stepCount, 0, 1));
+    fraction.set(
+      clampValue((Math.round(fraction.get() * stepCount) + direction) / stepCount, 0, 1),
+    );
     onSlideStart?.();
   }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { clampValue } from '../../domain/numbers/clampValue';
 import { getFrameAspectRatio } from '../../domain/photoComparison/comparedPair';
 import type { TimeLapseFrame } from '../../domain/photoComparison/timeLapse';
 import { fitAspectRatio } from '../../domain/photos/fitAspectRatio';
@@ -33,7 +34,9 @@ function FrameLayer({ frame, size, index, lastIndex, progress }: FrameLayerProps
   const fadeStyle = useAnimatedStyle(() => {
     const offsetFromMidpoint = progress.get() * lastIndex - (index - 0.5);
     const isCoveredByNext = offsetFromMidpoint > 1 + FADE_FRACTION / 2;
-    return { opacity: isCoveredByNext ? 0 : clamp(0.5 + offsetFromMidpoint / FADE_FRACTION, 0, 1) };
+    return {
+      opacity: isCoveredByNext ? 0 : clampValue(0.5 + offsetFromMidpoint / FADE_FRACTION, 0, 1),
+    };
   });
   return (
     <Animated.View needsOffscreenAlphaCompositing style={[styles.layer, fadeStyle]}>

@@ -21,7 +21,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { NewReading } from './NewReading';
-import { PhotoSummary } from './PhotoSummary';
+import { ReadingPhotoHeader } from './ReadingPhotoHeader';
 import { SavedReading } from './SavedReading';
 
 /** Shows the reading `readingId`. Without one it runs a new reading, and then shows that. */
@@ -88,7 +88,7 @@ export function ReadingScreen({ navigation, route }: ScreenProps<'Reading'>): Re
         </EmptyState>
       ) : (
         <>
-          <PhotoSummary photo={photo} isRead={reading?.status === 'done'} />
+          <ReadingPhotoHeader photo={photo} isRead={reading?.status === 'done'} />
           <UrgentHelpCard text={photo.note} />
           {reading ? (
             <SavedReading photo={photo} reading={reading} onRetry={() => retry.run(reading.id)} />

@@ -1,14 +1,10 @@
 import Images from 'lucide-react-native/icons/images';
-import Zap from 'lucide-react-native/icons/zap';
-import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
-import { useAction } from '../../appWindow/useAction';
 import { useQuery } from '../../appWindow/useQuery';
 import { ImportProgressDialog } from '../../components/photos/ImportProgressDialog';
-import { useCameraAccess } from '../../components/photos/useCameraAccess';
 import { usePhotoImport } from '../../components/photos/usePhotoImport';
 import { createCameraDraft, retakeDraft } from '../../domain/photos/createDrafts';
 import { listDrafts } from '../../domain/photos/draftRepository';
@@ -25,7 +21,9 @@ import { ThemeProvider } from '../../ui/theme';
 import { CameraUnavailable } from './camera/CameraUnavailable';
 import { CaptureModeChips } from './camera/CaptureModeChips';
 import { CapturePanel } from './camera/CapturePanel';
+import { FlashButton } from './camera/FlashButton';
 import { SetProgress } from './camera/SetProgress';
+import { useCameraAccessPrompt } from './camera/useCameraAccessPrompt';
 
 /** Takes one photo, a guided set of five, or a new image for an existing draft. */
 export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): ReactElement {
@@ -40,13 +38,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
     navigation.popTo('ConfirmPhotos', { importFailures }),
   );
 
-  // A retake or a reading opens this screen without having asked for access.
-  const { status: accessStatus, requestAccess, openSystemSettings } = useCameraAccess();
-  const accessRequest = useAction(requestAccess, 'The camera couldn’t be opened');
-  const startAccessRequest = useEffectEvent(() => accessRequest.run());
-  useEffect(() => {
-    if (accessStatus === 'undetermined') startAccessRequest();
-  }, [accessStatus]);
+  const { status: accessStatus, openSystemSettings } = useCameraAccessPrompt();
   const isDenied = accessStatus === 'denied';
   const isUnavailable = isDenied || cameraError !== null;
 
@@ -106,16 +98,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>): Reac
         title={isSet ? setTitle : singleTitle}
         backKind="close"
         onBack={isSet ? finishCapture : () => navigation.goBack()}
-        trailing={
-          !isUnavailable && (
-            <IconButton
-              icon={isFlashOn ? Zap : ZapOff}
-              label={isFlashOn ? 'Turn flash off' : 'Turn flash on'}
-              variant={isFlashOn ? 'primary' : 'surface'}
-              onPress={() => setIsFlashOn(!isFlashOn)}
-            />
-          )
-        }
+        trailing={!isUnavailable && <FlashButton isOn={isFlashOn} onChange={setIsFlashOn} />}
       />
       {isSet && <SetProgress viewIndex={viewIndex} />}
       {!isSet && !retakeDraftId && !lesionId && !isUnavailable && (

@@ -28,15 +28,15 @@ const NOTE_LABELS: Record<keyof SyncValues['continue'], string> = {
 };
 
 export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>): ReactElement {
-  const { syncController } = useSharedState();
-  const { status, sentValues } = useSnapshot(syncController);
+  const { sync } = useSharedState();
+  const { status, sentValues } = useSnapshot(sync);
   const { showToast } = useToast();
   const hasSentValues = sentValues.prefs !== null || sentValues.continue !== null;
   const canRemoveValues = hasSentValues && status !== 'off';
 
   const removeValues = useAction(
     async () => {
-      await syncController.removeSyncedValues();
+      await sync.removeSyncedValues();
       showToast({ message: 'Removed from the server' });
     },
     'Couldn’t remove the values',

@@ -2,7 +2,7 @@
  * Counts the samples in which any element under `root`, apart from `excludedRoot` and its
  * descendants, has rendered again. React gives an element a new props object on each render.
  */
-export function countRenders(root, excludedRoot) {
+export function createRenderCounter(root, excludedRoot) {
   const listProps = (element) =>
     typeof element === 'string' || element === excludedRoot
       ? []

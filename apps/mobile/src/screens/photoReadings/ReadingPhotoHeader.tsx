@@ -9,7 +9,7 @@ import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
 import { AppText } from '../../ui/AppText';
 import { radius, space } from '../../ui/tokens';
 
-export function PhotoSummary({
+export function ReadingPhotoHeader({
   photo,
   isRead,
 }: {
