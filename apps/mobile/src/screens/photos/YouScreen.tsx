@@ -14,6 +14,7 @@ import { TabHeader } from '../../ui/TabHeader';
 import { EmptyJournal } from './you/EmptyJournal';
 import { JournalOverview } from './you/JournalOverview';
 import { UnsavedDraftsBanner } from './you/UnsavedDraftsBanner';
+import { UpcomingVisit } from './you/UpcomingVisit';
 
 export function YouScreen(): ReactElement {
   const navigation = useNavigation();
@@ -28,6 +29,7 @@ export function YouScreen(): ReactElement {
       <TabHeader title="You" eyebrow={dateFormatter.formatDate(currentDate, 'weekdayDayMonth')} />
       <UnsavedDraftsBanner isHidden={isImporting} />
       {notices}
+      <UpcomingVisit />
       {latestPhoto ? (
         <JournalOverview
           // A new latest photo discards the chosen view and pair, so that the new photo shows.

@@ -5,6 +5,7 @@ import { pressButtons } from '../../../test/photos/pressButtons';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { deletePhoto } from '../../domain/photos/editPhoto';
 import { getLatestPhoto } from '../../domain/photos/photoRepository';
+import { setNextVisitDate } from '../../domain/visitQuestions/visitQuestionEdits';
 
 function getPairLabels() {
   return screen
@@ -19,6 +20,20 @@ async function renderPhotoDetail(scenario = 'photos') {
 }
 
 describe('You', () => {
+  test('on the day before a visit, the visit questions are one press away', async () => {
+    const app = await renderApp({ prepare: (context) => setNextVisitDate(context, '2027-01-13') });
+
+    await pressButtons(app, /Visit tomorrow/);
+
+    expect(screen.getByRole('button', { name: 'Add question' })).toBeOnTheScreen();
+  });
+
+  test('a visit in two days is not shown', async () => {
+    await renderApp({ prepare: (context) => setNextVisitDate(context, '2027-01-14') });
+
+    expect(screen.queryByRole('button', { name: /^Visit questions/ })).toBeNull();
+  });
+
   test('with one photo, the empty side invites the next', async () => {
     const app = await renderApp({ scenarios: ['onePhoto'] });
 

@@ -28,7 +28,7 @@ export function EmptyJournal({
       <EmptyState
         illustration={<SmileIllustration />}
         title={title}
-        message="Take one today and another in a few weeks. You will see them side by side."
+        message="Take one today and another in a few weeks. You’ll see them side by side."
       >
         <Button label="Add photo" icon={Camera} onPress={onAddPhoto} />
         <Button label="Choose from library" variant="text" onPress={onOpenLibrary} />
