@@ -8,6 +8,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Zap from 'lucide-react-native/icons/zap';
 
 import type { HistoryEntry } from '../../domain/lesions/lesionHistory';
 import type { IconComponent } from '../../ui/Icon';
@@ -18,6 +19,7 @@ export const HISTORY_ICONS: Record<HistoryEntry['type'], IconComponent> = {
   better: ArrowDownRight,
   bigger: Maximize2,
   redder: Flame,
+  morePainful: Zap,
   bleeding: Droplet,
   healed: Check,
   examined: Stethoscope,

@@ -28,7 +28,14 @@ export const LESION_LOCATIONS = [
 ] as const;
 
 /** What a check-in can report. */
-export const LESION_CHANGES = ['same', 'better', 'bigger', 'redder', 'bleeding'] as const;
+export const LESION_CHANGES = [
+  'same',
+  'better',
+  'bigger',
+  'redder',
+  'morePainful',
+  'bleeding',
+] as const;
 
 /** The reasons to stop watching. `examined` means that a dentist has seen it. */
 export const LESION_OUTCOMES = ['healed', 'examined'] as const;

@@ -28,7 +28,7 @@ test.each(['sore', 'other'])('kind "%s" first noticed 14 days ago advises a dent
   expect(getAdvice({ kind, daysAgo: 14 })).toEqual(seeDentist('duration'));
 });
 
-test.each(['bigger', 'redder', 'bleeding'])(
+test.each(['bigger', 'redder', 'morePainful', 'bleeding'])(
   'a 3-day-old sore checked in as %s advises a dentist now',
   (change) => {
     expect(getAdvice({ daysAgo: 3, changes: [change] })).toEqual(seeDentist(change));

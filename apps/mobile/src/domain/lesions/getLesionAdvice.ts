@@ -8,7 +8,7 @@ import type { Lesion, LesionWithEvents } from './lesion';
 const MAX_WATCH_DAY_COUNT = 14;
 
 /** The most urgent first. */
-const WORSENING_CHANGES = ['bigger', 'bleeding', 'redder'] as const;
+const WORSENING_CHANGES = ['bigger', 'bleeding', 'redder', 'morePainful'] as const;
 
 export type DentistReason =
   (typeof WORSENING_CHANGES)[number] | 'lump' | 'patch' | 'duration' | 'urgentNote';

@@ -46,6 +46,7 @@ export const EVENT_LABELS: Record<LesionEventType | 'noticed', string> = {
   better: 'Better',
   bigger: 'Bigger',
   redder: 'Redder',
+  morePainful: 'More painful',
   bleeding: 'Bleeding',
   healed: 'Healed',
   examined: 'Seen by a dentist',
@@ -61,6 +62,8 @@ export const DENTIST_MESSAGES: Record<DentistReason, string> = {
   bigger: 'You noted that it got bigger. Contact a dentist today, even if it doesn’t hurt.',
   bleeding: 'You noted that it bled. Contact a dentist now, without waiting for it to heal.',
   redder: 'You noted that it got redder. Contact a dentist now, without waiting for it to heal.',
+  morePainful:
+    'You noted that it hurts more. Contact a dentist now, without waiting for it to heal.',
   lump: 'Any lump in the mouth should be looked at, even if it doesn’t hurt. Book a visit now.',
   patch: 'Any red or white patch should be looked at, even if it doesn’t hurt. Book a visit now.',
   duration:
@@ -88,7 +91,7 @@ export function formatLesionStatus(
   const nextStep =
     advice.action === 'seeDentist'
       ? 'time to show a dentist'
-      : `see a dentist if still there on ${dateFormatter.formatShortDate(advice.dueDate, currentDate)}`;
+      : `see a dentist by ${dateFormatter.formatShortDate(advice.dueDate, currentDate)} if still there`;
   return `Day ${getDayNumber(lesion, currentDate)} · ${nextStep}`;
 }
 

@@ -22,7 +22,7 @@ import type { BackupActions } from './useBackupActions';
 const DEVICE_BACKUP_NOTICES = {
   ios: 'An iCloud or computer backup of this device may include your journal.',
   android:
-    'Android’s cloud backup leaves out your photos. They only move in a phone-to-phone transfer, or in a backup from here.',
+    'Android’s cloud backup leaves out your photos. They only move in a device-to-device transfer, or in a backup from here.',
 };
 
 export function BackupOverview({ actions }: { actions: BackupActions }): ReactElement {

@@ -15,7 +15,10 @@ export function describeBackupFailure(
         `Free up ${formatFileSize(failure.missingBytes, languageTag)} on this device, then try again.`,
       ];
     case 'storageFull':
-      return ['Not enough storage', 'This device ran out of space. Free some up, then try again.'];
+      return [
+        'Not enough storage',
+        'This device is out of storage. Free up some space, then try again.',
+      ];
     case 'destinationFailed':
       return [
         'Couldn’t save there',
