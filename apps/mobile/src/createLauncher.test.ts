@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import { createFakeContext } from '../dev/fakes/createFakeContext';
 import { createFakeKeyValueStore } from '../dev/fakes/createFakeKeyValueStore';
 import { seedPhoto, seedPhotoHistory } from '../dev/scenarios/seedPhotos';
+import { failStatements } from '../test/failStatements';
 import { createLauncher } from './createLauncher';
 import { writePendingDeletion } from './domain/dataDeletion/pendingDeletion';
 import { getLatestPhoto } from './domain/photos/photoRepository';
@@ -128,9 +129,7 @@ describe('with a Delete All that was interrupted', () => {
 
 test('the journal opens on a full disk', async () => {
   const { launcher } = await launchAfter(({ databaseDriver }) => {
-    databaseDriver.onStatement = (sql) => {
-      if (sql === 'BEGIN IMMEDIATE') throw new Error('database or disk is full');
-    };
+    failStatements(databaseDriver, 'BEGIN IMMEDIATE');
   });
 
   expect(launcher.getSnapshot().status).toBe('ready');

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PackId } from './content/pack';
 import type { LesionKind, LesionOutcome } from './domain/lesions/lesion';
-import type { ImportFailure } from './domain/photos/createDrafts';
+import type { ImportFailure } from './domain/photos/importPhotos';
 import type { PhotoView } from './domain/photos/photo';
 import type { TabName } from './domain/settings/settings';
 

@@ -1,4 +1,4 @@
-import { importPhotos } from '../../src/domain/photos/createDrafts';
+import { importPhotos } from '../../src/domain/photos/importPhotos';
 import { DEFAULT_WINDOW_ID } from '../../src/services/windowManager';
 import type { FakeLibraryPhoto } from '../fakes/createFakePhotoLibrary';
 import { getSamplePhoto } from '../samplePhotos/getSamplePhoto';

@@ -9,7 +9,7 @@ import type { DomainContext } from '../domain/domainContext';
 import type { HealthSharingController } from '../domain/healthSharing/healthSharingController';
 import type { InferenceQueue } from '../domain/inference/inferenceQueue';
 import type { SystemModelAvailability } from '../domain/inference/systemModelAvailability';
-import type { ModelAssetController } from '../domain/modelAssets/modelAsset';
+import type { ModelAssetController } from '../domain/modelAssets/modelAssetController';
 import type { PackSearch } from '../domain/packs/createPackSearch';
 import type { PurchaseController } from '../domain/purchases/purchaseController';
 import type { ReminderController } from '../domain/reminders/reminderController';

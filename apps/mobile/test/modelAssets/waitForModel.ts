@@ -1,4 +1,5 @@
-import type { ModelAsset, ModelAssetController } from '../../src/domain/modelAssets/modelAsset';
+import type { ModelAsset } from '../../src/domain/modelAssets/modelAsset';
+import type { ModelAssetController } from '../../src/domain/modelAssets/modelAssetController';
 import type { ModelKind } from '../../src/domain/modelAssets/modelManifest';
 
 const hasEnded = ({ state }: ModelAsset): boolean => state === 'ready' || state === 'failed';

@@ -1,6 +1,6 @@
 import { photoDrafts, photoEntries } from '../../src/database/schema/photos';
-import { importPhotos } from '../../src/domain/photos/createDrafts';
 import { listDrafts } from '../../src/domain/photos/draftRepository';
+import { importPhotos } from '../../src/domain/photos/importPhotos';
 
 export const draftTarget = { windowId: 'main', photoView: 'front' };
 

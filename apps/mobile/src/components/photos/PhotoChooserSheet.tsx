@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useQuery } from '../../appWindow/useQuery';
 import { getFirstDateOfMonth, getMonth, getYear } from '../../domain/dates/calendarMonth';
-import { usePhotoLabel } from './usePhotoLabel';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { listPhotoMonths, listPhotosInMonth } from '../../domain/photos/photoRepository';
 import type { PhotoFilter } from '../../domain/photos/photoViews';
@@ -12,6 +11,7 @@ import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { Sheet } from '../../ui/Sheet';
 import { PhotoTile } from './PhotoTile';
+import { usePhotoLabel } from './usePhotoLabel';
 
 interface PhotoChooserSheetProps {
   filter: PhotoFilter;

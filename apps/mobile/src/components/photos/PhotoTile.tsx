@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PhotoThumbnail } from './PhotoThumbnail';
 import type { PhotoFiles } from '../../domain/photos/photo';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { createStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 interface PhotoTileProps {
   photo: PhotoFiles;

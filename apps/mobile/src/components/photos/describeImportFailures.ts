@@ -2,7 +2,7 @@ import {
   MAX_IMPORT_MEGAPIXELS,
   type ImportFailure,
   type ImportFailureReason,
-} from '../../domain/photos/createDrafts';
+} from '../../domain/photos/importPhotos';
 import { formatCount } from '../../domain/text/formatCount';
 
 const EXPLANATIONS: Record<ImportFailureReason, string> = {

@@ -1,10 +1,10 @@
 import { setHours } from 'date-fns/setHours';
 
+import { lesions } from '../../database/schema/lesions';
 import { getStartOfLocalDate } from '../dates/localDate';
 import type { DomainContext } from '../domainContext';
 import { throwIfAborted } from '../operations/abortError';
 import { updateRecord } from '../undo/recordChanges';
-import { lesions } from '../../database/schema/lesions';
 import { getDueDate } from './getLesionAdvice';
 import { getClosure, type Lesion } from './lesion';
 import { getLesion, listActiveLesions } from './lesionRepository';

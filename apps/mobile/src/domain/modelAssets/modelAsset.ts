@@ -1,5 +1,4 @@
 import type { ModelHubFailure } from '../../services/modelHub';
-import type { SnapshotSource } from '../operations/snapshotStore';
 import type { ModelDefinition, ModelKind } from './modelManifest';
 
 export type ModelState =
@@ -30,22 +29,6 @@ export interface ReadyModel {
   weightsUri: string;
   /** Null for the text model. */
   projectorUri: string | null;
-}
-
-/** The one download queue of all windows. */
-export interface ModelAssetController extends SnapshotSource<ModelAssets> {
-  /** Null unless every file of the model is verified. */
-  getReadyModel(kind: ModelKind): ReadyModel | null;
-  hasEnoughMemory(): boolean;
-  /** Starts, resumes or retries. On cellular data the download waits for `confirmCellular`. */
-  downloadModel(kind: ModelKind): void;
-  /** Allows cellular data until the queue is empty. */
-  confirmCellular(): void;
-  pauseDownload(kind: ModelKind): void;
-  /** Stops any download of the model and deletes its files. */
-  deleteModel(kind: ModelKind): void;
-  /** Stops all downloads and deletes the files of every model that is not ready. */
-  reset(): void;
 }
 
 export function isTransferring({ state }: ModelAsset): boolean {

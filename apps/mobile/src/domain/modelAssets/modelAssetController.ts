@@ -1,15 +1,16 @@
 import { createActor, type SnapshotFrom } from 'xstate';
 
 import type { DomainContext } from '../domainContext';
-import { createSnapshotStore } from '../operations/snapshotStore';
+import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
 import { createWakeLock } from '../operations/wakeLock';
 import { createModelTransfer, type TransferContext } from './createModelTransfer';
 import {
   isInQueue,
   isTransferring,
   type ModelAsset,
-  type ModelAssetController,
+  type ModelAssets,
   type PauseReason,
+  type ReadyModel,
 } from './modelAsset';
 import { modelDownloadMachine } from './modelDownloadMachine';
 import {
@@ -22,6 +23,22 @@ import {
 import { deleteModelFiles, getModelBytes } from './storedModelFiles';
 
 const MIN_MEMORY_BYTES = 5e9;
+
+/** The one download queue of all windows. */
+export interface ModelAssetController extends SnapshotSource<ModelAssets> {
+  /** Null unless every file of the model is verified. */
+  getReadyModel(kind: ModelKind): ReadyModel | null;
+  hasEnoughMemory(): boolean;
+  /** Starts, resumes or retries. On cellular data the download waits for `confirmCellular`. */
+  downloadModel(kind: ModelKind): void;
+  /** Allows cellular data until the queue is empty. */
+  confirmCellular(): void;
+  pauseDownload(kind: ModelKind): void;
+  /** Stops any download of the model and deletes its files. */
+  deleteModel(kind: ModelKind): void;
+  /** Stops all downloads and deletes the files of every model that is not ready. */
+  reset(): void;
+}
 
 type ControllerContext = TransferContext &
   Pick<DomainContext, 'appLifecycle' | 'keepAwake' | 'networkMonitor'>;

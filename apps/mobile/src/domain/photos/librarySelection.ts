@@ -6,7 +6,7 @@ import { PHOTO_VIEWS } from '../../database/schema/photos';
 import type { PhotoLibrary } from '../../services/photoLibrary';
 import type { DomainContext } from '../domainContext';
 import { createStoredValue, type StoredValue } from '../storage/storedValue';
-import { MAX_IMPORT_COUNT } from './createDrafts';
+import { MAX_IMPORT_COUNT } from './importPhotos';
 import type { PhotoSubject } from './photo';
 
 type SelectionContext = Pick<DomainContext, 'keyValueStore' | 'photoLibrary'>;

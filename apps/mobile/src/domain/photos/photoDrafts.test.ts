@@ -6,8 +6,9 @@ import {
   listReferencedFiles,
   listStoredFiles,
 } from '../../../test/photos/photoTestUtilities';
-import { createCameraDraft, importPhotos, retakeDraft } from './createDrafts';
+import { createCameraDraft, retakeDraft } from './createDrafts';
 import { adoptOrphanedDrafts, discardDraft, listDrafts, updateDraft } from './draftRepository';
+import { importPhotos } from './importPhotos';
 import { getPairOverview } from './photoPair';
 import { getLatestPhoto, listPhotos } from './photoRepository';
 import { saveDrafts } from './saveDrafts';

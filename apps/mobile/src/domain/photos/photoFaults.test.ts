@@ -7,9 +7,9 @@ import {
   listStoredFiles,
 } from '../../../test/photos/photoTestUtilities';
 import { pendingFiles } from '../../database/schema/photos';
-import { importPhotos } from './createDrafts';
 import { listDrafts, updateDraft } from './draftRepository';
 import { deletePhoto, editPhotoImage } from './editPhoto';
+import { importPhotos } from './importPhotos';
 import { cleanUpPendingFiles } from './pendingFiles';
 import { getLatestPhoto, listPhotos } from './photoRepository';
 import { saveDrafts } from './saveDrafts';

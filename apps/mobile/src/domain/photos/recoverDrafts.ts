@@ -1,6 +1,7 @@
 import type { DomainContext } from '../domainContext';
-import { importPhotos, type DraftContext, type ImportFailure } from './createDrafts';
+import type { DraftContext } from './createDrafts';
 import { adoptOrphanedDrafts } from './draftRepository';
+import { importPhotos, type ImportFailure } from './importPhotos';
 import { getInterruptedSubject } from './librarySelection';
 
 /** Gives `windowId` what a closed window, or an activity that Android destroyed, left unsaved. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
+import { failStatements } from '../../../test/failStatements';
 import {
   addCostItem,
   changeCurrency,
@@ -15,7 +16,7 @@ import {
   setQuestionAsked,
   updateVisitQuestion,
 } from '../visitQuestions/visitQuestionEdits';
-import { findVisitQuestion, listOpenQuestions } from '../visitQuestions/visitQuestionQueries';
+import { getVisitQuestion, listOpenQuestions } from '../visitQuestions/visitQuestionQueries';
 import { createUndoStack } from './createUndoStack';
 
 let context;
@@ -23,7 +24,7 @@ let firstStack;
 let secondStack;
 let questionId;
 
-const readQuestion = () => findVisitQuestion(context.database, questionId);
+const readQuestion = () => getVisitQuestion(context.database, questionId);
 const readCostItems = () => getCostList(context.database, 'USD').items;
 const editQuestion = (stack, fields) =>
   stack.pushEdit(updateVisitQuestion(context, questionId, fields));
@@ -86,9 +87,7 @@ describe('one window', () => {
 
   test('an undo whose write fails can be retried', () => {
     editQuestion(firstStack, { text: 'Second' });
-    context.databaseDriver.onStatement = (sql) => {
-      if (sql === 'COMMIT') throw new Error('database or disk is full');
-    };
+    failStatements(context.databaseDriver, 'COMMIT');
     expect(() => undoQuestionEdit(firstStack)).toThrow('disk is full');
     context.databaseDriver.onStatement = null;
 

@@ -12,7 +12,7 @@ import {
 } from '../undo/recordChanges';
 import { validateVisitQuestion, type VisitQuestionFields } from './visitQuestionFields';
 import {
-  findVisitQuestion,
+  getVisitQuestion,
   listOpenQuestions,
   VISIT_PLAN_ID,
   type VisitQuestion,
@@ -53,7 +53,7 @@ export function updateVisitQuestion(
   fields: Partial<VisitQuestionFields>,
 ): UndoableEdit {
   const changes = database.write((transaction) => {
-    const question = getVisitQuestion(transaction, questionId);
+    const question = requireVisitQuestion(transaction, questionId);
     const { text, answer, asked } = { ...question, ...fields };
     assertValidQuestion({ text, answer });
     return updateRecord(
@@ -96,7 +96,7 @@ export function moveVisitQuestion(
 
 export function deleteVisitQuestion({ database }: EditContext, questionId: string): UndoableEdit {
   const changes = database.write((transaction) => {
-    const question = findVisitQuestion(transaction, questionId);
+    const question = getVisitQuestion(transaction, questionId);
     if (!question) return [];
     const getRestoredRow = (reader: DatabaseReader): VisitQuestion => ({
       ...question,
@@ -127,8 +127,8 @@ export function setNextVisitDate(
   return createEdit(nextVisitDate ? 'Visit date saved' : 'Visit date removed', changes);
 }
 
-function getVisitQuestion(database: DatabaseReader, questionId: string): VisitQuestion {
-  const question = findVisitQuestion(database, questionId);
+function requireVisitQuestion(database: DatabaseReader, questionId: string): VisitQuestion {
+  const question = getVisitQuestion(database, questionId);
   if (!question) throw new Error(`Visit question not found: questionId=${questionId}`);
   return question;
 }

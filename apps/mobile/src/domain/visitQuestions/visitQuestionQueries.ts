@@ -8,7 +8,7 @@ export type VisitQuestion = typeof visitQuestions.$inferSelect;
 
 export const VISIT_PLAN_ID = 'current';
 
-export function findVisitQuestion(
+export function getVisitQuestion(
   database: DatabaseReader,
   questionId: string,
 ): VisitQuestion | undefined {

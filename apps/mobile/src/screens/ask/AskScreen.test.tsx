@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedAskItems } from '../../../dev/scenarios/seedModelOutput';
+import { failStatements } from '../../../test/failStatements';
 import { listRerenderedElements } from '../../../test/listRerenderedElements';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { listAskItems } from '../../domain/ask/askRepository';
@@ -63,9 +64,7 @@ test.each([
 
 test('a question that cannot be saved stays in the field', async () => {
   const app = await renderAsk();
-  app.databaseDriver.onStatement = (sql) => {
-    if (sql.startsWith('insert')) throw new Error('database or disk is full');
-  };
+  failStatements(app.databaseDriver, 'insert');
 
   await sendQuestion(app, 'Why do my gums hurt?');
 

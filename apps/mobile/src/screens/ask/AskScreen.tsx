@@ -16,8 +16,9 @@ import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
 import { layout, space } from '../../ui/tokens';
 import { AskComposer } from './AskComposer';
-import { AskIntroduction, SuggestedQuestionChips } from './SuggestedQuestions';
+import { AskIntroduction } from './AskIntroduction';
 import { AskItemCard } from './AskItemCard';
+import { SuggestedQuestionChips } from './SuggestedQuestionChips';
 
 const PAGE_SIZE = 20;
 

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildCareSession, insertCareSessions } from '../../../dev/scenarios/seedCareSessions';
 import { listAllCareSessions } from '../../../test/createCareContext';
 import { createRenderCounter } from '../../../test/createRenderCounter';
+import { failStatements } from '../../../test/failStatements';
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, getWindow, relaunchApp, renderApp } from '../../../test/renderApp';
 import { QuadrantRing } from './QuadrantRing';
@@ -162,9 +163,7 @@ describe('finishing', () => {
 
   test('shows a failed save and keeps the session', async () => {
     await openDo({ scenarios: ['careInterrupted'] });
-    app.databaseDriver.onStatement = (sql) => {
-      if (sql.startsWith('insert')) throw new Error('database or disk is full');
-    };
+    failStatements(app.databaseDriver, 'insert');
 
     await pressButton('Finish');
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addTreatment } from '../../../test/costItemActions';
+import { failStatements } from '../../../test/failStatements';
 import { renderApp } from '../../../test/renderApp';
 import { getCostList } from '../../domain/costEstimate/costQueries';
 
@@ -24,9 +25,7 @@ test('an ambiguous amount is explained and nothing is saved', async () => {
 
 test('a failed save is shown and keeps the form', async () => {
   const { user, databaseDriver } = await openCostEstimate('empty');
-  databaseDriver.onStatement = (sql) => {
-    if (sql.startsWith('insert')) throw new Error('database or disk is full');
-  };
+  failStatements(databaseDriver, 'insert');
 
   await addTreatment(user, 'Crown', '200', '50');
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { failStatements } from '../../../test/failStatements';
 import { listRerenderedElements } from '../../../test/listRerenderedElements';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { readings } from '../../database/schema/photoReadings';
@@ -112,9 +113,7 @@ test('a past reading that names a condition is listed with the notice', async ()
 
 test('a reading that cannot be saved says so', async () => {
   await startReading(['readingReady'], ({ databaseDriver }) => {
-    databaseDriver.onStatement = (sql) => {
-      if (sql.startsWith('insert into "readings"')) throw new Error('database or disk is full');
-    };
+    failStatements(databaseDriver, 'insert into "readings"');
   });
 
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();

@@ -6,29 +6,27 @@ import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 import { useQuery } from '../../appWindow/useQuery';
+import { describeImportFailures } from '../../components/photos/describeImportFailures';
 import { discardDraft, listDrafts, updateDraft } from '../../domain/photos/draftRepository';
 import type { PhotoDetails, PhotoDraft } from '../../domain/photos/photo';
 import { findNoteError } from '../../domain/photos/photoDetails';
-import { getSubjectLabel } from '../../domain/photos/photoViews';
 import { saveDrafts } from '../../domain/photos/saveDrafts';
 import type { ScreenProps } from '../../routeTypes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { ChipRow } from '../../ui/ChipRow';
 import { IconButton } from '../../ui/IconButton';
 import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { BatchViewHint } from './confirm/BatchViewHint';
 import { DraftPreview } from './confirm/DraftPreview';
+import { DraftTiles } from './confirm/DraftTiles';
 import { QualityAdvice } from './confirm/QualityAdvice';
 import { useDraftNotes } from './confirm/useDraftNotes';
 import { useLeavePrompt } from './confirm/useLeavePrompt';
-import { PhotoTile } from '../../components/photos/PhotoTile';
-import { describeImportFailures } from '../../components/photos/describeImportFailures';
 import { PhotoDetailsFields } from './PhotoDetailsFields';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const DATE_WARNINGS: Record<NonNullable<PhotoDraft['dateIssue']>, string> = {
   missing: 'This photo has no date, so we suggest today. Change it if the photo is older.',
@@ -94,21 +92,7 @@ export function ConfirmPhotosScreen({
           onDismiss={() => navigation.setParams({ importFailures: [] })}
         />
       )}
-      {!isSingle && (
-        <ChipRow>
-          {drafts.map((candidate, index) => (
-            <PhotoTile
-              key={candidate.id}
-              photo={candidate}
-              caption={getSubjectLabel(candidate)}
-              warning={candidate.dateIssue && 'No date'}
-              aria-label={`Photo ${index + 1}, ${getSubjectLabel(candidate)}${candidate.dateIssue ? ', no date' : ''}`}
-              isSelected={candidate.id === draft.id}
-              onPress={() => setSelectedId(candidate.id)}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {!isSingle && <DraftTiles drafts={drafts} selectedId={draft.id} onSelect={setSelectedId} />}
       <DraftPreview
         draft={draft}
         onCrop={() => navigation.navigate('CropPhoto', { draftId: draft.id })}

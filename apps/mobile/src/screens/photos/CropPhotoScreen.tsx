@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 import { useQuery } from '../../appWindow/useQuery';
 import { expandCropRect, FULL_CROP_RECT, isFullCropRect } from '../../domain/photos/cropRect';
 import { getDraft, updateDraft } from '../../domain/photos/draftRepository';
@@ -16,7 +17,6 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
 import { CropEditor } from './crop/CropEditor';
 import { Toolbar } from './Toolbar';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const RESIZE_STEP = 0.05;
 

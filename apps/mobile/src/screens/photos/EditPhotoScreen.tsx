@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
@@ -16,7 +17,6 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { radius } from '../../ui/tokens';
 import { PhotoDetailsFields } from './PhotoDetailsFields';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 const EDITABLE_FIELDS = ['photoView', 'localDate', 'note'] as const;
 

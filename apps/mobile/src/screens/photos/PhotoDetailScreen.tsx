@@ -11,6 +11,7 @@ import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
+import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoLesionRow } from '../../components/lesions/PhotoLesionRow';
 import { PastReadings } from '../../components/photoReadings/PastReadings';
@@ -37,7 +38,6 @@ import { CompareWithPreviousRow } from './detail/CompareWithPreviousRow';
 import { PhotoSummary } from './detail/PhotoSummary';
 import { PhotoMat } from './PhotoMat';
 import { Toolbar } from './Toolbar';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 type PhotoDetailProps = ScreenProps<'PhotoDetail'>;
 

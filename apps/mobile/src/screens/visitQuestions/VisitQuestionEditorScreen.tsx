@@ -16,7 +16,7 @@ import {
   validateVisitQuestion,
   type VisitQuestionFields,
 } from '../../domain/visitQuestions/visitQuestionFields';
-import { findVisitQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import { getVisitQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -32,7 +32,7 @@ export function VisitQuestionEditorScreen({
   const context = useSharedState();
   const { questionId, initialText = '', sourceReadingId } = route.params ?? {};
   const [initialFields] = useState((): VisitQuestionFields => {
-    const question = questionId ? findVisitQuestion(context.database, questionId) : undefined;
+    const question = questionId ? getVisitQuestion(context.database, questionId) : undefined;
     return {
       text: question?.text ?? initialText,
       answer: question?.answer ?? '',
@@ -50,7 +50,7 @@ export function VisitQuestionEditorScreen({
     if (Object.values(errors).some(Boolean)) return;
     // If another window deleted the question meanwhile, it is added again so that no text is lost.
     submitEdit(() =>
-      questionId && findVisitQuestion(context.database, questionId)
+      questionId && getVisitQuestion(context.database, questionId)
         ? updateVisitQuestion(context, questionId, changedFields)
         : addVisitQuestion(context, { ...fields, sourceReadingId }),
     );

@@ -1,26 +1,14 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import type { ReactElement } from 'react';
 
+import { SUGGESTED_QUESTIONS } from '../../content/suggestedAskQuestions';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/Chip';
-import { ChipRow } from '../../ui/ChipRow';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 
-const SUGGESTED_QUESTIONS = [
-  'Why do gums bleed?',
-  'Should I rinse after brushing?',
-  'How do I floss properly?',
-  'What is the difference between plaque and tartar?',
-];
-
-interface SuggestionProps {
-  onAsk: (question: string) => void;
-}
-
-export function AskIntroduction({ onAsk }: SuggestionProps): ReactElement {
+export function AskIntroduction({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
   return (
     <>
       <Card isPadded>
@@ -44,23 +32,5 @@ export function AskIntroduction({ onAsk }: SuggestionProps): ReactElement {
         ))}
       </Card>
     </>
-  );
-}
-
-export function SuggestedQuestionChips({
-  isDisabled,
-  onAsk,
-}: SuggestionProps & { isDisabled: boolean }): ReactElement {
-  return (
-    <ChipRow>
-      {SUGGESTED_QUESTIONS.map((question) => (
-        <Chip
-          key={question}
-          label={question}
-          isDisabled={isDisabled}
-          onPress={() => onAsk(question)}
-        />
-      ))}
-    </ChipRow>
   );
 }
