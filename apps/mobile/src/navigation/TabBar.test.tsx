@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButtons } from '../../test/photos/pressButtons';
+import { pressButtons } from '../../test/buttons';
 import { renderApp } from '../../test/renderApp';
 
 const TAB_NAMES = ['You', 'Do', 'Record', 'Ask', 'More'] as const;

@@ -3,12 +3,13 @@ import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/appDatabase';
 import { photoEntries } from '../../database/schema/photos';
 import { clearLesionClosures } from '../lesions/lesionEdits';
-import { createYieldPoint } from '../photoAlignment/createYieldPoint';
+import { createYieldPoint } from '../operations/createYieldPoint';
+import { runIgnoringFailure } from '../operations/runIgnoringFailure';
 import { deletePendingFiles, markFilesPending } from '../photos/pendingFiles';
 import type { PhotoEntry } from '../photos/photo';
 import { commitAndDeleteFiles } from '../photos/photoFiles';
 import { listCommittedFiles, restoreReference, unmarkReferencedFiles } from './backupRepository';
-import { BATCH_SIZE, runIgnoringFailure, type BackupContext, type BackupTask } from './backupTask';
+import { BATCH_SIZE, type BackupContext, type BackupTask } from './backupTask';
 import type { RestorePlan } from './planRestore';
 import type { StagedBackup } from './stageBackup';
 import { insertStagedRecords, resetStagingTable, stageRecords } from './stagingTables';
@@ -42,7 +43,10 @@ export async function applyRestore(
       return replacedPhotos;
     });
   } finally {
-    for (const [table] of insertions) runIgnoringFailure(() => resetStagingTable(database, table));
+    // Failing to empty a staging table must not turn a finished restore into a failed one.
+    for (const [table] of insertions) {
+      void runIgnoringFailure(() => resetStagingTable(database, table));
+    }
     await deleteUncommittedFiles(context, plan);
   }
 }

@@ -2,8 +2,10 @@ import type { PickedDirectory, PickedFile } from '../../services/documentPicker'
 import type { DomainContext } from '../domainContext';
 import { rescheduleLesionReminders } from '../lesions/lesionReminders';
 import { isAbortError } from '../operations/abortError';
+import { createYieldPoint } from '../operations/createYieldPoint';
+import { runIgnoringFailure } from '../operations/runIgnoringFailure';
 import { createSnapshotStore, type SnapshotSource } from '../operations/snapshotStore';
-import { createYieldPoint } from '../photoAlignment/createYieldPoint';
+import { createWakeLock } from '../operations/wakeLock';
 import { SHARED_FILES_DIRECTORY } from '../storage/sharedFiles';
 import { createStoredValue } from '../storage/storedValue';
 import { applyRestore } from './applyRestore';
@@ -17,7 +19,6 @@ import { BackupError } from './backupError';
 import { backupHistorySchema, type BackupHistory } from './backupReminder';
 import {
   BACKUP_WORK_DIRECTORY,
-  runIgnoringFailure,
   type BackupContext,
   type BackupStage,
   type BackupTask,
@@ -54,7 +55,6 @@ export interface BackupController extends SnapshotSource<BackupSnapshot> {
 type ControllerContext = BackupContext &
   Pick<DomainContext, 'keepAwake' | 'keyValueStore' | 'localNotifications' | 'operations'>;
 
-const KEEP_AWAKE_TAG = 'backup';
 const IDLE: BackupActivity = { status: 'idle' };
 const EMPTY_HISTORY: BackupHistory = { savedAtMs: null, reminderDismissedAtMs: null };
 
@@ -65,18 +65,13 @@ export function createBackupController(context: ControllerContext): BackupContro
     activity: IDLE,
     history: storedHistory.read() ?? EMPTY_HISTORY,
   });
+  const wakeLock = createWakeLock(keepAwake, 'backup');
   let abortController: AbortController | null = null;
   let finishReview: (() => void) | null = null;
 
   function setActivity(activity: BackupActivity): void {
-    const wasRunning = getSnapshot().activity.status === 'running';
     setSnapshot({ ...getSnapshot(), activity });
-    if (wasRunning === (activity.status === 'running')) return;
-    const request = wasRunning
-      ? keepAwake.deactivate(KEEP_AWAKE_TAG)
-      : keepAwake.activate(KEEP_AWAKE_TAG);
-    // If the screen locks after all, the task continues when the app does.
-    request.catch(() => undefined);
+    wakeLock.setIsHeld(activity.status === 'running');
   }
 
   function updateHistory(changes: Partial<BackupHistory>): void {
@@ -87,11 +82,13 @@ export function createBackupController(context: ControllerContext): BackupContro
 
   function recordBackup(createdAt: Date): void {
     const savedAtMs = Math.min(createdAt.getTime(), clock.getCurrentTime().getTime());
-    runIgnoringFailure(() => updateHistory({ savedAtMs }));
+    // The backup is saved either way; at worst the reminder comes early.
+    void runIgnoringFailure(() => updateHistory({ savedAtMs }));
   }
 
   function deleteWorkFiles(): void {
-    runIgnoringFailure(() => cacheFiles.deletePath(BACKUP_WORK_DIRECTORY));
+    // After a failure the next launch deletes them.
+    void runIgnoringFailure(() => cacheFiles.deletePath(BACKUP_WORK_DIRECTORY));
   }
 
   function createTask(signal: AbortSignal): BackupTask {

@@ -27,9 +27,9 @@ export function isBackupReminderDue(
   unsavedPhotoCount: number,
   currentTime: Date,
 ): boolean {
-  const quietSinceMs = Math.max(savedAtMs ?? 0, reminderDismissedAtMs ?? 0);
+  const intervalStartMs = Math.max(savedAtMs ?? 0, reminderDismissedAtMs ?? 0);
   return (
     unsavedPhotoCount >= MIN_UNSAVED_PHOTO_COUNT &&
-    currentTime.getTime() - quietSinceMs >= MIN_REMINDER_INTERVAL_MS
+    currentTime.getTime() - intervalStartMs >= MIN_REMINDER_INTERVAL_MS
   );
 }

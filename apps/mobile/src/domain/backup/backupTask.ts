@@ -1,5 +1,5 @@
 import type { DomainContext } from '../domainContext';
-import type { YieldPoint } from '../photoAlignment/createYieldPoint';
+import type { YieldPoint } from '../operations/createYieldPoint';
 import { BackupError } from './backupError';
 
 export type BackupContext = Pick<
@@ -47,13 +47,4 @@ export async function mapBatches<Item, Result>(
     results.push(mapItem(item, index));
   }
   return results;
-}
-
-/** For bookkeeping whose failure must not turn a finished backup or restore into a failed one. */
-export function runIgnoringFailure(step: () => void): void {
-  try {
-    step();
-  } catch {
-    // At worst the reminder comes early, or the next launch deletes the temporary data.
-  }
 }

@@ -9,6 +9,7 @@ import {
   restoreBackup,
   saveBackup,
 } from '../../../test/backup/backupTestUtilities';
+import { interceptStorageCalls } from '../../../test/interceptStorageCalls';
 import { pendingFiles, photoEntries } from '../../database/schema/photos';
 
 let archive;
@@ -37,20 +38,13 @@ async function createTarget() {
   return target;
 }
 
-/** Calls `onCall` before every SQL statement and every change to a file or key of the restore. */
+/** Calls `onCall` before every storage call of the restore. */
 async function restoreAndRelaunch(onCall) {
   const target = await createTarget();
-  const { setString } = target.keyValueStore;
   let callCount = 0;
-  const handleCall = (call) => {
-    // SQLite itself rolls back the open transaction of a killed process.
-    if (call !== 'ROLLBACK') onCall(callCount++, target);
-  };
-  target.disk.onChange = target.databaseDriver.onStatement = handleCall;
-  target.keyValueStore.setString = (key, value) => (handleCall(key), setString(key, value));
+  const stopIntercepting = interceptStorageCalls(target, () => onCall(callCount++, target));
   await restoreBackup(target, archive);
-  target.disk.onChange = target.databaseDriver.onStatement = null;
-  target.keyValueStore.setString = setString;
+  stopIntercepting();
 
   return { callCount, activity: getActivity(target), app: await launchWithoutScreens(target) };
 }

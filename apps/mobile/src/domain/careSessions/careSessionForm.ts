@@ -11,7 +11,7 @@ import {
   updateCareSession,
   type CareSessionChanges,
 } from './careSessionRepository';
-import { getCareDate } from './getCareDate';
+import { getLocalDate } from './getLocalDate';
 import { getFirstRecentDate } from './listRecentCareDays';
 
 const DURATION_STEP_SEC = 10;
@@ -121,7 +121,7 @@ function validateForm(
 }
 
 function getCurrentDate({ clock, settings }: FormContext): string {
-  return getCareDate(clock.getCurrentTime(), settings.getSnapshot().dayStartHour);
+  return getLocalDate(clock.getCurrentTime(), settings.getSnapshot().dayStartHour);
 }
 
 /** A time before `dayStartHour` is at the end of the care day, on the next calendar day. */

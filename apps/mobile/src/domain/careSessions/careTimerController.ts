@@ -8,7 +8,7 @@ import { MIN_DURATION_SEC, type CareStep } from './careRules';
 import { careSessionMachine } from './careSessionMachine';
 import { getCareSession, insertCareSession } from './careSessionRepository';
 import type { CareTimerSnapshot } from './careTimerSnapshot';
-import { getCareDate } from './getCareDate';
+import { getLocalDate } from './getLocalDate';
 import { runTimerEffects, type TimerEffectsContext } from './runTimerEffects';
 import { createCheckpointStore, type SessionCheckpoint } from './sessionCheckpoint';
 
@@ -98,7 +98,7 @@ export function createCareTimerController(
       const start = {
         id: randomSource.generateUuid(),
         startedAtMs: currentTime.getTime(),
-        localDate: getCareDate(currentTime, settings.getSnapshot().dayStartHour),
+        localDate: getLocalDate(currentTime, settings.getSnapshot().dayStartHour),
       };
       actor.send({ type: 'start', start });
     },

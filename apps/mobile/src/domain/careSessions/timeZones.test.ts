@@ -1,7 +1,7 @@
 /** @jest-environment <rootDir>/apps/mobile/test/timeZoneEnvironment.js */
 import { createCareContext } from '../../../test/createCareContext';
 import { addManualSession, createNewSessionForm } from './careSessionForm';
-import { getCareDate } from './getCareDate';
+import { getLocalDate } from './getLocalDate';
 import { getStreaks } from './getStreaks';
 import { listRecentCareDays } from './listRecentCareDays';
 
@@ -15,7 +15,7 @@ async function completeSessionsAt(...times) {
 }
 
 const getCareDateAt = (time) =>
-  getCareDate(new Date(time), context.settings.getSnapshot().dayStartHour);
+  getLocalDate(new Date(time), context.settings.getSnapshot().dayStartHour);
 const getStreakAt = (time) => getStreaks(context.database, getCareDateAt(time)).currentDayCount;
 const listDaysAt = (time) => listRecentCareDays(context.database, getCareDateAt(time));
 
@@ -43,7 +43,7 @@ test.each([
 ])('in %s, %s with dayStartHour %i is on %s', (timeZone, time, dayStartHour, expectedDate) => {
   setTimeZone(timeZone);
 
-  expect(getCareDate(new Date(time), dayStartHour)).toBe(expectedDate);
+  expect(getLocalDate(new Date(time), dayStartHour)).toBe(expectedDate);
 });
 
 test('a streak continues over a 23-hour day', async () => {

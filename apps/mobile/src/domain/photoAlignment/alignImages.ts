@@ -1,8 +1,8 @@
+import { createYieldPoint } from '../operations/createYieldPoint';
 import { extractGrayPlane } from '../photoPixels/plane';
 import type { RgbaImage } from '../photoPixels/rgbaImage';
 import { isBlurry } from '../photoQuality/isBlurry';
 import { calculateMatchScore } from './calculateMatchScore';
-import { createYieldPoint } from './createYieldPoint';
 import { createLevel, createPyramid, type LevelOptions } from './pyramid';
 import { refineTransforms, searchGrid, type SearchInput } from './searchTransforms';
 import {

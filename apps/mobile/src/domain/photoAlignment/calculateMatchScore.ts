@@ -1,6 +1,6 @@
+import type { YieldPoint } from '../operations/createYieldPoint';
 import { cropPlane, type Plane } from '../photoPixels/plane';
 import { correlatePlanes, warpPlane } from './correlation';
-import type { YieldPoint } from './createYieldPoint';
 import { sampleDetail, type LevelOptions, type Pyramid } from './pyramid';
 import type { SimilarityTransform } from './similarityTransform';
 

@@ -1,5 +1,5 @@
+import type { YieldPoint } from '../operations/createYieldPoint';
 import { correlatePlanes, warpPlane } from './correlation';
-import type { YieldPoint } from './createYieldPoint';
 import type { PyramidLevel } from './pyramid';
 import { transformPoint, type SimilarityTransform } from './similarityTransform';
 

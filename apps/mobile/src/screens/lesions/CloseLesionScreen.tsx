@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useCurrentDate } from '../../appWindow/useClockValue';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { DateField } from '../../components/forms/DateField';
@@ -44,7 +44,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
   const [localDate, setLocalDate] = useState(currentDate);
   const [note, setNote] = useState('');
   const { allowLeaving } = useUnsavedChangesGuard(lesion !== null && note !== '');
-  useCloseWhenGone(!lesion);
+  useCloseWhenRemoved(!lesion);
 
   const save = useAction(async () => {
     await closeLesion(context, lesionId, { outcome, localDate, note });

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { HISTORY_ICONS } from '../../components/lesions/lesionIcons';
@@ -40,7 +40,7 @@ export function LesionCheckInScreen({
   const [note, setNote] = useState('');
   const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
   const { allowLeaving } = useUnsavedChangesGuard(Boolean(lesion && (change ?? note)));
-  useCloseWhenGone(!lesion);
+  useCloseWhenRemoved(!lesion);
   const error = findFormError(change, note);
 
   const save = useAction(async (shouldAddPhoto: boolean) => {

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useAddPhoto } from '../../components/photos/useAddPhoto';
 import { getClosure, type LesionWithEvents } from '../../domain/lesions/lesion';
@@ -27,7 +27,7 @@ type LesionDetailProps = ScreenProps<'LesionDetail'>;
 
 export function LesionDetailScreen(props: LesionDetailProps): ReactElement {
   const lesion = useQuery(getLesion, props.route.params.lesionId);
-  useCloseWhenGone(!lesion);
+  useCloseWhenRemoved(!lesion);
   return lesion ? <LesionDetail {...props} lesion={lesion} /> : <Screen>{null}</Screen>;
 }
 

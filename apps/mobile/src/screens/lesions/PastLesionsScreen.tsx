@@ -1,7 +1,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useQuery } from '../../appWindow/useQuery';
+import { usePagedQuery } from '../../appWindow/usePagedQuery';
 import { LesionRow } from '../../components/lesions/LesionRow';
 import { listClosedLesions } from '../../domain/lesions/lesionRepository';
 import type { ScreenProps } from '../../routeTypes';
@@ -14,8 +14,11 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 const PAGE_SIZE = 25;
 
 export function PastLesionsScreen({ navigation }: ScreenProps<'PastLesions'>): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const closedLesions = useQuery(listClosedLesions, visibleCount + 1);
+  const {
+    rows: closedLesions,
+    hasNextPage,
+    loadNextPage,
+  } = usePagedQuery(listClosedLesions, PAGE_SIZE);
   return (
     <Screen header={<ScreenHeader title="Past spots" onBack={() => navigation.goBack()} />}>
       {closedLesions.length === 0 ? (
@@ -26,18 +29,12 @@ export function PastLesionsScreen({ navigation }: ScreenProps<'PastLesions'>): R
         />
       ) : (
         <Card>
-          {closedLesions.slice(0, visibleCount).map((lesion) => (
+          {closedLesions.map((lesion) => (
             <LesionRow key={lesion.id} lesion={lesion} />
           ))}
         </Card>
       )}
-      {closedLesions.length > visibleCount && (
-        <Button
-          label="Show earlier spots"
-          variant="text"
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {hasNextPage && <Button label="Show earlier spots" variant="text" onPress={loadNextPage} />}
     </Screen>
   );
 }

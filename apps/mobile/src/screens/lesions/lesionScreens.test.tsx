@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { seedLesion } from '../../../dev/scenarios/seedLesions';
-import { pressButtons } from '../../../test/photos/pressButtons';
+import { pressButtons } from '../../../test/buttons';
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { listActiveLesions } from '../../domain/lesions/lesionRepository';

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { seedPhotoHistory } from '../../../dev/scenarios/seedPhotos';
-import { pressButtons } from '../../../test/photos/pressButtons';
+import { pressButtons } from '../../../test/buttons';
 import { advanceTimeBySeconds, relaunchApp, renderApp } from '../../../test/renderApp';
 import { savePairAnalysis } from '../../domain/photoAlignment/alignmentRepository';
 import { IDENTITY_TRANSFORM } from '../../domain/photoAlignment/similarityTransform';

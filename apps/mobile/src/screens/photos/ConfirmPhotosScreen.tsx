@@ -6,7 +6,7 @@ import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { describeImportFailures } from '../../components/photos/describeImportFailures';
 import { discardDraft, listDrafts, updateDraft } from '../../domain/photos/draftRepository';
@@ -52,7 +52,7 @@ export function ConfirmPhotosScreen({
   const isSingle = drafts.length <= 1;
 
   useLeavePrompt(drafts.length > 0, storeNotes);
-  useCloseWhenGone(drafts.length === 0);
+  useCloseWhenRemoved(drafts.length === 0);
 
   const change = useAction((draftId: string, changes: Partial<PhotoDetails>) => {
     updateDraft(context, draftId, changes);

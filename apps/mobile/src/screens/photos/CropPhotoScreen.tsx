@@ -6,7 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { expandCropRect, FULL_CROP_RECT, isFullCropRect } from '../../domain/photos/cropRect';
 import { getDraft, updateDraft } from '../../domain/photos/draftRepository';
@@ -25,7 +25,7 @@ export function CropPhotoScreen({ navigation, route }: ScreenProps<'CropPhoto'>)
   const context = useSharedState();
   const draft = useQuery(getDraft, draftId);
   const rect = useSharedValue(draft?.crop ?? FULL_CROP_RECT);
-  useCloseWhenGone(!draft);
+  useCloseWhenRemoved(!draft);
 
   const applyCrop = useAction(() => {
     updateDraft(context, draftId, { crop: isFullCropRect(rect.get()) ? null : rect.get() });

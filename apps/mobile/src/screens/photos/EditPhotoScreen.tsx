@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
@@ -30,7 +30,7 @@ export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>)
   const { allowLeaving } = useUnsavedChangesGuard(
     EDITABLE_FIELDS.some((field) => details?.[field] !== photo?.[field]),
   );
-  useCloseWhenGone(!photo);
+  useCloseWhenRemoved(!photo);
 
   const save = useAction(() => {
     updatePhotoDetails(context, photoId, changes);

@@ -11,7 +11,7 @@ import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useToast } from '../../appWindow/toasts';
 import { useAction } from '../../appWindow/useAction';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoLesionRow } from '../../components/lesions/PhotoLesionRow';
 import { PastReadings } from '../../components/photoReadings/PastReadings';
@@ -43,7 +43,7 @@ type PhotoDetailProps = ScreenProps<'PhotoDetail'>;
 
 export function PhotoDetailScreen({ navigation, route }: PhotoDetailProps): ReactElement {
   const photo = useQuery(getPhoto, route.params.photoId);
-  useCloseWhenGone(!photo);
+  useCloseWhenRemoved(!photo);
   return photo ? <PhotoDetail photo={photo} navigation={navigation} /> : <Screen>{null}</Screen>;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
+import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { PhotoImage } from '../../components/photos/PhotoImage';
 import { usePhotoLabel } from '../../components/photos/usePhotoLabel';
@@ -13,14 +14,13 @@ import { AppText } from '../../ui/AppText';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ThemeProvider } from '../../ui/theme';
-import { useCloseWhenGone } from '../../appWindow/useCloseWhenGone';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { dateFormatter } = useSharedState();
   const photo = useQuery(getPhoto, route.params.photoId);
   const getPhotoLabel = usePhotoLabel();
   const zoom = useZoom();
-  useCloseWhenGone(!photo);
+  useCloseWhenRemoved(!photo);
 
   return (
     <ThemeProvider themeName="viewer">

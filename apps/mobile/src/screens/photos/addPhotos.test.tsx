@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { encode } from 'jpeg-js';
 
-import { pressButtons } from '../../../test/photos/pressButtons';
+import { pressButtons } from '../../../test/buttons';
 import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, getWindow, relaunchApp, renderApp } from '../../../test/renderApp';
 import { ANALYSIS_LONG_EDGE } from '../../domain/photoPixels/rgbaImage';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { seedPhotoHistory } from '../../../dev/scenarios/seedPhotos';
-import { pressButtons } from '../../../test/photos/pressButtons';
+import { pressButtons } from '../../../test/buttons';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { deletePhoto } from '../../domain/photos/editPhoto';
 import { getLatestPhoto } from '../../domain/photos/photoRepository';

@@ -1,13 +1,14 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useCurrentDate } from '../../appWindow/useClockValue';
+import { usePagedQuery } from '../../appWindow/usePagedQuery';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUndoableEdits } from '../../appWindow/useUndoableEdits';
 import { DateField } from '../../components/forms/DateField';
@@ -45,13 +46,11 @@ export function VisitQuestionsScreen({ navigation }: ScreenProps<'VisitQuestions
   const { applyEdit } = useUndoableEdits();
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const currentDate = useCurrentDate();
-  const [maxAskedCount, setMaxAskedCount] = useState(ASKED_PAGE_SIZE);
 
   const visitDate = useQuery(getNextVisitDate, currentDate);
   const openQuestions = useQuery(listOpenQuestions);
-  // The extra row tells whether there is another page.
-  const askedPage = useQuery(listAskedQuestions, maxAskedCount + 1);
-  const askedQuestions = askedPage.slice(0, maxAskedCount);
+  const askedPages = usePagedQuery(listAskedQuestions, ASKED_PAGE_SIZE);
+  const askedQuestions = askedPages.rows;
   const listedTexts = [...openQuestions, ...askedQuestions].map(({ text }) => text);
   const urgentQuestion = useMemo(
     () => openQuestions.find(({ text }) => detectUrgentSymptoms(text).length > 0),
@@ -131,12 +130,8 @@ export function VisitQuestionsScreen({ navigation }: ScreenProps<'VisitQuestions
             {askedQuestions.map((question) => (
               <VisitQuestionRow {...questionHandlers} key={question.id} question={question} />
             ))}
-            {askedPage.length > maxAskedCount && (
-              <Button
-                variant="text"
-                label="Show older"
-                onPress={() => setMaxAskedCount(maxAskedCount + ASKED_PAGE_SIZE)}
-              />
+            {askedPages.hasNextPage && (
+              <Button variant="text" label="Show older" onPress={askedPages.loadNextPage} />
             )}
           </Card>
         </>

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTimeBySeconds } from '../renderApp';
+import { advanceTimeBySeconds } from './renderApp';
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
 
 /** Presses each named button in turn, letting the work that it starts finish. */
 export async function pressButtons({ user }, ...names) {

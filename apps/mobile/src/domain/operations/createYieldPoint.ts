@@ -1,4 +1,4 @@
-import { throwIfAborted } from '../operations/abortError';
+import { throwIfAborted } from './abortError';
 
 /** Half a frame at 60 Hz. */
 const TIME_SLICE_MS = 8;
