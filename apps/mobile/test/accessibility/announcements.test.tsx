@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { listAskItems } from '../../src/domain/ask/askRepository';
+import { getButton } from '../buttons';
 import { advanceTimeBySeconds, renderApp } from '../renderApp';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 const listAnnouncements = () => announce.mock.calls.map(([message]) => message);
-const getButton = (name) => screen.getByRole('button', { name });
 
 /** Renders after each step, as the phone does. One long step would skip the states in between. */
 async function runForSeconds(seconds, stepSeconds = 1) {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { getButton } from '../buttons';
 import { renderApp } from '../renderApp';
 
 jest.mock('react-native-reanimated', () => ({
@@ -8,8 +9,6 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: jest.fn(),
 }));
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 /** The transition of the topmost screen of the native stack. */
 function getTransition() {

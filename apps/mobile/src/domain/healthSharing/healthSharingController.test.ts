@@ -68,7 +68,7 @@ describe('access', () => {
     expect(context.settings.getSnapshot().healthSugar).toBe(false);
   });
 
-  test('revoked access turns the toggle off, and the reason survives a relaunch', async () => {
+  test('revoked access turns the toggle off', async () => {
     await healthSharing.turnSharingOn('toothbrushing');
     healthStore.access.toothbrushing = 'denied';
 
@@ -76,6 +76,15 @@ describe('access', () => {
     await launchApp(context);
 
     expect(context.settings.getSnapshot().healthBrushing).toBe(false);
+  });
+
+  test('the reason for turning the toggle off survives a relaunch', async () => {
+    await healthSharing.turnSharingOn('toothbrushing');
+    healthStore.access.toothbrushing = 'denied';
+
+    await context.runSession(120);
+    await launchApp(context);
+
     expect(healthSharing.getSnapshot()).toEqual({ toothbrushing: 'denied' });
   });
 });

@@ -39,7 +39,19 @@ test('a task waits until the previous one has settled, even by failing', async (
   expect(second.isStarted).toBe(true);
 });
 
-test('a waiting task is cancelled at once, and its successor keeps waiting', async () => {
+test('a waiting task is cancelled at once', async () => {
+  const { enqueueTask } = setUpQueue();
+  await enqueueTask();
+  const second = await enqueueTask();
+  await enqueueTask();
+
+  second.controller.abort();
+  await flushPromises();
+
+  expect(await second.outcome).toBeInstanceOf(AbortError);
+});
+
+test('the successor of a cancelled task keeps waiting', async () => {
   const { enqueueTask } = setUpQueue();
   await enqueueTask();
   const second = await enqueueTask();
@@ -48,7 +60,6 @@ test('a waiting task is cancelled at once, and its successor keeps waiting', asy
   second.controller.abort();
   await flushPromises();
 
-  expect(await second.outcome).toBeInstanceOf(AbortError);
   expect([second.isStarted, third.isStarted]).toEqual([false, false]);
 });
 

@@ -51,10 +51,15 @@ test('a reading is saved with its labels, selection and models', async () => {
   });
 });
 
-test('on-device answers are off by default, and a reading uses the system model regardless', async () => {
-  const { readPhoto, settings } = await setUpReading();
+test('on-device answers are off by default', async () => {
+  const { settings } = await setUpReading();
 
   expect(settings.getSnapshot().onDeviceAnswers).toBe(false);
+});
+
+test('a reading uses the system model while on-device answers are off', async () => {
+  const { readPhoto } = await setUpReading();
+
   expect(await readPhoto()).toMatchObject({ textEngine: 'system' });
 });
 

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedAskItems } from '../../../dev/scenarios/seedModelOutput';
+import { getButton } from '../../../test/buttons';
 import { failStatements } from '../../../test/failStatements';
 import { listRerenderedElements } from '../../../test/listRerenderedElements';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { listAskItems } from '../../domain/ask/askRepository';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const renderAsk = (scenarios = [], prepare) =>
   renderApp({ scenarios: ['ask', ...scenarios], initialTab: 'Ask', prepare });
 

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButtons } from '../../../test/buttons';
 import { renderApp } from '../../../test/renderApp';
-
-async function pressButtons(user, ...names) {
-  for (const name of names) await user.press(await screen.findByRole('button', { name }));
-}
 
 async function openBackup(...scenarios) {
   const app = await renderApp({ scenarios, initialTab: 'More' });
-  await pressButtons(app.user, /^Backup/);
+  await pressButtons(app, /^Backup/);
   return app;
 }
 
@@ -21,7 +18,7 @@ test('says that the file is not encrypted', async () => {
 test('a saved backup shows its date in More', async () => {
   const { user } = await openBackup('onePhoto');
 
-  await pressButtons(user, 'Save a backup', 'Done', 'Back');
+  await pressButtons({ user }, 'Save a backup', 'Done', 'Back');
 
   expect(screen.getByRole('button', { name: /Last saved Jan 12/ })).toBeOnTheScreen();
 });
@@ -30,7 +27,7 @@ test('canceling the folder picker saves nothing', async () => {
   const { user, documentPicker } = await openBackup('onePhoto');
   documentPicker.isCancelling = true;
 
-  await pressButtons(user, 'Save a backup');
+  await pressButtons({ user }, 'Save a backup');
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
@@ -38,10 +35,10 @@ test('canceling the folder picker saves nothing', async () => {
 test('a running backup can be canceled', async () => {
   const { user, archiver } = await openBackup('onePhoto');
   archiver.isStalled = true;
-  await pressButtons(user, 'Save a backup');
+  await pressButtons({ user }, 'Save a backup');
   await screen.findByRole('progressbar', { name: 'Packing your backup' });
 
-  await pressButtons(user, 'Cancel');
+  await pressButtons({ user }, 'Cancel');
 
   expect(await screen.findByText('No backup yet')).toBeOnTheScreen();
 });
@@ -49,7 +46,7 @@ test('a running backup can be canceled', async () => {
 test('a backup sent to another app counts once the user says that it arrived', async () => {
   const { user, shareSheet } = await openBackup('onePhoto');
 
-  await pressButtons(user, 'Send to another app', 'Send backup', 'Yes, it’s saved');
+  await pressButtons({ user }, 'Send to another app', 'Send backup', 'Yes, it’s saved');
 
   expect(shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
   expect(screen.getByRole('heading', { name: 'Last saved Jan 12' })).toBeOnTheScreen();
@@ -58,7 +55,7 @@ test('a backup sent to another app counts once the user says that it arrived', a
 test('the review shows what would be added, and that deleted items return', async () => {
   const { user } = await openBackup('backedUp');
 
-  await pressButtons(user, /^Restore a backup/);
+  await pressButtons({ user }, /^Restore a backup/);
 
   expect(await screen.findByText('2 to add')).toBeOnTheScreen();
   expect(screen.getByText(/deleted since this backup will return/)).toBeOnTheScreen();
@@ -66,10 +63,10 @@ test('the review shows what would be added, and that deleted items return', asyn
 
 test('leaving the review discards the extracted files', async () => {
   const { user, disk } = await openBackup('backedUp');
-  await pressButtons(user, /^Restore a backup/);
+  await pressButtons({ user }, /^Restore a backup/);
   await screen.findByRole('heading', { name: 'Ready to restore' });
 
-  await pressButtons(user, 'Back');
+  await pressButtons({ user }, 'Back');
 
   expect(disk.listPaths('cache/backup')).toEqual([]);
 });
@@ -77,7 +74,7 @@ test('leaving the review discards the extracted files', async () => {
 test('the empty You leads to a restore, which counts a missing photo', async () => {
   const { user } = await renderApp({ scenarios: ['incompleteBackup'] });
 
-  await pressButtons(user, 'Restore a backup', 'Restore a backup', 'Restore');
+  await pressButtons({ user }, 'Restore a backup', 'Restore a backup', 'Restore');
 
   expect(await screen.findByText('24 of 25 photos restored')).toBeOnTheScreen();
 });
@@ -86,7 +83,7 @@ test('a truncated archive gets a message that names the cause', async () => {
   const { user, documentPicker } = await openBackup('newPhone');
   documentPicker.files[0].bytes = documentPicker.files[0].bytes.slice(0, 9999);
 
-  await pressButtons(user, 'Restore a backup');
+  await pressButtons({ user }, 'Restore a backup');
 
   expect(await screen.findByText(/cut short.*Your journal is unchanged/)).toBeOnTheScreen();
 });
@@ -95,7 +92,7 @@ test('the reminder on You can be hidden', async () => {
   const { user } = await renderApp({ scenarios: ['backupOverdue'] });
   expect(screen.getByText('15 photos not in a backup yet')).toBeOnTheScreen();
 
-  await pressButtons(user, 'Hide backup reminder');
+  await pressButtons({ user }, 'Hide backup reminder');
 
   expect(screen.queryByText(/not in a backup yet/)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildCareSession, insertCareSessions } from '../../../dev/scenarios/seedCareSessions';
+import { getButton, queryButton } from '../../../test/buttons';
 import { listAllCareSessions } from '../../../test/createCareContext';
 import { createRenderCounter } from '../../../test/createRenderCounter';
 import { failStatements } from '../../../test/failStatements';
@@ -10,7 +11,6 @@ import { QuadrantRing } from './QuadrantRing';
 
 let app;
 
-const getButton = (name) => screen.getByRole('button', { name });
 const pressButton = (name) => app.user.press(getButton(name));
 const checkStep = (name) => app.user.press(screen.getByRole('checkbox', { name }));
 
@@ -115,7 +115,7 @@ describe('an interrupted session', () => {
 
     await advanceTimeBySeconds(30 * 60);
 
-    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+    expect(queryButton('Resume')).toBeNull();
     expect(screen.getAllByRole('button', { name: /^(Finish|Discard)$/ })).toHaveLength(2);
   });
 

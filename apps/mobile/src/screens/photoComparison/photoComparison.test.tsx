@@ -2,14 +2,12 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { seedPhotoHistory } from '../../../dev/scenarios/seedPhotos';
-import { pressButtons } from '../../../test/buttons';
+import { getButton, pressButtons } from '../../../test/buttons';
 import { advanceTimeBySeconds, relaunchApp, renderApp } from '../../../test/renderApp';
 import { savePairAnalysis } from '../../domain/photoAlignment/alignmentRepository';
 import { IDENTITY_TRANSFORM } from '../../domain/photoAlignment/similarityTransform';
 import { deletePhoto } from '../../domain/photos/editPhoto';
 import { getLatestPhoto } from '../../domain/photos/photoRepository';
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 async function openCompare(scenarios, prepare = undefined) {
   const app = await renderApp({ scenarios, prepare });
@@ -84,10 +82,15 @@ describe('Compare', () => {
     expect(divider).toHaveAccessibilityValue({ now: 60 });
   });
 
-  test('a missing file is named, and the pair cannot be shared', async () => {
+  test('a missing file is named', async () => {
     await openCompare(['comparisonMissingFile']);
 
     expect(screen.getByText('A photo isn’t on this device')).toBeVisible();
+  });
+
+  test('a pair with a missing file cannot be shared', async () => {
+    await openCompare(['comparisonMissingFile']);
+
     expect(getButton('Share both photos')).toBeDisabled();
   });
 

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { getButton } from '../../../test/buttons';
 import { failStatements } from '../../../test/failStatements';
 import { listRerenderedElements } from '../../../test/listRerenderedElements';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { readings } from '../../database/schema/photoReadings';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const listReadings = ({ database }) => database.select().from(readings).all();
 
 async function startReading(scenarios, prepare) {

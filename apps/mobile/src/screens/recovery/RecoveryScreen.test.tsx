@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton } from '../../../test/buttons';
 import { renderApp } from '../../../test/renderApp';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const renderDamagedApp = () => renderApp({ scenarios: ['damagedDatabase'] });
 
 test('Retry opens the journal once the fault is gone', async () => {
