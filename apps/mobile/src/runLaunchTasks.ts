@@ -5,6 +5,7 @@ import { runIgnoringFailure } from './domain/operations/runIgnoringFailure';
 import { failInterruptedReadings } from './domain/photoReadings/readingRepository';
 import { cleanUpPendingFiles } from './domain/photos/pendingFiles';
 import { SHARED_FILES_DIRECTORY } from './domain/storage/sharedFiles';
+import { PDF_OUTPUT_DIRECTORY } from './services/pdfRenderer';
 
 /**
  * Each task is repeated at the next launch, so one that fails (on a full disk, for example) must
@@ -23,6 +24,7 @@ export async function runLaunchTasks(sharedState: SharedState): Promise<void> {
     () => failInterruptedReadings(database),
     () => stopInterruptedAskItems(database),
     () => cacheFiles.deletePath(SHARED_FILES_DIRECTORY),
+    () => cacheFiles.deletePath(PDF_OUTPUT_DIRECTORY),
     sharedState.backup.deleteWorkFiles,
     // Decides whether the app can reopen on Ask.
     () => settings.getSnapshot().onDeviceAnswers && systemModelAvailability.refreshAvailability(),

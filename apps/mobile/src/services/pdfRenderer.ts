@@ -1,3 +1,6 @@
+/** The cache directory that both platforms print to. */
+export const PDF_OUTPUT_DIRECTORY = 'Print';
+
 /** In points, 72 to the inch. */
 export interface PageLayout {
   widthPt: number;

@@ -1,6 +1,7 @@
+import { DAYS_PER_WEEK } from '../dates/calendarMonth';
 import type { DateFormatter } from '../dates/dateFormatter';
 import { formatCount } from '../text/formatCount';
-import { calculateWeeklyAverage, type CareYear } from './getCareYear';
+import type { CareWeek, CareYear } from './getCareYear';
 
 /** Everything that one chart shows, in words. */
 export interface ChartText {
@@ -26,10 +27,10 @@ export function describeCareYear(
       })),
     },
     weeklySessions: {
-      summary: `${calculateWeeklyAverage(year)} on average`,
-      rows: [...year.weeks].reverse().map(({ startDate, sessionCount }) => ({
-        label: `From ${formatDate(startDate, 'dayMonthYear')}`,
-        value: formatCount(sessionCount, 'session'),
+      summary: describeWeeklyAverage(year),
+      rows: [...year.weeks].reverse().map((week) => ({
+        label: `From ${formatDate(week.startDate, 'dayMonthYear')}`,
+        value: describeWeek(week),
       })),
     },
     interdentalDays: {
@@ -40,4 +41,14 @@ export function describeCareYear(
       })),
     },
   };
+}
+
+function describeWeeklyAverage({ sessionCount, dayCount }: CareYear): string {
+  if (dayCount < DAYS_PER_WEEK) return `${sessionCount} in ${formatCount(dayCount, 'day')}`;
+  return `${Number(((sessionCount * DAYS_PER_WEEK) / dayCount).toFixed(1))} on average`;
+}
+
+function describeWeek({ sessionCount, dayCount }: CareWeek): string {
+  const sessions = formatCount(sessionCount, 'session');
+  return dayCount < DAYS_PER_WEEK ? `${sessions} in ${formatCount(dayCount, 'day')}` : sessions;
 }

@@ -1,8 +1,9 @@
-import { between, min, sql } from 'drizzle-orm';
+import { between, sql } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { careSessions } from '../../database/schema/careSessions';
-import { DAYS_PER_WEEK, getFirstDateOfMonth, getMonth, shiftMonth } from '../dates/calendarMonth';
+import { getCountedCareRange } from '../careSessions/getCountedCareRange';
+import { getFirstDateOfMonth, getMonth, shiftMonth } from '../dates/calendarMonth';
 import { getWeekdayIndex, listLocalDates, shiftLocalDate } from '../dates/localDate';
 
 const MONTHS_PER_YEAR = 12;
@@ -27,16 +28,17 @@ interface CareTotals {
 
 export interface CareMonth extends CareTotals {
   startDate: string;
-  /** Only the days from the first session ever to today. */
+  /** Only the counted days. */
   days: DayTotals[];
 }
 
 export interface CareWeek {
   startDate: string;
+  dayCount: number;
   sessionCount: number;
 }
 
-/** Days before the first session ever are not counted, so a new journal has no missed days. */
+/** Covers only the days that `getCountedCareRange` counts. */
 export interface CareYear extends CareTotals {
   /** Always twelve, oldest first. */
   months: CareMonth[];
@@ -45,31 +47,26 @@ export interface CareYear extends CareTotals {
   hasEarlierYear: boolean;
 }
 
-export function getFirstCareDate(database: DatabaseReader): string | null {
-  const row = database
-    .select({ localDate: min(careSessions.localDate) })
-    .from(careSessions)
-    .get();
-  return row?.localDate ?? null;
-}
-
-/** The twelve months that end with the month of `currentDate`, moved back by `yearsAgo`. */
+/** The twelve months that end with the month of `careDate`, moved back by `yearsAgo`. */
 export function getCareYear(
   database: DatabaseReader,
-  currentDate: string,
+  careDate: string,
   yearsAgo: number,
   firstWeekdayIndex: number,
 ): CareYear {
-  const firstMonth = shiftMonth(getMonth(currentDate), 1 - MONTHS_PER_YEAR * (yearsAgo + 1));
+  const firstMonth = shiftMonth(getMonth(careDate), 1 - MONTHS_PER_YEAR * (yearsAgo + 1));
   const getMonthStart = (monthIndex: number): string =>
     getFirstDateOfMonth(shiftMonth(firstMonth, monthIndex));
   const yearStart = getMonthStart(0);
-  const firstCareDate = getFirstCareDate(database) ?? currentDate;
-  const days = listDayTotals(
-    database,
-    firstCareDate > yearStart ? firstCareDate : yearStart,
-    yearsAgo === 0 ? currentDate : shiftLocalDate(getMonthStart(MONTHS_PER_YEAR), -1),
-  );
+  const yearEnd = shiftLocalDate(getMonthStart(MONTHS_PER_YEAR), -1);
+  const range = getCountedCareRange(database, careDate);
+  const days = range
+    ? listDayTotals(
+        database,
+        range.startDate > yearStart ? range.startDate : yearStart,
+        range.endDate < yearEnd ? range.endDate : yearEnd,
+      )
+    : [];
 
   const months = Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
     const startDate = getMonthStart(monthIndex);
@@ -81,7 +78,7 @@ export function getCareYear(
     ...sumDays(days),
     months,
     weeks: groupByWeek(days, firstWeekdayIndex),
-    hasEarlierYear: firstCareDate < yearStart,
+    hasEarlierYear: range !== null && range.startDate < yearStart,
   };
 }
 
@@ -129,18 +126,11 @@ function groupByWeek(days: DayTotals[], firstWeekdayIndex: number): CareWeek[] {
   for (const { localDate, sessionCount } of days) {
     const lastWeek = weeks.at(-1);
     if (lastWeek && getWeekdayIndex(localDate) !== firstWeekdayIndex) {
+      lastWeek.dayCount += 1;
       lastWeek.sessionCount += sessionCount;
     } else {
-      weeks.push({ startDate: localDate, sessionCount });
+      weeks.push({ startDate: localDate, dayCount: 1, sessionCount });
     }
   }
   return weeks;
-}
-
-/** Over the counted days, or over one week while there are fewer. */
-export function calculateWeeklyAverage({
-  sessionCount,
-  dayCount,
-}: Pick<CareTotals, 'sessionCount' | 'dayCount'>): number {
-  return Math.round((sessionCount * DAYS_PER_WEEK) / Math.max(dayCount, DAYS_PER_WEEK));
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 
 import type { AppDatabase, DatabaseReader } from '../../database/appDatabase';
 import { readings, type Reading } from '../../database/schema/photoReadings';
@@ -16,6 +16,17 @@ export function listPastReadings(database: DatabaseReader, photoId: string): Rea
     .select()
     .from(readings)
     .where(and(eq(readings.photoId, photoId), ne(readings.status, 'running')))
+    .orderBy(desc(readings.createdAt))
+    .all();
+}
+
+/** The finished readings of `photoIds` that recognized a mouth, newest first. */
+export function listMouthReadings(database: DatabaseReader, photoIds: string[]): Reading[] {
+  const isMouthReading = and(eq(readings.status, 'done'), eq(readings.photoSubject, 'mouth'));
+  return database
+    .select()
+    .from(readings)
+    .where(and(inArray(readings.photoId, photoIds), isMouthReading))
     .orderBy(desc(readings.createdAt))
     .all();
 }

@@ -27,7 +27,7 @@ export function listProPlans(storeProducts: readonly StoreProduct[]): ProPlan[] 
 
   return offers.map(({ productId, name, period, monthCount, displayPrice, price }) => {
     const savingsPct =
-      price && monthlyPrice ? Math.floor(100 * (1 - price / (monthlyPrice * monthCount))) : 0;
+      price && monthlyPrice ? Math.floor(100 - (100 * price) / (monthlyPrice * monthCount)) : 0;
     return {
       productId,
       name,

@@ -63,6 +63,39 @@ describe('buying', () => {
     expect(app.isProActive()).toBe(true);
   });
 
+  test('a purchase that the store does not list yet outlasts the return from its sheet', async () => {
+    const app = await launch();
+    app.purchaseStore.requestPurchase = async () => 'purchased';
+    await app.purchases.buyPlan('pro_yearly', 'main');
+
+    await returnToForeground(app);
+
+    expect(app.isProActive()).toBe(true);
+  });
+
+  test('a purchase that the store still does not list a day later lapses', async () => {
+    const app = await launch();
+    app.purchaseStore.requestPurchase = async () => 'purchased';
+    await app.purchases.buyPlan('pro_yearly', 'main');
+
+    app.clock.advanceByMs(millisecondsInDay);
+    await returnToForeground(app);
+
+    expect(app.isProActive()).toBe(false);
+  });
+
+  test('a purchase that could not be finished is finished on the next return', async () => {
+    const app = await launch();
+    const finishPurchases = jest.spyOn(app.purchaseStore, 'finishPurchases');
+    finishPurchases.mockRejectedValue(new Error('Billing service disconnected'));
+    await app.purchases.buyPlan('pro_yearly', 'main');
+    finishPurchases.mockRestore();
+
+    await returnToForeground(app);
+
+    expect(app.purchaseStore.hasUnfinishedPurchase).toBe(false);
+  });
+
   test('a query that started before the purchase does not revoke it', async () => {
     const app = await launch();
     let resolveQuery;
@@ -154,6 +187,13 @@ describe('restoring', () => {
     expect(await app.purchases.restorePurchases()).toBe('nothingToRestore');
   });
 
+  test('reports an empty answer while offline as a failure', async () => {
+    const app = await launch();
+    app.networkMonitor.setConnectionType('offline');
+
+    expect(await app.purchases.restorePurchases()).toBe('failed');
+  });
+
   test('reports an unavailable store as a failure', async () => {
     const app = await launch();
     app.purchaseStore.availability = 'unavailable';
@@ -220,6 +260,16 @@ describe('plans', () => {
       { productId: 'pro_yearly', name: 'Yearly', priceText: '$19.99 a year', savingsPct: 44 },
       { productId: 'pro_monthly', name: 'Monthly', priceText: '$2.99 a month', savingsPct: null },
     ]);
+  });
+
+  test('show an exact saving without a rounding error', async () => {
+    const app = await launch();
+    app.purchaseStore.products = [
+      { id: 'pro_monthly', displayPrice: '¥500', price: 500 },
+      { id: 'pro_yearly', displayPrice: '¥4,800', price: 4800 },
+    ];
+
+    expect((await app.purchases.fetchPlans())[0].savingsPct).toBe(20);
   });
 
   test('are unavailable when the store knows no product', async () => {

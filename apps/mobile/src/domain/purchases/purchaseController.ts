@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as z from 'zod/mini';
 
 import type { PurchaseResult } from '../../services/purchaseStore';
@@ -37,6 +38,9 @@ export interface PurchaseController extends SnapshotSource<PurchaseSnapshot> {
   reset: () => void;
 }
 
+/** How long the store's list can lag behind a purchase before its absence counts as a lapse. */
+const LISTING_TIMEOUT_MS = millisecondsInHour;
+
 const INITIAL_SNAPSHOT: PurchaseSnapshot = {
   entitlement: null,
   hasExpired: false,
@@ -52,6 +56,12 @@ export function createPurchaseController(context: PurchaseContext): PurchaseCont
   let wasPendingListed = false;
   /** Increases with each grant, so that a query from before it cannot revoke it. */
   let grantCount = 0;
+  /** Until this time, a purchase that the store has confirmed but not listed keeps Pro on. */
+  let listingDeadlineMs = 0;
+
+  const getCurrentTimeMs = (): number => clock.getCurrentTime().getTime();
+  /** Offline, the store answers from a cache that lacks the latest purchase or renewal. */
+  const isOffline = (): boolean => (networkMonitor.getConnectionType() ?? 'offline') === 'offline';
 
   function updateSnapshot(changes: Partial<PurchaseSnapshot>): void {
     store.setSnapshot({ ...store.getSnapshot(), ...changes });
@@ -65,26 +75,26 @@ export function createPurchaseController(context: PurchaseContext): PurchaseCont
   }
 
   function revokePro(): void {
-    // Offline, the store answers from a cache that lacks the latest renewal.
-    const isOffline = (networkMonitor.getConnectionType() ?? 'offline') === 'offline';
-    if (isOffline || !settings.getSnapshot().proActive) return;
+    if (isOffline() || getCurrentTimeMs() < listingDeadlineMs) return;
+    if (!settings.getSnapshot().proActive) return;
     settings.update({ proActive: false });
     storedExpiry.write(true);
     updateSnapshot({ entitlement: null, hasExpired: true });
   }
 
   /** Returns whether the store lists an entitlement. When it rejects, nothing has changed. */
-  async function refreshEntitlement({ canRevoke = true } = {}): Promise<boolean> {
+  async function refreshEntitlement(): Promise<boolean> {
     const initialGrantCount = grantCount;
     const subscriptions = await purchaseStore.listSubscriptions(PRO_PRODUCT_IDS);
-    const entitlement = findEntitlement(subscriptions, clock.getCurrentTime().getTime());
+    const entitlement = findEntitlement(subscriptions, getCurrentTimeMs());
     if (entitlement) {
+      listingDeadlineMs = 0;
       grantPro(entitlement);
       // A purchase that stays unfinished is found again by the next refresh.
       await Promise.allSettled([purchaseStore.finishPurchases()]);
       return true;
     }
-    if (canRevoke && grantCount === initialGrantCount) revokePro();
+    if (grantCount === initialGrantCount) revokePro();
     // The App Store lists no pending purchase, so only one that was listed can disappear.
     const isPendingListed = subscriptions.some(({ state }) => state === 'pending');
     if (isPendingListed || wasPendingListed) updateSnapshot({ isPending: isPendingListed });
@@ -133,15 +143,17 @@ export function createPurchaseController(context: PurchaseContext): PurchaseCont
         if (result === 'pending') updateSnapshot({ isPending: true });
         if (result === 'purchased') {
           // The user has paid, even if the store's list is slow to show it or cannot be read.
+          listingDeadlineMs = getCurrentTimeMs() + LISTING_TIMEOUT_MS;
           grantPro(null);
-          await Promise.allSettled([refreshEntitlement({ canRevoke: false })]);
+          await Promise.allSettled([refreshEntitlement()]);
         }
         return result;
       }),
     restorePurchases: () =>
       runRequest('restore', async () => {
         if ((await purchaseStore.restorePurchases()) === 'cancelled') return 'cancelled';
-        return (await refreshEntitlement()) ? 'restored' : 'nothingToRestore';
+        if (await refreshEntitlement()) return 'restored';
+        return isOffline() ? 'failed' : 'nothingToRestore';
       }),
     reset() {
       store.setSnapshot(INITIAL_SNAPSHOT);

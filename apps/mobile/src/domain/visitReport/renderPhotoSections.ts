@@ -8,10 +8,10 @@ import { LABEL_DEFINITIONS } from '../photoReadings/visionLabels';
 import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
 import { PHOTO_VIEW_LABELS } from '../photos/photoViews';
-import { listPairPhotos, type ReportLesion } from './getVisitReport';
 import { groupRepeatedEntries, type HistoryRow } from './groupRepeatedEntries';
 import { html, renderUserText, type Html } from './html';
 import type { RenderContext } from './renderContext';
+import { listPairPhotos, type ReportLesion } from './visitReport';
 
 /** A page can break between any two of the returned blocks, so a long history starts on page one. */
 export function renderLesionBlocks(lesion: ReportLesion, context: RenderContext): Html[] {
@@ -96,7 +96,7 @@ function renderPhoto(photo: PhotoEntry, { formatDate, jpegsByPhotoId }: RenderCo
   const date = formatDate(photo.localDate);
   // Base64 has nothing to escape, and scanning megabytes of it would stall the UI.
   const picture = jpeg
-    ? html`<img alt="Photo of ${date}" src="data:image/jpeg;base64,${{ markup: jpeg }}" />`
+    ? html`<img alt="Photo of ${date}" src="data:image/jpeg;base64,${{ parts: [jpeg] }}" />`
     : html`<p class="missing-photo secondary">This photo’s file is missing.</p>`;
   return html`${picture}<b>${date}</b>${renderUserText(photo.note)}`;
 }

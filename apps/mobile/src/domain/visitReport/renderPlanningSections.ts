@@ -1,4 +1,3 @@
-import { calculateWeeklyAverage } from '../careCharts/getCareYear';
 import type { CareSummary } from '../careSessions/getCareSummary';
 import { calculateCostEstimate } from '../costEstimate/calculateCostEstimate';
 import type { CostList } from '../costEstimate/costQueries';
@@ -18,11 +17,11 @@ export function renderQuestion({ text, answer }: VisitQuestion, index: number): 
 }
 
 export function renderCare(care: CareSummary): Html {
-  const { dayCount, brushedDayCount, interdentalDayCount } = care;
+  const { dayCount, sessionCount, brushedDayCount, interdentalDayCount } = care;
   const figures = [
     [`${brushedDayCount} of ${dayCount}`, 'days with brushing'],
     [`${interdentalDayCount} of ${dayCount}`, 'days with cleaning between teeth'],
-    [calculateWeeklyAverage(care), 'sessions per week, on average'],
+    [(sessionCount / dayCount).toFixed(1), 'sessions a day, on average'],
   ] as const;
   const cells = figures.map(
     ([value, label]) =>
@@ -65,7 +64,7 @@ export function renderCost({ items, plan }: CostList, languageTag: string): Html
         <td>Treatment</td>
         <td class="amount">Cost</td>
         <td class="amount">Covered</td>
-        <td class="amount">Your share</td>
+        <td class="amount">Patient’s share</td>
       </tr>
       ${itemRows}${breakdownRows}
       <tr>

@@ -1,17 +1,18 @@
-import type { VisitReport } from './getVisitReport';
-import { html, type Html } from './html';
+import { html, toMarkup, type Html } from './html';
 import type { RenderContext } from './renderContext';
 import { renderLesionBlocks, renderPair, renderReading } from './renderPhotoSections';
 import { renderCare, renderCost, renderQuestion } from './renderPlanningSections';
 import { renderSummary } from './renderSummary';
 import { REPORT_STYLES } from './reportStyles';
+import type { VisitReport } from './visitReport';
 
 /** A self-contained document: it runs no script and loads nothing. */
 export function renderReportHtml(report: VisitReport, context: RenderContext): string {
-  const { lesions, pairs, questions, care, cost, readings } = report;
+  const { lesions, closedLesions, pairs, questions, care, cost, readings } = report;
   const sections = {
     'Watched spots': lesions.flatMap((lesion) => renderLesionBlocks(lesion, context)),
     Photos: pairs.map((pair) => renderPair(pair, context)),
+    'Earlier spots': closedLesions.flatMap((lesion) => renderLesionBlocks(lesion, context)),
     'Questions and answers': questions.map(renderQuestion),
     'Home care': care ? [renderCare(care)] : [],
     'Cost plan': cost ? [renderCost(cost, context.languageTag)] : [],
@@ -20,7 +21,7 @@ export function renderReportHtml(report: VisitReport, context: RenderContext): s
     ),
   };
 
-  return html`<!doctype html>
+  const page = html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
@@ -32,7 +33,8 @@ export function renderReportHtml(report: VisitReport, context: RenderContext): s
         ${renderHeader(report, context)} ${renderSummary(report, context)}
         ${Object.entries(sections).map(([title, blocks]) => renderSection(title, blocks))}
       </body>
-    </html>`.markup;
+    </html>`;
+  return toMarkup(page);
 }
 
 /** The report holds no name, so the page has a line to write one on. */

@@ -87,6 +87,9 @@ export const REPORT_STYLES = html`<style>
   .summary tr + tr {
     border-top: 0.75pt solid #cfdeda;
   }
+  .summary-item + .summary-item {
+    margin-top: 3pt;
+  }
   .numbered {
     position: relative;
     padding-left: 18pt;

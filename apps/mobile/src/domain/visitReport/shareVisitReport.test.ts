@@ -7,14 +7,17 @@ import { seedCareSessions } from '../../../dev/scenarios/seedCareSessions';
 import { seedLesion } from '../../../dev/scenarios/seedLesions';
 import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
+import { createSharedState } from '../../createSharedState';
+import { runLaunchTasks } from '../../runLaunchTasks';
 import { addCostItem } from '../costEstimate/costEdits';
 import { toLocalDate } from '../dates/localDate';
 import { DIAGNOSIS_NOTICE } from '../photoReadings/describeReading';
 import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';
-import { DEFAULT_REPORT_SECTIONS, getVisitReport } from './getVisitReport';
-import { html } from './html';
+import { getVisitReport } from './getVisitReport';
+import { html, toMarkup } from './html';
 import { listReportPairs } from './listReportPairs';
 import { shareVisitReport } from './shareVisitReport';
+import { DEFAULT_REPORT_SECTIONS, selectReportSections } from './visitReport';
 
 let context;
 
@@ -24,12 +27,14 @@ beforeEach(async () => {
 });
 
 async function shareReport(sections = {}, signal?) {
-  const report = getVisitReport(context.database, {
-    currentDate: toLocalDate(context.clock.getCurrentTime()),
+  const currentDate = toLocalDate(context.clock.getCurrentTime());
+  const fullReport = getVisitReport(context.database, {
+    currentDate,
+    careDate: currentDate,
     locale: context.deviceInfo.getLocale(),
     pairs: listReportPairs(context.database, {}),
-    sections: { ...DEFAULT_REPORT_SECTIONS, ...sections },
   });
+  const report = selectReportSections(fullReport, { ...DEFAULT_REPORT_SECTIONS, ...sections });
   await shareVisitReport(context, report, signal);
   return context.pdfRenderer.requests.at(-1).html;
 }
@@ -96,6 +101,64 @@ describe('content', () => {
     );
   });
 
+  test('the summary says that a spot healed and came back', async () => {
+    const events = [
+      { type: 'healed', daysAgo: 20 },
+      { type: 'reopened', daysAgo: 5 },
+      { type: 'same', daysAgo: 1 },
+    ];
+    seedLesion(context, { daysAgo: 30, events });
+
+    expect(getSummaryText(await shareReport())).toContain(
+      'Healed on Dec 23, 2026. Watching again on Jan 7, 2027. About the same on Jan 11, 2027.',
+    );
+  });
+
+  test.each([
+    ['healed', 'Healed'],
+    ['examined', 'Seen by a dentist'],
+  ])('the summary has a spot that was recently %s', async (type, label) => {
+    seedLesion(context, { daysAgo: 400, events: [{ type, daysAgo: 183 }] });
+
+    expect(getSummaryText(await shareReport())).toContain(
+      `Earlier spots Sore on left cheek. ${label} on Jul 13, 2026, after 217 days.`,
+    );
+  });
+
+  test('a recently healed spot has its history and photo', async () => {
+    const events = [{ type: 'healed', daysAgo: 2 }];
+    seedLesion(context, { daysAgo: 9, note: 'Stings', events, photoDaysAgo: [8] });
+
+    const markup = await shareReport();
+
+    expect(getText(markup)).toContain('First noticed Stings Jan 10, 2027 Healed');
+    expect(markup).toContain('<img alt="Photo of Jan 4, 2027"');
+  });
+
+  test('a spot that healed over six months ago is left out', async () => {
+    seedLesion(context, { daysAgo: 190, events: [{ type: 'healed', daysAgo: 184 }] });
+
+    expect(await shareReport()).not.toContain('Sore on');
+  });
+
+  test('the summary starts with the urgent notes of spots and photos, newest first', async () => {
+    const events = [{ type: 'same', daysAgo: 2, note: 'My face is swollen' }];
+    seedLesion(context, { daysAgo: 9, note: 'Stings', events });
+    seedPhoto(context, { daysAgo: 1, note: 'It is hard to swallow' });
+
+    expect(getSummaryText(await shareReport())).toContain(
+      'Read first It is hard to swallow Front photo, Jan 11, 2027 ' +
+        'My face is swollen Sore on left cheek, Jan 10, 2027 Please look at',
+    );
+  });
+
+  test('spots that are not chosen leave no note, photo or reading', async () => {
+    const lesion = seedLesion(context, { note: 'My face is swollen' });
+    seedReading(context, seedPhoto(context, { lesionId: lesion.id }).id, {});
+
+    expect(await shareReport({ lesions: false, readings: true })).not.toMatch(/swollen|<img|<h2/);
+  });
+
   test('the summary has the first three questions and any urgent one', async () => {
     for (const text of [
       'One?',
@@ -127,18 +190,41 @@ describe('content', () => {
     expect(getSummaryText(await shareReport())).toContain(expectedText);
   });
 
-  test('the cost plan is printed only if chosen', async () => {
+  test('today is not counted as missed before its first session', async () => {
+    seedCareSessions(context, { dayCount: 400, endDate: '2027-01-11' });
+
+    expect(getSummaryText(await shareReport())).toContain('on 90 of the last 90 days');
+  });
+
+  test('two days of brushing twice average two sessions a day', async () => {
+    seedCareSessions(context, { dayCount: 2, endDate: '2027-01-12' });
+
+    expect(getText(await shareReport())).toContain('2.0 sessions a day');
+  });
+
+  test('the cost plan is left out by default', async () => {
     addCostItem(context, { name: 'Crown', costMinor: 120_000, coveragePct: 50 });
 
     expect(await shareReport()).not.toContain('Crown');
+  });
+
+  test('a chosen cost plan has each treatment’s cost, coverage and share', async () => {
+    addCostItem(context, { name: 'Crown', costMinor: 120_000, coveragePct: 50 });
+
     expect(getText(await shareReport({ cost: true }))).toContain('Crown $1,200.00 50% $600.00');
   });
 
-  test('a reading is printed only if chosen, and under the notice', async () => {
+  test('a reading is left out by default', async () => {
     seedReading(context, seedPhoto(context, {}).id, { description: 'Model text.' });
 
     expect(await shareReport()).not.toContain('Model text.');
+  });
+
+  test('a chosen reading is printed under the notice', async () => {
+    seedReading(context, seedPhoto(context, {}).id, { description: 'Model text.' });
+
     const text = getText(await shareReport({ readings: true }));
+
     expect(text.split(DIAGNOSIS_NOTICE)[1]).toContain('Model text.');
   });
 });
@@ -162,7 +248,7 @@ describe('typed text', () => {
   test('any string is inserted without markup and decodes to itself', () => {
     fc.assert(
       fc.property(fc.string(), (text) => {
-        const { markup } = html`${text}`;
+        const markup = toMarkup(html`${text}`);
 
         expect(markup).not.toMatch(/[<>"']/);
         expect(decodeHTML(markup)).toBe(text);
@@ -200,6 +286,17 @@ describe('the file', () => {
     await shareReport();
 
     expect(context.disk.listPaths('cache')).toEqual([expect.stringMatching(/^cache\/shared\//)]);
+  });
+
+  test('that could not be moved is deleted at the next launch', async () => {
+    const { moveFile } = context.cacheFiles;
+    context.cacheFiles.moveFile = (uri, path) =>
+      path.endsWith('.pdf') ? Promise.reject(new Error('Move failed')) : moveFile(uri, path);
+    await expect(shareReport()).rejects.toThrow('Move failed');
+
+    await runLaunchTasks(createSharedState(context));
+
+    expect(context.disk.listPaths('cache')).toEqual([]);
   });
 
   test('is neither shared nor kept after an abort', async () => {

@@ -5,8 +5,8 @@ import type { PhotoEntry } from '../photos/photo';
 import { withDownsizedJpeg } from '../photos/temporaryFiles';
 import { SHARED_FILES_DIRECTORY } from '../storage/sharedFiles';
 import { getPageLayout } from './getPageLayout';
-import { listReportPhotos, type VisitReport } from './getVisitReport';
 import { renderReportHtml } from './renderReportHtml';
+import { listReportPhotos, type VisitReport } from './visitReport';
 
 type ReportContext = Pick<
   DomainContext,

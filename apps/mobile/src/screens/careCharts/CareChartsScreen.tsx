@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useQuery } from '../../appWindow/useQuery';
 import { useSetting } from '../../appWindow/useSetting';
 import { ChartsIllustration } from '../../components/careCharts/ChartsIllustration';
+import { useCareDate } from '../../components/careSessions/useCareDate';
 import { ProFeaturePreview } from '../../components/purchases/ProFeaturePreview';
-import { getFirstCareDate } from '../../domain/careCharts/getCareYear';
+import { getCountedCareRange } from '../../domain/careSessions/getCountedCareRange';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -14,7 +15,7 @@ import { CareYearCharts } from './CareYearCharts';
 
 export function CareChartsScreen({ navigation }: ScreenProps<'CareCharts'>): ReactElement {
   const isProActive = useSetting('proActive');
-  const hasSessions = useQuery(getFirstCareDate) !== null;
+  const hasSessions = useQuery(getCountedCareRange, useCareDate()) !== null;
 
   return (
     <Screen header={<ScreenHeader title="Year of care" onBack={navigation.goBack} />}>

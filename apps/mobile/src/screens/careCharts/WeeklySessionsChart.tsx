@@ -3,6 +3,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import type { CareWeek } from '../../domain/careCharts/getCareYear';
+import { DAYS_PER_WEEK } from '../../domain/dates/calendarMonth';
 import { useTheme } from '../../ui/theme';
 import { AXIS_HEIGHT, AxisLabel } from './AxisLabel';
 import { getRoundedRectPath } from './getRoundedRectPath';
@@ -16,6 +17,8 @@ const PLOT_TOP = 8;
 const PLOT_HEIGHT = 96;
 const PLOT_BOTTOM = PLOT_TOP + PLOT_HEIGHT;
 const DATE_LABEL_COUNT = 4;
+/** A week with fewer than seven counted days is paler, so that it does not read as a decline. */
+const PARTIAL_WEEK_OPACITY = 0.4;
 
 interface WeeklySessionsChartProps {
   weeks: CareWeek[];
@@ -32,10 +35,11 @@ export function WeeklySessionsChart({ weeks, width }: WeeklySessionsChartProps):
   const getX = (index: number): number => VALUE_LABEL_WIDTH + index * columnWidth;
   const getY = (value: number): number => PLOT_BOTTOM - (value / maxValue) * PLOT_HEIGHT;
 
-  const barPaths = weeks.map(({ sessionCount }, index) => {
+  const barPaths = { full: '', partial: '' };
+  weeks.forEach(({ dayCount, sessionCount }, index) => {
     const y = getY(sessionCount);
     const bounds = { x: getX(index), y, width: columnWidth * 0.7, height: PLOT_BOTTOM - y };
-    return getRoundedRectPath(bounds, 4);
+    barPaths[dayCount < DAYS_PER_WEEK ? 'partial' : 'full'] += getRoundedRectPath(bounds, 4);
   });
 
   return (
@@ -46,7 +50,8 @@ export function WeeklySessionsChart({ weeks, width }: WeeklySessionsChartProps):
           <Line x1={getX(0)} x2={width} y1={getY(value)} y2={getY(value)} stroke={colors.divider} />
         </Fragment>
       ))}
-      <Path d={barPaths.join('')} fill={colors.accent} />
+      <Path d={barPaths.full} fill={colors.accent} />
+      <Path d={barPaths.partial} fill={colors.accent} fillOpacity={PARTIAL_WEEK_OPACITY} />
       {weeks.map(
         ({ startDate }, index) =>
           index % labelInterval === 0 && (

@@ -153,6 +153,27 @@ describe('the visit report', () => {
     expect(screen.getByRole('button', { name: 'Share or print PDF' })).toBeDisabled();
   });
 
+  test('is not shared after the user has switched to another tab', async () => {
+    const windowSize = { width: 1024, height: 768 };
+    const app = await renderApp({
+      scenarios: ['pro', 'visitQuestions'],
+      initialTab: 'More',
+      windowSize,
+    });
+    const { renderPdf } = app.pdfRenderer;
+    let finishRendering;
+    const rendering = new Promise((resolve) => (finishRendering = resolve));
+    app.pdfRenderer.renderPdf = (...args) => rendering.then(() => renderPdf(...args));
+    await pressButton(app, /^Visit report/);
+    await pressButton(app, 'Share or print PDF');
+
+    await app.user.press(screen.getByRole('tab', { name: /^Do/ }));
+    await act(async () => finishRendering());
+
+    expect(app.pdfRenderer.requests).toHaveLength(1);
+    expect(app.shareSheet.sharedFiles).toEqual([]);
+  });
+
   test('shows a failure', async () => {
     const app = await openReport(['pro', 'visitQuestions']);
     app.pdfRenderer.behavior = 'fail';
@@ -176,7 +197,7 @@ describe('the year of care', () => {
 
     await pressButton(app, 'Show sessions per week as a list');
 
-    expect(screen.getByLabelText('From Jan 10, 2027: 4 sessions')).toBeVisible();
+    expect(screen.getByLabelText('From Jan 10, 2027: 4 sessions in 2 days')).toBeVisible();
   });
 
   test('goes back to the first year and no further', async () => {

@@ -43,7 +43,14 @@ export function MonthCalendar({
   const currentDate = useCurrentDate();
   const firstMonth = getMonth(useQuery(getOldestTimelineDate, filter) ?? currentDate);
   const lastMonth = getMonth(currentDate);
-  const [requestedMonth, setRequestedMonth] = useState(getMonth(selectedDate ?? currentDate));
+  const selectedMonth = getMonth(selectedDate ?? currentDate);
+  const [requestedMonth, setRequestedMonth] = useState(selectedMonth);
+  // Beside the timeline, the calendar follows it into another month.
+  const [previousSelectedMonth, setPreviousSelectedMonth] = useState(selectedMonth);
+  if (selectedMonth !== previousSelectedMonth) {
+    setPreviousSelectedMonth(selectedMonth);
+    setRequestedMonth(selectedMonth);
+  }
   const month = clampMonth(requestedMonth, firstMonth, lastMonth);
   const kindsByDate = useQuery(listKindsByDate, filter, month);
   const weeks = listCalendarWeeks(month, deviceInfo.getLocale().firstWeekdayIndex);

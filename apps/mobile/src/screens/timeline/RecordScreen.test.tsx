@@ -121,3 +121,14 @@ test('a wide window shows the calendar beside the timeline', async () => {
   expect(getButton('January 11, 2027: Care')).toBeSelected();
   expect(queryDay('Yesterday')).toBeOnTheScreen();
 });
+
+test('the calendar of a wide window follows the timeline to another month', async () => {
+  const windowSize = { width: 1024, height: 768 };
+  const { user } = await renderRecord({ prepare: seedSparseYears, windowSize });
+  await user.press(getButton('2025'));
+  await user.press(getButton('January 20, 2025: Care'));
+
+  await user.press(getButton('Back to latest'));
+
+  expect(getButton('January 11, 2027: Care')).toBeSelected();
+});

@@ -1,20 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useCurrentDate } from '../../appWindow/useClockValue';
 import { useQuery } from '../../appWindow/useQuery';
+import { useCareDate } from '../../components/careSessions/useCareDate';
 import { ReportIllustration } from '../../components/visitReport/ReportIllustration';
 import type { PhotoView } from '../../domain/photos/photo';
-import {
-  DEFAULT_REPORT_SECTIONS,
-  getVisitReport,
-  isReportEmpty,
-} from '../../domain/visitReport/getVisitReport';
+import { getVisitReport } from '../../domain/visitReport/getVisitReport';
 import { listReportPairs, type ChosenPhotoIds } from '../../domain/visitReport/listReportPairs';
 import { shareVisitReport } from '../../domain/visitReport/shareVisitReport';
+import {
+  DEFAULT_REPORT_SECTIONS,
+  isReportEmpty,
+  selectReportSections,
+} from '../../domain/visitReport/visitReport';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -34,17 +36,18 @@ export function ReportBuilder({ header }: { header: ReactNode }): ReactElement {
 
   const allPairs = useQuery(listReportPairs, chosenPhotoIds);
   const pairs = allPairs.filter(({ newer }) => isViewIncluded[newer.photoView] ?? true);
-  const request = { currentDate: useCurrentDate(), locale: context.deviceInfo.getLocale(), pairs };
-  const report = useQuery(getVisitReport, { ...request, sections });
   const fullReport = useQuery(getVisitReport, {
-    ...request,
-    sections: { lesions: true, questions: true, care: true, cost: true, readings: true },
+    currentDate: useCurrentDate(),
+    careDate: useCareDate(),
+    locale: context.deviceInfo.getLocale(),
+    pairs,
   });
+  const report = selectReportSections(fullReport, sections);
   const sectionRows = listSectionRows(fullReport);
 
   // The share sheet must not open over another screen after the user has left.
   const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  useFocusEffect(useCallback(() => () => abortControllerRef.current?.abort(), []));
   const sharePdf = useAction(() => {
     abortControllerRef.current = new AbortController();
     return shareVisitReport(context, report, abortControllerRef.current.signal);

@@ -1,6 +1,6 @@
 import { formatLesionTitle } from '../../domain/lesions/lesionText';
 import { formatCount } from '../../domain/text/formatCount';
-import type { ReportSection, VisitReport } from '../../domain/visitReport/getVisitReport';
+import type { ReportSection, VisitReport } from '../../domain/visitReport/visitReport';
 
 interface SectionRow {
   section: ReportSection;
@@ -10,12 +10,17 @@ interface SectionRow {
 
 /** The sections of `report` that have something to print. */
 export function listSectionRows(report: VisitReport): SectionRow[] {
-  const { lesions, questions, care, cost, readings } = report;
+  const { lesions, closedLesions, questions, care, cost, readings } = report;
   const rows: (SectionRow | false | null)[] = [
     lesions.length > 0 && {
       section: 'lesions',
       title: 'Watched spots',
       subtitle: lesions.map(formatLesionTitle).join(' · '),
+    },
+    closedLesions.length > 0 && {
+      section: 'closedLesions',
+      title: 'Earlier spots',
+      subtitle: `${closedLesions.length} healed or seen by a dentist in the last six months`,
     },
     questions.length > 0 && {
       section: 'questions',
