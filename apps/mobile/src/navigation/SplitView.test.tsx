@@ -98,6 +98,30 @@ test('after the window narrows, Back leads from the selected screen to the list'
   expect(screen.queryByRole('heading', { name: 'Visit questions' })).toBeNull();
 });
 
+test('a screen in the detail pane can open another tab', async () => {
+  const { user } = await renderApp({
+    scenarios: ['pro'],
+    initialTab: 'More',
+    windowSize: WIDE_SIZE,
+  });
+  await user.press(getButton(/^Pro/));
+  await user.press(getButton(/^Year of care/));
+
+  await user.press(getButton('Go to the timer'));
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent('Do');
+});
+
+test('pressing the More tab again asks before it discards typed text', async () => {
+  const { user } = await renderMore();
+  await typeVisitQuestion(user, 'Is this a crack?');
+
+  await user.press(screen.getByRole('tab', { name: 'More' }));
+  await advanceTimeBySeconds(1);
+
+  expect(getButton('Keep editing')).toBeOnTheScreen();
+});
+
 test('a wide Learn shows the selected pack beside the list', async () => {
   const { user } = await renderLearn(WIDE_SIZE);
 

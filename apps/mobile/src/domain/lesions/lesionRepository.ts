@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNotNull, isNull, ne, or } from 'drizzle-orm';
 
 import type { DatabaseReader } from '../../database/appDatabase';
 import { lesionEvents, lesions } from '../../database/schema/lesions';
@@ -54,6 +54,20 @@ export function listClosedLesions(database: DatabaseReader, limit: number): Lesi
     .where(IS_CLOSED)
     .orderBy(desc(lesions.firstNoticedDate))
     .limit(limit)
+    .all();
+  return attachHistory(database, rows);
+}
+
+/** Those that healed or were examined on or after `startDate`, the most recently noticed first. */
+export function listLesionsClosedSince(
+  database: DatabaseReader,
+  startDate: string,
+): LesionWithEvents[] {
+  const rows = database
+    .select()
+    .from(lesions)
+    .where(or(gte(lesions.healedDate, startDate), gte(lesions.examinedDate, startDate)))
+    .orderBy(desc(lesions.firstNoticedDate))
     .all();
   return attachHistory(database, rows);
 }
