@@ -10,9 +10,9 @@ export interface ReportNote {
   note: string;
 }
 
-/** The printed notes of spots and photos that mention an urgent symptom, newest first. */
-export function listUrgentNotes({ lesions, closedLesions, pairs }: VisitReport): ReportNote[] {
-  const lesionNotes = [...lesions, ...closedLesions].flatMap((lesion) =>
+/** The printed notes of active spots and photos that mention an urgent symptom, newest first. */
+export function listUrgentNotes({ lesions, pairs }: VisitReport): ReportNote[] {
+  const lesionNotes = lesions.flatMap((lesion) =>
     [...lesion.history, ...lesion.photos].map(({ localDate, note }) => ({
       subject: formatLesionTitle(lesion),
       localDate,

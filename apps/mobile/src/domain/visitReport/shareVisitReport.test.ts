@@ -214,6 +214,13 @@ describe('content', () => {
     expect(getText(await shareReport({ cost: true }))).toContain('Crown $1,200.00 50% $600.00');
   });
 
+  test('a treatment that is switched off is left out of the cost plan', async () => {
+    addCostItem(context, { name: 'Crown', costMinor: 120_000, coveragePct: 50 });
+    addCostItem(context, { name: 'Veneer', costMinor: 90_000, coveragePct: 0, isIncluded: false });
+
+    expect(await shareReport({ cost: true })).not.toContain('Veneer');
+  });
+
   test('a reading is left out by default', async () => {
     seedReading(context, seedPhoto(context, {}).id, { description: 'Model text.' });
 

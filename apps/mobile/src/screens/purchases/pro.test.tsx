@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { seedCareSessions } from '../../../dev/scenarios/seedCareSessions';
 import { getWindow, renderApp } from '../../../test/renderApp';
 
 const pressButton = ({ user }, name) => user.press(screen.getByRole('button', { name }));
@@ -17,8 +18,8 @@ async function openReport(scenarios) {
   return app;
 }
 
-async function openCharts(scenarios) {
-  const app = await renderApp({ scenarios, initialTab: 'Do' });
+async function openCharts(scenarios, prepare?) {
+  const app = await renderApp({ scenarios, prepare, initialTab: 'Do' });
   await pressButton(app, /^Year of care/);
   return app;
 }
@@ -198,6 +199,16 @@ describe('the year of care', () => {
     await pressButton(app, 'Show sessions per week as a list');
 
     expect(screen.getByLabelText('From Jan 10, 2027: 4 sessions in 2 days')).toBeVisible();
+  });
+
+  test('does not count a day as missed before "My day ends at"', async () => {
+    await openCharts(['pro'], (context) => {
+      context.clock.setCurrentTime(new Date(2027, 0, 12, 1));
+      context.settings.update({ dayStartHour: 3 });
+      seedCareSessions(context, { dayCount: 5, endDate: '2027-01-10' });
+    });
+
+    expect(screen.getByRole('img', { name: 'Days with care: 5 of 5 days' })).toBeVisible();
   });
 
   test('goes back to the first year and no further', async () => {

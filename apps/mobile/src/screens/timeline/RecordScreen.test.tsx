@@ -132,3 +132,14 @@ test('the calendar of a wide window follows the timeline to another month', asyn
 
   expect(getButton('January 11, 2027: Care')).toBeSelected();
 });
+
+test('the calendar’s weeks start on the locale’s first weekday', async () => {
+  const { user } = await renderRecord({
+    prepare: ({ deviceInfo }) => void (deviceInfo.locale.firstWeekdayIndex = 1),
+  });
+
+  await user.press(getButton('Jump to a day'));
+
+  const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
+  expect(initials.map(({ props }) => props.children).join('')).toBe('MTWTFSS');
+});

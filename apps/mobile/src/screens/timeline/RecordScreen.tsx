@@ -24,21 +24,17 @@ export function RecordScreen(): ReactElement {
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const timeline = useTimeline();
-  const [scrolledDate, setScrolledDate] = useState<string>();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
-  // The list reports its top date a moment after a jump or a change of filter.
-  const topDate = timeline.dates.find((date) => date === scrolledDate) ?? timeline.dates[0];
-  const headerDate = topDate ?? currentDate;
+  const headerDate = timeline.topDate ?? currentDate;
   const isCurrentYear = getYear(headerDate) === getYear(currentDate);
 
   const calendar = (
     <MonthCalendar
       filter={timeline.filter}
-      selectedDate={topDate}
+      selectedDate={timeline.topDate}
       onSelectDate={(date) => {
         timeline.jumpToDate(date);
-        setScrolledDate(date);
         setIsCalendarOpen(false);
       }}
     />
@@ -77,11 +73,7 @@ export function RecordScreen(): ReactElement {
         </ScrollView>
       )}
       <View style={styles.timelinePane}>
-        <TimelineList
-          timeline={timeline}
-          leadingContent={!isWide && <LearnEntry />}
-          onTopDateChange={setScrolledDate}
-        />
+        <TimelineList timeline={timeline} leadingContent={!isWide && <LearnEntry />} />
       </View>
       {isCalendarOpen && !isWide && (
         <Sheet title="Jump to a day" onClose={() => setIsCalendarOpen(false)}>

@@ -13,15 +13,10 @@ interface TimelineListProps {
   timeline: Timeline;
   /** Scrolls with the list, above the filter chips. */
   leadingContent?: ReactNode;
-  onTopDateChange: (localDate: string | undefined) => void;
 }
 
-export function TimelineList({
-  timeline,
-  leadingContent,
-  onTopDateChange,
-}: TimelineListProps): ReactElement {
-  const { dates, filter, jumpCount, loadOlderDates } = timeline;
+export function TimelineList({ timeline, leadingContent }: TimelineListProps): ReactElement {
+  const { dates, filter, jumpCount, loadOlderDates, setTopDate } = timeline;
   const isJournalEmpty =
     filter === 'all' && dates.length === 0 && timeline.newerAnchorDate === null;
   const listRef = useRef<FlashListRef<string>>(null);
@@ -51,7 +46,7 @@ export function TimelineList({
       // A new day must appear at the top of the list instead of above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadOlderDates}
-      onViewableItemsChanged={({ viewableItems }) => onTopDateChange(viewableItems[0]?.item)}
+      onViewableItemsChanged={({ viewableItems }) => setTopDate(viewableItems[0]?.item)}
       contentContainerStyle={styles.content}
     />
   );
