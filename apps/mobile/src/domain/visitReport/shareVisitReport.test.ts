@@ -9,7 +9,8 @@ import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { createSharedState } from '../../createSharedState';
 import { runLaunchTasks } from '../../runLaunchTasks';
-import { addCostItem } from '../costEstimate/costEdits';
+import { addCostItem, setCostItemIncluded } from '../costEstimate/costEdits';
+import { getCostList } from '../costEstimate/costQueries';
 import { toLocalDate } from '../dates/localDate';
 import { DIAGNOSIS_NOTICE } from '../photoReadings/describeReading';
 import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';
@@ -216,7 +217,9 @@ describe('content', () => {
 
   test('a treatment that is switched off is left out of the cost plan', async () => {
     addCostItem(context, { name: 'Crown', costMinor: 120_000, coveragePct: 50 });
-    addCostItem(context, { name: 'Veneer', costMinor: 90_000, coveragePct: 0, isIncluded: false });
+    addCostItem(context, { name: 'Veneer', costMinor: 90_000, coveragePct: 0 });
+    const veneer = getCostList(context.database, 'USD').items[1];
+    setCostItemIncluded(context, veneer.id, false);
 
     expect(await shareReport({ cost: true })).not.toContain('Veneer');
   });
