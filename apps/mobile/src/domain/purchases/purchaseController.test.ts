@@ -19,6 +19,15 @@ async function launchWithPro() {
   return launch(context);
 }
 
+/** The grace period has one day left. */
+async function launchInGracePeriod() {
+  const app = await launchWithPro();
+  const gracePeriodEndsAtMs = app.clock.getCurrentTime().getTime() + millisecondsInDay;
+  app.purchaseStore.deliverSubscription({ state: 'unpaid', gracePeriodEndsAtMs });
+  await flushPromises();
+  return app;
+}
+
 async function returnToForeground({ appLifecycle }) {
   appLifecycle.setState('background');
   appLifecycle.setState('active');
@@ -220,17 +229,19 @@ describe('an active subscription', () => {
     expect(app.isProActive()).toBe(true);
   });
 
-  test('stays on during the grace period and ends with it', async () => {
-    const app = await launchWithPro();
-    const gracePeriodEndsAtMs = app.clock.getCurrentTime().getTime() + millisecondsInDay;
+  test('stays on during the grace period', async () => {
+    const app = await launchInGracePeriod();
 
-    app.purchaseStore.deliverSubscription({ state: 'unpaid', gracePeriodEndsAtMs });
-    await flushPromises();
     expect(app.purchases.getSnapshot().entitlement.status).toBe('gracePeriod');
     expect(app.isProActive()).toBe(true);
+  });
+
+  test('ends with the grace period', async () => {
+    const app = await launchInGracePeriod();
 
     app.clock.advanceByMs(millisecondsInDay);
     await returnToForeground(app);
+
     expect(app.isProActive()).toBe(false);
   });
 
