@@ -7,7 +7,7 @@ import { createFakeNetworkMonitor } from '../dev/fakes/createFakeNetworkMonitor'
 import { UPLOAD_DEBOUNCE_MS } from '../src/domain/sync/exchangeRunner';
 import { createSyncController } from '../src/domain/sync/syncController';
 
-// These helpers need Jest's fake timers.
+// These functions need Jest's fake timers.
 
 export const waitForUpload = () => jest.advanceTimersByTimeAsync(UPLOAD_DEBOUNCE_MS);
 

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { count, gt } from 'drizzle-orm';
 import * as z from 'zod/mini';
 
@@ -5,7 +6,7 @@ import type { DatabaseReader } from '../../database/appDatabase';
 import { photoEntries } from '../../database/schema/photos';
 
 const MIN_UNSAVED_PHOTO_COUNT = 10;
-const MIN_REMINDER_INTERVAL_MS = 30 * 86_400_000;
+const MIN_REMINDER_INTERVAL_MS = 30 * millisecondsInDay;
 
 /** Both times are in milliseconds since the epoch. */
 export const backupHistorySchema = z.object({

@@ -1,9 +1,8 @@
 // A local date is a calendar day as YYYY-MM-DD. Arithmetic on it runs in UTC, where every day has
 // 24 hours, so no result depends on the device's time zone.
+import { millisecondsInDay } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-
-const DAY_MS = 86_400_000;
 
 /** The calendar day of `time` in the device's time zone. */
 export function toLocalDate(time: Date): string {
@@ -16,12 +15,12 @@ export function getStartOfLocalDate(localDate: string): Date {
 }
 
 export function shiftLocalDate(localDate: string, dayCount: number): string {
-  return new Date(Date.parse(localDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(localDate) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Every date from `startDate` to `endDate`, both included. */

@@ -26,6 +26,17 @@ describe('the Continue note', () => {
     ]);
   });
 
+  test('is no longer offered after signing out', async () => {
+    const { phone, tablet } = await launchLinkedDevices();
+    await phone.changeSettings({ lastTab: 'Record' });
+    await tablet.returnToForeground();
+    expect(tablet.getSnapshot().continueOffer).not.toBeNull();
+
+    await tablet.controller.signOut();
+
+    expect(tablet.getSnapshot().continueOffer).toBeNull();
+  });
+
   test('omits a photo id that is not a UUID', async () => {
     const device = await launchSyncDevice();
     seedPhoto(device, {});

@@ -167,6 +167,20 @@ describe('sign-out', () => {
 });
 
 describe('reset for Delete All', () => {
+  test('cancels a sign-in that is storing its identity', async () => {
+    const { controller, keychain, settings } = await launchSyncDevice({
+      settings: { syncOn: false },
+    });
+    const { setItem } = keychain;
+    jest.spyOn(keychain, 'setItem').mockImplementationOnce((name, value) => {
+      void controller.reset();
+      return setItem(name, value);
+    });
+
+    expect(await controller.signIn()).toBe('cancelled');
+    expect(settings.getSnapshot().syncOn).toBe(false);
+  });
+
   test('deletes the account, and the return to default settings uploads nothing', async () => {
     const { phone } = await launchLinkedDevices();
     await phone.changeSettings({ colorScheme: 'dark', lastTab: 'More' });
