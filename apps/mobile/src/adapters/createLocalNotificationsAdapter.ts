@@ -1,8 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import type {
-  LocalNotifications,
-  NotificationTrigger,
-} from '../services/localNotifications';
+import type { LocalNotifications, NotificationTrigger } from '../services/localNotifications';
 
 const CHANNEL_ID = 'reminders';
 

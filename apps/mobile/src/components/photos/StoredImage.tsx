@@ -35,7 +35,12 @@ export function StoredImage({
 
   if (path === unreadablePath || !documentFiles.hasFile(path)) {
     return (
-      <View role="img" aria-label="Photo missing" style={[styles.frame, styles.placeholder, style]}>
+      <View
+        accessible
+        role="img"
+        aria-label="Photo missing"
+        style={[styles.frame, styles.placeholder, style]}
+      >
         <Icon icon={ImageOff} size={22} color="textSecondary" />
         {isMissingTextShown && (
           <AppText variant="caption" align="center">
