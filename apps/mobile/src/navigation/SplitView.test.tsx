@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getButton, queryButton } from '../../test/buttons';
 import { advanceTimeBySeconds, renderApp } from '../../test/renderApp';
 
 const WIDE_SIZE = { width: 700, height: 1000 };
 const NARROW_SIZE = { width: 699, height: 1000 };
 
-const getButton = (name) => screen.getByRole('button', { name });
-const queryButton = (name) => screen.queryByRole('button', { name });
 const renderMore = (windowSize = WIDE_SIZE) => renderApp({ initialTab: 'More', windowSize });
 
 async function resizeWindow(size) {
@@ -43,11 +42,18 @@ test('a selected row replaces the detail pane, without a back button', async () 
   expect(queryButton('Back')).toBeNull();
 });
 
-test('a screen opened from the detail pane keeps the selection and goes back', async () => {
+test('a screen opened from the detail pane keeps the selection', async () => {
   const { user } = await renderMore();
   await user.press(getButton('Settings'));
   await user.press(getButton('Delete All'));
+
   expect(getButton('Settings')).toBeSelected();
+});
+
+test('a screen opened from the detail pane goes back within it', async () => {
+  const { user } = await renderMore();
+  await user.press(getButton('Settings'));
+  await user.press(getButton('Delete All'));
 
   await user.press(getButton('Back'));
 

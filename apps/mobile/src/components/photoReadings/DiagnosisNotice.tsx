@@ -2,7 +2,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DIAGNOSIS_NOTICE } from '../../domain/photoReadings/describeReading';
+import { DIAGNOSIS_NOTICE } from '../../domain/photoReadings/readingText';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { space } from '../../ui/tokens';

@@ -4,8 +4,8 @@ import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { createSharedState } from '../../createSharedState';
 import { readings } from '../../database/schema/photoReadings';
 import { MODEL_MANIFEST } from '../modelAssets/modelManifest';
-import { summarizeReading } from './describeReading';
 import { getReading } from './readingRepository';
+import { summarizeReading } from './readingText';
 import { runReading } from './runReading';
 
 async function setUpReading(installedKinds = ['vision', 'text']) {

@@ -3,7 +3,7 @@ import { formatDayCount } from '../dates/formatDayCount';
 import { countDaysBetween } from '../dates/localDate';
 import { HISTORY_LABELS } from '../lesions/lesionHistory';
 import { formatLesionTitle } from '../lesions/lesionText';
-import { DIAGNOSIS_NOTICE, summarizeReading } from '../photoReadings/describeReading';
+import { DIAGNOSIS_NOTICE, summarizeReading } from '../photoReadings/readingText';
 import { LABEL_DEFINITIONS } from '../photoReadings/visionLabels';
 import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
@@ -95,8 +95,8 @@ function renderPhoto(photo: PhotoEntry, { formatDate, jpegsByPhotoId }: RenderCo
   const jpeg = jpegsByPhotoId.get(photo.id);
   const date = formatDate(photo.localDate);
   // Base64 has nothing to escape, and scanning megabytes of it would stall the UI.
-  const picture = jpeg
+  const image = jpeg
     ? html`<img alt="Photo of ${date}" src="data:image/jpeg;base64,${{ parts: [jpeg] }}" />`
     : html`<p class="missing-photo secondary">This photo’s file is missing.</p>`;
-  return html`${picture}<b>${date}</b>${renderUserText(photo.note)}`;
+  return html`${image}<b>${date}</b>${renderUserText(photo.note)}`;
 }

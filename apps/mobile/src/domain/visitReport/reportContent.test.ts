@@ -9,7 +9,7 @@ import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { addCostItem, setCostItemIncluded } from '../costEstimate/costEdits';
 import { getCostList } from '../costEstimate/costQueries';
 import { toLocalDate } from '../dates/localDate';
-import { DIAGNOSIS_NOTICE } from '../photoReadings/describeReading';
+import { DIAGNOSIS_NOTICE } from '../photoReadings/readingText';
 import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';
 import { getVisitReport } from './getVisitReport';
 import { html, toMarkup } from './html';

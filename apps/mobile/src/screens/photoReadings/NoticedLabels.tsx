@@ -3,7 +3,7 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactElement } from 'react';
 
 import type { VisionLabel } from '../../database/schema/photoReadings';
-import { DENTIST_ADVICE } from '../../domain/photoReadings/describeReading';
+import { DENTIST_ADVICE } from '../../domain/photoReadings/readingText';
 import {
   describeSoftTissueFindings,
   LABEL_DEFINITIONS,

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AddVisitQuestionButton } from '../../components/visitQuestions/AddVisitQuestionButton';
 import type { Reading } from '../../database/schema/photoReadings';
 import { findPackByConditionCode } from '../../domain/packs/packLookup';
-import { describeCondition } from '../../domain/photoReadings/describeReading';
+import { describeCondition } from '../../domain/photoReadings/readingText';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

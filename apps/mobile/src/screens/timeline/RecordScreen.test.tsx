@@ -7,11 +7,11 @@ import {
   seedCareSessions,
 } from '../../../dev/scenarios/seedCareSessions';
 import { seedPhoto, seedPhotos } from '../../../dev/scenarios/seedPhotos';
+import { getButton, queryButton } from '../../../test/buttons';
 import { renderApp } from '../../../test/renderApp';
 import { TIMELINE_PAGE_DAY_COUNT } from '../../domain/timeline/timelineRepository';
 
 const renderRecord = (options) => renderApp({ initialTab: 'Record', ...options });
-const getButton = (name) => screen.getByRole('button', { name });
 const queryDay = (name) => screen.queryByRole('heading', { name });
 
 function seedPhotoAndSession(context) {
@@ -95,7 +95,7 @@ test.each(['Newer days', 'Back to latest'])('%s leads back from a jump', async (
   await user.press(getButton(buttonName));
 
   expect(queryDay('Yesterday')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: buttonName })).toBeNull();
+  expect(queryButton(buttonName)).toBeNull();
 });
 
 test('a jump to the latest day does not hide entries added later', async () => {
