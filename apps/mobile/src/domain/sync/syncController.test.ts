@@ -190,6 +190,16 @@ describe('reset for Delete All', () => {
     await phone.changeSettings({ disclaimerAcceptedAt: '2026-02-02T00:00:00.000Z' });
 
     expect([listServerValues(phone), phone.keychain.items.size]).toEqual([[], 0]);
+  });
+
+  test('clears the values shown as sent', async () => {
+    const { phone } = await launchLinkedDevices();
+    await phone.changeSettings({ colorScheme: 'dark', lastTab: 'More' });
+
+    await phone.controller.reset();
+    await phone.changeSettings(DEFAULT_SETTINGS);
+    await phone.changeSettings({ disclaimerAcceptedAt: '2026-02-02T00:00:00.000Z' });
+
     expect(phone.getSnapshot().sentValues).toEqual({ prefs: null, continue: null });
   });
 

@@ -45,18 +45,30 @@ test.each([
   expect(deleteFiles).toHaveBeenCalledTimes(expectedCount);
 });
 
-test('a render error shows the window error screen, and Try again restores the window', async () => {
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const { user, deviceInfo } = await renderApp({ initialTab: 'Record' });
-  const getLocale = jest.spyOn(deviceInfo, 'getLocale').mockImplementation(() => {
-    throw new Error('Locale unavailable');
+describe('after a render error', () => {
+  async function causeRenderError() {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const app = await renderApp({ initialTab: 'Record' });
+    const getLocale = jest.spyOn(app.deviceInfo, 'getLocale').mockImplementation(() => {
+      throw new Error('Locale unavailable');
+    });
+    await app.user.press(getButton('Jump to a day'));
+    getLocale.mockRestore();
+    consoleError.mockRestore();
+    return app;
+  }
+
+  test('the window error screen shows its message', async () => {
+    await causeRenderError();
+
+    expect(screen.getByText('Details: Locale unavailable')).toBeOnTheScreen();
   });
-  await user.press(getButton('Jump to a day'));
-  expect(screen.getByText('Details: Locale unavailable')).toBeOnTheScreen();
-  getLocale.mockRestore();
-  consoleError.mockRestore();
 
-  await user.press(getButton('Try again'));
+  test('Try again restores the window', async () => {
+    const { user } = await causeRenderError();
 
-  expect(screen.getByRole('tab', { name: 'Record' })).toBeSelected();
+    await user.press(getButton('Try again'));
+
+    expect(screen.getByRole('tab', { name: 'Record' })).toBeSelected();
+  });
 });
