@@ -27,4 +27,15 @@ export const screenshotCases: ScreenshotCase[] = [
     platform: 'android',
     arrange: (page) => turnSharingOn(page, ['Dietary sugar']),
   },
+  {
+    name: 'unavailable',
+    scenario: 'healthUnavailable',
+    platform: 'android',
+    arrange: (page) => turnSharingOn(page, ['Dietary sugar']),
+  },
+  {
+    name: 'sugar-read-failed',
+    scenario: 'healthSharingOn,sugarReadFailure',
+    arrange: (page) => turnSharingOn(page, []),
+  },
 ];

@@ -29,4 +29,9 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'notificationsDenied',
     arrange: (page) => turnRemindersOn(page, ['Morning']),
   },
+  {
+    name: 'permission-needed',
+    scenario: 'remindersRestored',
+    arrange: (page) => turnRemindersOn(page, []),
+  },
 ];

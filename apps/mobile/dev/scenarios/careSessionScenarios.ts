@@ -5,6 +5,11 @@ import {
   shiftLocalDate,
   toLocalDate,
 } from '../../src/domain/dates/localDate';
+import {
+  DEFAULT_REMINDER_SETTINGS,
+  reminderSettingsSchema,
+} from '../../src/domain/reminders/reminderSettings';
+import { createStoredValue } from '../../src/domain/storage/storedValue';
 import type { Scenarios } from './scenario';
 import { seedCareSessions } from './seedCareSessions';
 
@@ -40,6 +45,15 @@ export const careSessionScenarios: Scenarios = {
       localNotifications.promptResult = 'denied';
     },
   },
+  remindersRestored: {
+    description: 'A device restore brought back a reminder without the notification permission',
+    apply({ keyValueStore }) {
+      createStoredValue(keyValueStore, 'reminders', reminderSettingsSchema).write({
+        ...DEFAULT_REMINDER_SETTINGS,
+        morning: { ...DEFAULT_REMINDER_SETTINGS.morning, isOn: true },
+      });
+    },
+  },
   healthSharingOn: {
     description: 'Both health types are shared, with sugar on most of the last 60 days',
     apply({ clock, healthStore, settings }) {
@@ -63,6 +77,19 @@ export const careSessionScenarios: Scenarios = {
       // iOS reveals only a refused write, and Android has only the read.
       const dataType = deviceInfo.platform === 'ios' ? 'toothbrushing' : 'dietarySugar';
       healthStore.promptResults[dataType] = 'denied';
+    },
+  },
+  healthUnavailable: {
+    description: 'The health store is missing from the device',
+    apply({ healthStore }) {
+      healthStore.access = { toothbrushing: 'unavailable', dietarySugar: 'unavailable' };
+      healthStore.promptResults = { ...healthStore.access };
+    },
+  },
+  sugarReadFailure: {
+    description: 'The health store fails each read of sugar totals',
+    apply({ healthStore }) {
+      healthStore.readDailySugarTotals = () => Promise.reject(new Error('Sugar query failed'));
     },
   },
 };
