@@ -5,7 +5,7 @@ import type { ScreenshotCase } from '../support/screenshotCase';
 
 const FULL_JOURNAL = 'pro,photos,spots,visitQuestions,careYear,costEstimate';
 
-const openPro = (page: Page): Promise<void> => openMoreEntry(page, 'Pro');
+const openPro = (page: Page): Promise<void> => openMoreEntry(page, /^Pro\b/);
 
 function pressOnPro(buttonName: string, expectedText: string): (page: Page) => Promise<void> {
   return async (page) => {

@@ -15,7 +15,7 @@ export async function pressButtons(page: Page, ...names: (string | RegExp)[]): P
   for (const name of names) await pressButton(page, name);
 }
 
-export async function openMoreEntry(page: Page, name: string): Promise<void> {
+export async function openMoreEntry(page: Page, name: string | RegExp): Promise<void> {
   await openTab(page, 'More');
   await pressButton(page, name);
 }

@@ -25,12 +25,14 @@ export function AppPressable({
   ...pressableProps
 }: AppPressableProps): ReactElement {
   const styles = useStyles();
+  // A busy control keeps its contrast, since its label reports the progress.
+  const isDimmed = isDisabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       {...pressableProps}
       role={role}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles[feedback], isDimmed && styles.disabled]}
     />
   );
 }

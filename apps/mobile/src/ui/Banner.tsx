@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import type { LabeledAction } from './labeledAction';
+import { useIsTextLarge } from './textSize';
 import { useTheme } from './theme';
 import { layout, radius, space } from './tokens';
 import { tones } from './tones';
@@ -39,11 +40,12 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { foreground, background, defaultIcon } = bannerTones[tone];
   useAnnouncement(tone === 'info' ? null : [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon ?? defaultIcon} color={foreground} />
+      {!isTextLarge && <Icon icon={icon ?? defaultIcon} color={foreground} />}
       <View style={styles.body}>
         <View accessible role={tone === 'info' ? undefined : 'alert'} style={styles.texts}>
           {title ? (

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { useIsTextLarge } from './textSize';
 import { useTheme } from './theme';
 import { layout, radius, space, type ColorName } from './tokens';
 
@@ -20,6 +21,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Left out at large text sizes, where words need its width. */
   icon?: IconComponent;
   /** Takes the width of its label instead of the width of its parent. */
   isCompact?: boolean;
@@ -41,6 +43,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { foreground, background } = variantColors[variant];
   return (
     <AppPressable
@@ -59,7 +62,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon icon={icon} color={foreground} />}
+      {!isLoading && !isTextLarge && icon && <Icon icon={icon} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Screen } from './Screen';
-import { layout, space } from './tokens';
+import { space } from './tokens';
+import { useIsLandscapeTablet } from './useIsLandscapeTablet';
 
 interface MediaScreenProps extends ComponentProps<typeof Screen> {
   /** A photo and its tools. */
@@ -12,8 +12,7 @@ interface MediaScreenProps extends ComponentProps<typeof Screen> {
 
 /** Shows `media` above the content or, on a tablet in landscape, beside it. */
 export function MediaScreen({ media, children, ...screenProps }: MediaScreenProps): ReactElement {
-  const { width, height } = useSafeAreaFrame();
-  const hasColumns = width >= layout.minWideWidth && width > height;
+  const hasColumns = useIsLandscapeTablet();
   return (
     <Screen {...screenProps} isFullWidth={hasColumns} contentStyle={hasColumns && styles.columns}>
       <View style={[styles.blocks, hasColumns && styles.mediaColumn]}>{media}</View>

@@ -45,6 +45,7 @@ export function Screen({
   const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
   const requestToastClearance = use(ToastClearanceContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const footerHeight = footer ? measuredFooterHeight : 0;
   // The tab bar and the footer each cover the bottom safe area themselves.
@@ -70,6 +71,7 @@ export function Screen({
     >
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       {header ? <View style={[columnStyle, styles.header]}>{header}</View> : null}
+      {isScrollable && <View style={[styles.topEdge, isScrolled && styles.visibleEdge]} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -77,6 +79,7 @@ export function Screen({
           bottomOffset={footerHeight + space.xxxl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
+          onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
           style={styles.fill}
           contentContainerStyle={styles.scrollContainer}
         >
@@ -104,7 +107,10 @@ export function Screen({
             onLayout={(event) => {
               setMeasuredFooterHeight(event.nativeEvent.layout.height);
             }}
-            style={{ paddingBottom: bottomInset, backgroundColor: colors[footerColor] }}
+            style={[
+              styles.footerBar,
+              { paddingBottom: bottomInset, backgroundColor: colors[footerColor] },
+            ]}
           >
             <View style={[styles.column, styles.footer]}>{footer}</View>
           </View>
@@ -119,6 +125,8 @@ const useStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: layout.maxContentWidth, alignSelf: 'center' },
   header: { paddingHorizontal: layout.screenMargin },
+  topEdge: { height: 1, marginTop: -1 },
+  visibleEdge: { backgroundColor: colors.divider },
   scrollContainer: { flexGrow: 1 },
   scrollContent: {
     flexGrow: 1,
@@ -126,5 +134,6 @@ const useStyles = createStyles((colors) => ({
     paddingTop: 6,
     paddingHorizontal: layout.screenMargin,
   },
+  footerBar: { borderTopWidth: 1, borderColor: colors.divider },
   footer: { gap: space.sm, paddingHorizontal: layout.screenMargin, paddingVertical: space.md },
 }));

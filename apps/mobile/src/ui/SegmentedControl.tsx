@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { useIsTextLarge } from './textSize';
 import { createStyles } from './theme';
 import { layout, radius, space } from './tokens';
+
+const MIN_SEGMENT_WIDTH = 52;
 
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
@@ -22,8 +26,11 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  // Segments are equally wide until a label needs more, and then they wrap.
-  const minWidth = `${96 / options.length}%` as const;
+  const rowWidth = useSafeAreaFrame().width - 2 * layout.screenMargin;
+  const segmentWidth = useIsTextLarge() ? 2 * MIN_SEGMENT_WIDTH : MIN_SEGMENT_WIDTH;
+  // Segments that do not fit one row are split evenly over two. A long label can still wrap them.
+  const rowCount = options.length * segmentWidth > rowWidth ? 2 : 1;
+  const minWidth = `${96 / Math.ceil(options.length / rowCount)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -63,7 +70,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     minHeight: layout.minTargetSize,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.button,
     borderWidth: 3,
     borderColor: colors.surface,

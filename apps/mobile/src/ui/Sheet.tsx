@@ -30,6 +30,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isScreenFocused = useIsScreenFocused();
   const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const lastBlockStyle = { paddingBottom: space.md + (isCentered ? space.sm : bottomInset) };
   if (!isScreenFocused) {
     return null;
   }
@@ -40,9 +41,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
         style={[
           styles.sheet,
           { marginTop: insets.top + space.md },
-          isCentered
-            ? [styles.centeredSheet, { marginBottom: bottomInset + space.md }]
-            : { paddingBottom: bottomInset },
+          isCentered && [styles.centeredSheet, { marginBottom: bottomInset + space.md }],
         ]}
       >
         <View style={styles.header}>
@@ -59,11 +58,13 @@ export function Sheet({ title, onClose, children, footer }: SheetProps): ReactEl
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, !footer && lastBlockStyle]}
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.content}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.content, styles.footer, lastBlockStyle]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </Overlay>
   );
@@ -77,14 +78,13 @@ const useStyles = createStyles((colors) => ({
     alignSelf: 'center',
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,
+    // In the dark themes the scrim alone does not separate a sheet from its screen.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.divider,
     backgroundColor: colors.background,
   },
-  centeredSheet: {
-    paddingBottom: space.sm,
-    borderRadius: SHEET_RADIUS,
-    borderWidth: 1,
-    borderColor: colors.divider,
-  },
+  centeredSheet: { borderRadius: SHEET_RADIUS, borderBottomWidth: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -100,4 +100,5 @@ const useStyles = createStyles((colors) => ({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderColor: colors.divider },
 }));

@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
 import { createStyles, useTheme } from './theme';
 import { radius, space, typography } from './tokens';
 
@@ -16,6 +17,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   isLabelHidden?: boolean;
   /** Starts a multiline field one line high. */
   isCompact?: boolean;
+  /** Shown at the start of the field. */
+  icon?: IconComponent;
   hint?: string;
   error?: string | null;
   /** In code points. Longer text is kept and flagged, never cut: the caller refuses to save it. */
@@ -30,6 +33,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   isCompact = false,
+  icon,
   hint,
   error,
   characterLimit = Infinity,
@@ -62,6 +66,11 @@ export function TextField({
           (Boolean(error) || isOverLimit) && styles.invalidBox,
         ]}
       >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon icon={icon} color="textSecondary" />
+          </View>
+        )}
         <TextInput
           aria-label={label}
           accessibilityHint={message}
@@ -142,6 +151,7 @@ const useStyles = createStyles((colors) => ({
   },
   multilineInput: { minHeight: 96, maxHeight: 220, textAlignVertical: 'top' },
   compactInput: { maxHeight: 130 },
+  icon: { marginStart: space.lg, marginEnd: -space.sm },
   suffix: { paddingEnd: space.lg },
   footer: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xs },
   message: { flex: 1 },

@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: space.sm,
+    paddingVertical: space.sm,
   },
 });

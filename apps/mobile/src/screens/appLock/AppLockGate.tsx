@@ -36,13 +36,15 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
 
 function LockTurnedOffNotice({ onDismiss }: { onDismiss: () => void }): ReactElement {
   return (
-    <Screen footer={<Button label="Open my journal" onPress={onDismiss} />}>
+    <Screen>
       <EmptyState
         icon={LockOpen}
         tone="warning"
         title="App lock is off"
         message="This device no longer has a passcode. Set one, then turn app lock on again in Settings."
-      />
+      >
+        <Button label="Open my journal" onPress={onDismiss} />
+      </EmptyState>
     </Screen>
   );
 }

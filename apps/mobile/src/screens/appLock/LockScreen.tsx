@@ -24,7 +24,7 @@ export function LockScreen(): ReactElement {
   }, []);
 
   return (
-    <Screen footer={<Button label="Unlock" onPress={() => void appLock.unlock()} />}>
+    <Screen>
       <EmptyState
         icon={Lock}
         title="Your journal is locked"
@@ -32,7 +32,9 @@ export function LockScreen(): ReactElement {
           describeAuthenticationFailure(lastResult) ??
           'Use your face, fingerprint or passcode to open it.'
         }
-      />
+      >
+        <Button label="Unlock" onPress={() => void appLock.unlock()} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAppWindow } from '../../appWindow/appWindow';
 import { SUGGESTED_QUESTIONS } from '../../content/suggestedAskQuestions';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
@@ -13,8 +14,9 @@ export function SuggestedQuestionChips({
   isDisabled,
   onAsk,
 }: SuggestedQuestionChipsProps): ReactElement {
+  const { isWide } = useAppWindow();
   return (
-    <ChipRow>
+    <ChipRow isWrapping={isWide}>
       {SUGGESTED_QUESTIONS.map((question) => (
         <Chip
           key={question}

@@ -1,21 +1,26 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useSharedState } from '../../appWindow/sharedState';
 import type { RestoreSummary } from '../../domain/backup/planRestore';
 import { toLocalDate } from '../../domain/dates/localDate';
 import { formatCount } from '../../domain/text/formatCount';
-import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
-import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { space } from '../../ui/tokens';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 
 interface RestoreReportProps {
   status: 'reviewing' | 'restored';
@@ -23,15 +28,15 @@ interface RestoreReportProps {
 }
 
 /** The tables that the user would count, in the order shown. */
-const TABLE_LABELS = {
-  photos: 'Photo entries',
-  lesions: 'Watched spots',
-  lesionEvents: 'Spot updates',
-  careSessions: 'Care sessions',
-  readings: 'Readings',
-  askItems: 'Ask answers',
-  visitQuestions: 'Visit questions',
-  costItems: 'Treatment costs',
+const TABLE_ROWS = {
+  photos: { label: 'Photo entries', icon: Camera },
+  lesions: { label: 'Watched spots', icon: LocateFixed },
+  lesionEvents: { label: 'Spot updates', icon: CalendarCheck },
+  careSessions: { label: 'Care sessions', icon: Timer },
+  readings: { label: 'Readings', icon: ScanSearch },
+  askItems: { label: 'Ask answers', icon: MessageCircle },
+  visitQuestions: { label: 'Visit questions', icon: ListChecks },
+  costItems: { label: 'Treatment costs', icon: Calculator },
 };
 
 /** What a backup holds and what it adds, before and after the restore. */
@@ -42,13 +47,14 @@ export function RestoreReport({ status, summary }: RestoreReportProps): ReactEle
   const [title, message] = describeRestore(isReviewing, summary);
   const date = dateFormatter.formatDate(toLocalDate(createdAt), 'full');
 
-  const rows = Object.entries(TABLE_LABELS).flatMap(([tableName, label]) => {
+  const rows = Object.entries(TABLE_ROWS).flatMap(([tableName, { label, icon }]) => {
     const { totalCount = 0, addedCount = 0 } = counts[tableName] ?? {};
     if (totalCount === 0) return [];
     const existingCount = totalCount - addedCount;
     return (
       <ListRow
         key={tableName}
+        icon={icon}
         title={label}
         subtitle={addedCount > 0 && existingCount > 0 ? `${existingCount} already here` : undefined}
         value={addedCount > 0 ? `${addedCount} ${isReviewing ? 'to add' : 'added'}` : 'Nothing new'}
@@ -58,15 +64,11 @@ export function RestoreReport({ status, summary }: RestoreReportProps): ReactEle
 
   return (
     <>
-      <View style={styles.heading}>
-        <IconTile icon={isReviewing && hasChanges ? ArchiveRestore : Check} size={56} />
-        <AppText role="heading" variant="title" align="center" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message ?? `Backup from ${date}, ${dateFormatter.formatTime(createdAt)}`}
-        </AppText>
-      </View>
+      <ScreenIntro
+        icon={isReviewing && hasChanges ? ArchiveRestore : Check}
+        title={title}
+        message={message ?? `Backup from ${date}, ${dateFormatter.formatTime(createdAt)}`}
+      />
       {isReviewing && hasChanges && (
         <Banner
           icon={RotateCcw}
@@ -110,8 +112,3 @@ function describeRestore(
     missingPhotoCount > 0 ? `${restoredPhotoCount} of ${photos} restored` : `${photos} restored`,
   ];
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: space.xs, marginVertical: space.sm },
-  title: { marginTop: space.sm },
-});

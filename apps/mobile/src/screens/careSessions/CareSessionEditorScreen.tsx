@@ -161,15 +161,12 @@ function SessionEditor({ session, initialForm }: SessionEditorProps): ReactEleme
         {streakNote}
       </AppText>
       {session && (
-        <Card>
-          <ListRow
-            icon={Trash}
-            tone="danger"
-            title="Delete session"
-            hasChevron={false}
-            onPress={() => deleteSession.run(session)}
-          />
-        </Card>
+        <Button
+          label="Delete session"
+          icon={Trash}
+          variant="danger"
+          onPress={() => deleteSession.run(session)}
+        />
       )}
     </Screen>
   );

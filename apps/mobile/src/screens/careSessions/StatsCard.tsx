@@ -1,15 +1,24 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { useIsTextLarge } from '../../ui/textSize';
+import { createStyles } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 
 export function StatsCard({ stats }: { stats: { label: string; value: string }[] }): ReactElement {
+  const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <Card isPadded style={styles.card}>
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.stat}>
+    <Card isPadded style={!isTextLarge && styles.row}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.stat, !isTextLarge && index > 0 && styles.dividedStat]}
+        >
           <AppText variant="heading" align="center">
             {value}
           </AppText>
@@ -22,7 +31,8 @@ export function StatsCard({ stats }: { stats: { label: string; value: string }[]
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.sm },
-  stat: { flexGrow: 1, maxWidth: '100%' },
-});
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', gap: 0, paddingHorizontal: 0 },
+  stat: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs },
+  dividedStat: { borderStartWidth: 1, borderColor: colors.divider },
+}));

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Timer from 'lucide-react-native/icons/timer';
 
 import { useDialogs } from '../../appWindow/dialogs';
 import { useToast } from '../../appWindow/toasts';
@@ -28,9 +31,9 @@ export function useFinishSession(): () => void {
       title: 'What did you do?',
       message: 'No step is ticked yet.',
       actions: [
-        { value: 'brushed', label: 'Brushed' },
-        { value: 'both', label: 'Brushed and cleaned between teeth' },
-        { value: 'none', label: 'Just save the time' },
+        { value: 'brushed', label: 'Brushed', icon: Check },
+        { value: 'both', label: 'Brushed and cleaned between teeth', icon: CheckCheck },
+        { value: 'none', label: 'Just save the time', icon: Timer },
       ],
     });
     if (answer === null) return false;

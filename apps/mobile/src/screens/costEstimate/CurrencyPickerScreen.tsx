@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -48,6 +49,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
       <TextField
         label="Search currencies"
         isLabelHidden
+        icon={Search}
         placeholder="Name or code"
         hint="Nothing is converted: 200 stays 200."
         autoCorrect={false}

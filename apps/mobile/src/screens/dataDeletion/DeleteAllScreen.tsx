@@ -10,11 +10,11 @@ import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { TypedDeleteConfirmation } from '../../components/dataDeletion/TypedDeleteConfirmation';
 import type { ScreenProps } from '../../routeTypes';
-import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { SwitchRow } from '../../ui/SwitchRow';
 
@@ -28,13 +28,10 @@ export function DeleteAllScreen({ navigation }: ScreenProps<'DeleteAll'>): React
 
   return (
     <Screen header={<ScreenHeader title="Delete All" onBack={navigation.goBack} />}>
-      <AppText role="heading" variant="title">
-        Erase your journal
-      </AppText>
-      <AppText color="textSecondary">
-        This erases your photos, notes, spots, care history, readings, questions, costs, reminders,
-        settings and sign-in from this device, and what sync stored. This can’t be undone.
-      </AppText>
+      <ScreenIntro
+        title="Erase your journal"
+        message="This erases your photos, notes, spots, care history, readings, questions, costs, reminders, settings and sign-in from this device, and what sync stored. This can’t be undone."
+      />
       <Card>
         <ListRow
           icon={Archive}

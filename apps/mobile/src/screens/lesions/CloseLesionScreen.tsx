@@ -8,16 +8,18 @@ import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { DateField } from '../../components/forms/DateField';
+import { HISTORY_ICONS } from '../../components/lesions/lesionIcons';
 import { findLesionNoteError, type LesionOutcome } from '../../domain/lesions/lesion';
 import { closeLesion, getLastEntryDate } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
 import { formatLesionTitle, OUTCOME_TITLES } from '../../domain/lesions/lesionText';
 import type { ScreenProps } from '../../routeTypes';
-import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 import { LesionNoteField } from './LesionNoteField';
 
 const OUTCOME_TEXTS: Record<
@@ -68,11 +70,12 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
         />
       }
     >
-      <AppText role="heading" variant="title">
-        {OUTCOME_TITLES[outcome]}
-      </AppText>
-      <AppText variant="bodyStrong">{formatLesionTitle(lesion)}</AppText>
-      <AppText color="textSecondary">{message}</AppText>
+      <ScreenIntro
+        icon={HISTORY_ICONS[outcome]}
+        title={OUTCOME_TITLES[outcome]}
+        message={formatLesionTitle(lesion)}
+      />
+      <Banner message={message} />
       <Card>
         <DateField
           label={dateLabel}

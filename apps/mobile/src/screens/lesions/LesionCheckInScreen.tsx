@@ -14,13 +14,13 @@ import { addCheckIn } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
 import { EVENT_LABELS, formatLesionTitle } from '../../domain/lesions/lesionText';
 import type { ScreenProps } from '../../routeTypes';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CheckRow } from '../../ui/CheckRow';
 import { Icon } from '../../ui/Icon';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 import { FormError } from './FormError';
 import { LesionNoteField } from './LesionNoteField';
 
@@ -63,10 +63,7 @@ export function LesionCheckInScreen({
         </>
       }
     >
-      <AppText role="heading" variant="title">
-        How does it look today?
-      </AppText>
-      <AppText color="textSecondary">{formatLesionTitle(lesion)}</AppText>
+      <ScreenIntro title="How does it look today?" message={formatLesionTitle(lesion)} />
       <Card>
         {LESION_CHANGES.map((option) => (
           <CheckRow

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../routeTypes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { LesionActions } from './LesionActions';
@@ -59,7 +60,7 @@ function LesionDetail({
   const reopen = useAction(() => reopenLesion(context, lesionId), 'The spot couldn’t be reopened');
 
   return (
-    <Screen
+    <MediaScreen
       header={
         <ScreenHeader
           title={isActive ? 'Watching' : 'Past spot'}
@@ -77,22 +78,26 @@ function LesionDetail({
           <Button label="Reopen" variant="secondary" onPress={reopen.run} />
         )
       }
+      media={
+        <>
+          <LesionSummary
+            lesion={lesion}
+            onEdit={() => navigation.navigate('LesionEditor', { lesionId })}
+          />
+          {isActive ? (
+            <LesionAdviceCard lesion={lesion} />
+          ) : (
+            <Banner message="If it comes back or changes, reopen it and tell your dentist." />
+          )}
+          {notices}
+          {(isActive || photos.length > 0) && (
+            <LesionPhotos photos={photos} onAddPhoto={addLesionPhoto} />
+          )}
+        </>
+      }
     >
-      <LesionSummary
-        lesion={lesion}
-        onEdit={() => navigation.navigate('LesionEditor', { lesionId })}
-      />
-      {isActive ? (
-        <LesionAdviceCard lesion={lesion} />
-      ) : (
-        <Banner message="If it comes back or changes, reopen it and tell your dentist." />
-      )}
-      {notices}
-      {(isActive || photos.length > 0) && (
-        <LesionPhotos photos={photos} onAddPhoto={addLesionPhoto} />
-      )}
       <LesionHistory lesion={lesion} photos={photos} />
       <LesionActions lesion={lesion} />
-    </Screen>
+    </MediaScreen>
   );
 }

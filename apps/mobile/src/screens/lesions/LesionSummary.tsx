@@ -10,6 +10,7 @@ import { formatLesionStatus, formatLesionTitle } from '../../domain/lesions/lesi
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useIsTextLarge } from '../../ui/textSize';
 import { space } from '../../ui/tokens';
 import { MouthIllustration } from './MouthIllustration';
 
@@ -20,13 +21,14 @@ interface LesionSummaryProps {
 
 export function LesionSummary({ lesion, onEdit }: LesionSummaryProps): ReactElement {
   const { dateFormatter } = useSharedState();
+  const isTextLarge = useIsTextLarge();
   const currentDate = useCurrentDate();
   const noticedDate = dateFormatter.formatShortDate(lesion.firstNoticedDate, currentDate);
   const status = getClosure(lesion)
     ? formatLesionStatus(dateFormatter, lesion, currentDate)
     : `Day ${getDayNumber(lesion, currentDate)} · since ${noticedDate}`;
   return (
-    <Card isPadded style={styles.card}>
+    <Card isPadded style={[styles.card, isTextLarge && styles.stackedCard]}>
       <View aria-hidden>
         <MouthIllustration selectedLocation={lesion.location} width={96} />
       </View>
@@ -52,7 +54,8 @@ export function LesionSummary({ lesion, onEdit }: LesionSummaryProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: 2 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  stackedCard: { flexDirection: 'column', alignItems: 'stretch' },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   editButton: { alignSelf: 'flex-start', marginBottom: -space.md },
 });

@@ -27,14 +27,14 @@ interface LocationPickerProps {
 }
 
 /** On a phone the whole map, and the start of the next field, fit above the save button. */
-const MAX_MAP_WIDTHS = { narrow: 248, wide: 400 };
+const MAX_MAP_WIDTHS = { small: 248, large: 400 };
 
 /** The mouth map, and a list of the same locations for screen readers and imprecise taps. */
 export function LocationPicker({ location, onChange }: LocationPickerProps): ReactElement {
   const { haptics } = useSharedState();
-  const { width: windowWidth, isWide } = useAppWindow();
+  const { width: windowWidth, height: windowHeight, isWide } = useAppWindow();
   const [isListOpen, setIsListOpen] = useState(false);
-  const maxMapWidth = MAX_MAP_WIDTHS[isWide ? 'wide' : 'narrow'];
+  const maxMapWidth = MAX_MAP_WIDTHS[isWide && windowHeight > windowWidth ? 'large' : 'small'];
   const mapWidth = Math.min(maxMapWidth, windowWidth - 2 * (layout.screenMargin + space.sm));
   const mapScale = MAP_SIZE.width / mapWidth;
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 
@@ -32,6 +33,7 @@ export function LearnScreen(): ReactElement {
       <TextField
         label="Search topics"
         isLabelHidden
+        icon={Search}
         placeholder="Search topics"
         value={query}
         onChangeText={setQuery}

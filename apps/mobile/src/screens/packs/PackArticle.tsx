@@ -22,7 +22,7 @@ export function PackArticle({ pack }: { pack: Pack }): ReactElement {
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5} style={styles.title}>
           {pack.title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        <AppText variant="secondary" color="textSecondary" style={styles.byline}>
           {`${estimateReadingMinutes(pack)} min read · ${formatCount(pack.sources.length, 'source')} · Not reviewed by a clinician`}
         </AppText>
         <MarkdownBody markdown={pack.bodyMd} />
@@ -39,4 +39,5 @@ export function PackArticle({ pack }: { pack: Pack }): ReactElement {
 const styles = StyleSheet.create({
   article: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.md },
   title: { marginTop: space.sm },
+  byline: { marginBottom: space.md },
 });

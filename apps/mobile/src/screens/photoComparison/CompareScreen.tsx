@@ -125,7 +125,7 @@ function PairComparison({ pair, navigation, route }: PairComparisonProps): React
 const styles = StyleSheet.create({
   modes: {
     width: '100%',
-    maxWidth: layout.maxContentWidth,
+    maxWidth: layout.maxContentWidth - 2 * layout.screenMargin,
     alignSelf: 'center',
     paddingBottom: space.sm,
   },

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { ThemeProvider } from '../../ui/theme';
 import { layout, space } from '../../ui/tokens';
+import { useIsLandscapeTablet } from '../../ui/useIsLandscapeTablet';
+import { SIDE_COLUMN_WIDTH } from './useStageSize';
 
 interface ViewerScreenProps {
   header: ReactNode;
-  /** Spans the window's width, above `children`. */
+  /** Above `children` or, on a tablet in landscape, beside them. */
   stage?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
@@ -15,11 +17,17 @@ interface ViewerScreenProps {
 
 /** The neutral dark layout that Compare, its alignment editor and the time-lapse share. */
 export function ViewerScreen({ header, stage, footer, children }: ViewerScreenProps): ReactElement {
+  const hasColumns = useIsLandscapeTablet() && stage !== undefined;
   return (
     <ThemeProvider themeName="viewer">
-      <Screen isFullWidth header={header} footer={footer} contentStyle={styles.content}>
-        {stage}
-        <View style={styles.column}>{children}</View>
+      <Screen
+        isFullWidth
+        header={header}
+        footer={footer}
+        contentStyle={[styles.content, hasColumns && styles.columns]}
+      >
+        <View style={hasColumns && styles.stageColumn}>{stage}</View>
+        <View style={[styles.column, hasColumns && styles.sideColumn]}>{children}</View>
       </Screen>
     </ThemeProvider>
   );
@@ -35,4 +43,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: layout.screenMargin,
   },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  stageColumn: { flex: 1, marginStart: layout.screenMargin },
+  sideColumn: { flexGrow: 0, width: SIDE_COLUMN_WIDTH },
 });

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useCurrentDate } from '../../appWindow/useClockValue';
+import { PhotoImage } from '../../components/photos/PhotoImage';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import type { PhotoEntry } from '../../domain/photos/photo';
 import { PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
@@ -17,10 +19,15 @@ export function ReadingPhotoHeader({
   isRead: boolean;
 }): ReactElement {
   const { dateFormatter } = useSharedState();
+  const { isWide } = useAppWindow();
   const photoDate = dateFormatter.formatShortDate(photo.localDate, useCurrentDate());
   return (
     <View style={styles.summary}>
-      <PhotoThumbnail photo={photo} style={styles.thumbnail} />
+      {isWide ? (
+        <PhotoImage photo={photo} contentFit="cover" style={styles.photo} />
+      ) : (
+        <PhotoThumbnail photo={photo} style={styles.thumbnail} />
+      )}
       <View style={styles.texts}>
         <AppText
           role="heading"
@@ -42,6 +49,7 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
     rowGap: space.sm,
   },
+  photo: { width: 320, height: 240, borderRadius: radius.photo },
   thumbnail: { width: 104, height: 78, borderRadius: radius.photo },
   texts: { flexShrink: 1 },
 });

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppWindow } from '../../appWindow/appWindow';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useAction } from '../../appWindow/useAction';
 import { useCloseWhenRemoved } from '../../appWindow/useCloseWhenRemoved';
 import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
+import { PhotoImage } from '../../components/photos/PhotoImage';
 import { PhotoThumbnail } from '../../components/photos/PhotoThumbnail';
 import { updatePhotoDetails } from '../../domain/photos/editPhoto';
 import type { PhotoDetails } from '../../domain/photos/photo';
@@ -13,6 +15,7 @@ import { findNoteError } from '../../domain/photos/photoDetails';
 import { getPhoto } from '../../domain/photos/photoRepository';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
+import { MediaScreen } from '../../ui/MediaScreen';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { radius } from '../../ui/tokens';
@@ -23,6 +26,7 @@ const EDITABLE_FIELDS = ['photoView', 'localDate', 'note'] as const;
 export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>): ReactElement {
   const { photoId } = route.params;
   const context = useSharedState();
+  const { isWide } = useAppWindow();
   const photo = useQuery(getPhoto, photoId);
   // Only touched fields are held here, so the others follow edits made in another window.
   const [changes, setChanges] = useState<Partial<PhotoDetails>>({});
@@ -41,7 +45,14 @@ export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>)
   if (!details) return <Screen>{null}</Screen>;
 
   return (
-    <Screen
+    <MediaScreen
+      media={
+        isWide ? (
+          <PhotoImage photo={details} style={styles.photo} />
+        ) : (
+          <PhotoThumbnail photo={details} style={styles.thumbnail} />
+        )
+      }
       header={
         <ScreenHeader title="Edit photo" backKind="close" onBack={() => navigation.goBack()} />
       }
@@ -53,15 +64,15 @@ export function EditPhotoScreen({ navigation, route }: ScreenProps<'EditPhoto'>)
         />
       }
     >
-      <PhotoThumbnail photo={details} style={styles.thumbnail} />
       <PhotoDetailsFields
         details={details}
         onChange={(fields) => setChanges((current) => ({ ...current, ...fields }))}
       />
-    </Screen>
+    </MediaScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.photo },
   thumbnail: { width: 176, height: 132, alignSelf: 'center', borderRadius: radius.photo },
 });

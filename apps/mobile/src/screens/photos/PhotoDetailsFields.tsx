@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,6 +44,7 @@ export function PhotoDetailsFields({
       <Card>
         <DateField
           label="Date taken"
+          icon={CalendarDays}
           value={localDate}
           maxDate={currentDate}
           onChange={(value) => onChange({ localDate: value })}

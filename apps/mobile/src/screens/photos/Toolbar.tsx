@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconComponent } from '../../ui/Icon';
+import { useIsTextLarge } from '../../ui/textSize';
 import { createStyles } from '../../ui/theme';
 import { radius, space } from '../../ui/tokens';
 
@@ -14,10 +15,16 @@ interface ToolbarProps {
 
 export function Toolbar({ tools, isDisabled }: ToolbarProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="toolbar" style={styles.toolbar}>
       {tools.map(({ icon, label, onPress }) => (
-        <AppPressable key={label} isDisabled={isDisabled} onPress={onPress} style={styles.tool}>
+        <AppPressable
+          key={label}
+          isDisabled={isDisabled}
+          onPress={onPress}
+          style={[styles.tool, !isTextLarge && styles.equalTool]}
+        >
           <Icon icon={icon} size={22} color="accent" />
           <AppText variant="caption">{label}</AppText>
         </AppPressable>
@@ -38,4 +45,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.button,
     backgroundColor: colors.surface,
   },
+  equalTool: { flexBasis: 0 },
 }));

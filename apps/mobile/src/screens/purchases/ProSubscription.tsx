@@ -1,4 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -38,6 +39,7 @@ export function ProSubscription({ header }: { header: ReactNode }): ReactElement
         )}
         <ListRow
           role="link"
+          icon={CreditCard}
           title="Manage subscription"
           trailing={<Icon icon={ArrowUpRight} size={18} color="outline" />}
           onPress={openSubscriptions}

@@ -7,6 +7,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Server from 'lucide-react-native/icons/server';
 import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Fragment, type ReactElement } from 'react';
@@ -21,6 +22,7 @@ import type { IconComponent } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { space } from '../../ui/tokens';
 
@@ -120,13 +122,11 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElem
   const { deviceInfo } = useSharedState();
   return (
     <Screen header={<ScreenHeader title="Privacy" onBack={navigation.goBack} />}>
-      <AppText role="heading" variant="title">
-        Your journal stays with you
-      </AppText>
-      <AppText color="textSecondary">
-        No ads, no analytics and no crash reports. Here is everything that leaves this device, and
-        what never does.
-      </AppText>
+      <ScreenIntro
+        icon={ShieldCheck}
+        title="Your journal stays with you"
+        message="No ads, no analytics and no crash reports. Here is everything that leaves this device, and what never does."
+      />
       {listPrivacySections(deviceInfo.platform).map((section) => (
         <Fragment key={section.title}>
           <SectionHeader title={section.title} />

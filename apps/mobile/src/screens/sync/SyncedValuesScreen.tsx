@@ -11,6 +11,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScreenIntro } from '../../ui/ScreenIntro';
 import { SentValueCard } from './SentValueCard';
 
 // Typed by the protocol, so that a field cannot be added to sync without being listed here.
@@ -45,13 +46,10 @@ export function SyncedValuesScreen({ navigation }: ScreenProps<'SyncedValues'>):
 
   return (
     <Screen header={<ScreenHeader title="What sync sends" onBack={navigation.goBack} />}>
-      <AppText role="heading" variant="title">
-        Seven values, nothing more
-      </AppText>
-      <AppText color="textSecondary">
-        This is exactly what this device last sent. Photos, notes, care logs, questions and what you
-        read are never part of it.
-      </AppText>
+      <ScreenIntro
+        title="Seven values, nothing more"
+        message="This is exactly what this device last sent. Photos, notes, care logs, questions and what you read are never part of it."
+      />
       {status === 'off' && (
         <Banner
           message={

@@ -10,6 +10,7 @@ import { formatCount } from '../../domain/text/formatCount';
 import { AppPressable } from '../../ui/AppPressable';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { useIsTextLarge } from '../../ui/textSize';
 import { space } from '../../ui/tokens';
 
 /** A large import can put hundreds of photos on one day, so they are revealed in steps. */
@@ -29,10 +30,11 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
   const hiddenCount = photos.length - visibleCount;
   const note = photos.find((photo) => photo.note !== '')?.note;
   const viewLabels = new Set(photos.map(getSubjectLabel));
+  const isInline = !useIsTextLarge() && photos.length === 1;
 
   return (
-    <View style={styles.group}>
-      <View style={styles.grid}>
+    <View style={[styles.group, isInline && styles.inlineGroup]}>
+      <View style={[styles.grid, isInline && styles.inlineGrid]}>
         {photos.slice(0, visibleCount).map((photo) => (
           <AppPressable
             key={photo.id}
@@ -40,13 +42,13 @@ export function PhotoGroup({ photos, time }: PhotoGroupProps): ReactElement {
             onPress={() => {
               navigation.navigate('PhotoDetail', { photoId: photo.id });
             }}
-            style={styles.cell}
+            style={[styles.cell, isInline && styles.inlineCell]}
           >
             <PhotoThumbnail photo={photo} style={styles.thumbnail} />
           </AppPressable>
         ))}
       </View>
-      <View accessible style={styles.caption}>
+      <View accessible style={[styles.caption, isInline && styles.inlineCaption]}>
         <View style={styles.titles}>
           <AppText variant="bodyStrong">{formatCount(photos.length, 'photo')}</AppText>
           <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
@@ -87,4 +89,9 @@ const styles = StyleSheet.create({
   },
   showMore: { marginHorizontal: space.lg, marginBottom: -space.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '58%', gap: 1 },
+  // A single photo sits beside its caption, at the size of a grid cell.
+  inlineGroup: { flexDirection: 'row', alignItems: 'center', paddingBottom: 10 - CELL_PADDING },
+  inlineGrid: { width: '34%', paddingEnd: 0 },
+  inlineCell: { width: '100%' },
+  inlineCaption: { flex: 1, paddingTop: 0, paddingStart: space.sm },
 });

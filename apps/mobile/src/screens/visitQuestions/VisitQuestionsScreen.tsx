@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
@@ -94,6 +95,7 @@ export function VisitQuestionsScreen({ navigation }: ScreenProps<'VisitQuestions
       <Card>
         <DateField
           label="Next visit"
+          icon={CalendarDays}
           placeholder="Add a date"
           value={visitDate}
           minDate={currentDate}

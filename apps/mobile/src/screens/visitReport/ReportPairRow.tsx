@@ -85,7 +85,7 @@ export function ReportPairRow(props: ReportPairRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', gap: space.sm, padding: space.lg, paddingTop: 0 },
-  photo: { flex: 1, maxWidth: 220, gap: space.xs },
+  photo: { flex: 1, maxWidth: '50%', gap: space.xs },
   thumbnail: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.photo },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   date: { flexShrink: 1 },

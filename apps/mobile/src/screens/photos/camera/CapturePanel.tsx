@@ -140,5 +140,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: space.sm,
+    rowGap: space.xs,
+    paddingBottom: space.xs,
   },
 });

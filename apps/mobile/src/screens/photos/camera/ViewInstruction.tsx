@@ -6,6 +6,7 @@ import { PhotoViewIllustration } from '../../../components/photos/PhotoViewIllus
 import type { PhotoView } from '../../../domain/photos/photo';
 import { useChangeAnnouncement } from '../../../ui/announcements';
 import { AppText } from '../../../ui/AppText';
+import { useIsTextLarge } from '../../../ui/textSize';
 import { useTheme } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 import { VIEW_GUIDES } from './viewGuides';
@@ -23,18 +24,21 @@ export function ViewInstruction({
   isPreviewMirrored,
 }: ViewInstructionProps): ReactElement {
   const { colors } = useTheme();
-  const isCompact = useAppWindow().height < MIN_ROOMY_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useAppWindow().height < MIN_ROOMY_HEIGHT || isTextLarge;
   const { instruction, detail } = VIEW_GUIDES[photoView];
   useChangeAnnouncement(`${instruction}. ${detail}`);
   return (
     <View accessible style={styles.row}>
-      <PhotoViewIllustration
-        photoView={photoView}
-        width={isCompact ? 52 : 72}
-        lineColor={colors.accent}
-        lineWidth={1}
-        isMirrored={isPreviewMirrored}
-      />
+      {!isTextLarge && (
+        <PhotoViewIllustration
+          photoView={photoView}
+          width={isCompact ? 52 : 72}
+          lineColor={colors.accent}
+          lineWidth={1}
+          isMirrored={isPreviewMirrored}
+        />
+      )}
       <View style={styles.texts}>
         <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>{instruction}</AppText>
         <AppText variant="secondary" color="textSecondary">

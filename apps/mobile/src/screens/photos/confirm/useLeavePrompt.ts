@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { useAppWindow } from '../../../appWindow/appWindow';
 import { useDialogs } from '../../../appWindow/dialogs';
@@ -18,8 +20,8 @@ export function useLeavePrompt(hasDrafts: boolean, storeNotes: () => void): void
     const choice = await chooseAction({
       title: drafts.length === 1 ? 'This photo isn’t saved yet' : 'These photos aren’t saved yet',
       actions: [
-        { value: 'keep', label: 'Keep for later' },
-        { value: 'discard', label: 'Discard', isDestructive: true },
+        { value: 'keep', label: 'Keep for later', icon: Clock },
+        { value: 'discard', label: 'Discard', icon: Trash, isDestructive: true },
       ],
     });
     if (choice === 'keep') {

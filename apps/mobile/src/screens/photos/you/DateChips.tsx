@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useSharedState } from '../../../appWindow/sharedState';
 import { useCurrentDate } from '../../../appWindow/useClockValue';
@@ -9,6 +9,7 @@ import type { PhotoPair } from '../../../domain/photos/photoPair';
 import { PHOTO_VIEW_LABELS } from '../../../domain/photos/photoViews';
 import { Chip } from '../../../ui/Chip';
 import { IconButton } from '../../../ui/IconButton';
+import { createStyles } from '../../../ui/theme';
 import { space } from '../../../ui/tokens';
 
 interface DateChipsProps {
@@ -28,6 +29,7 @@ export function DateChips({
   onChoosePhoto,
   onShowAllDates,
 }: DateChipsProps): ReactElement {
+  const styles = useStyles();
   const { dateFormatter } = useSharedState();
   const currentDate = useCurrentDate();
   const scrollRef = useRef<ScrollView>(null);
@@ -49,12 +51,14 @@ export function DateChips({
   return (
     <View style={styles.row}>
       {onShowAllDates && (
-        <IconButton
-          icon={CalendarDays}
-          label="All dates"
-          variant="plain"
-          onPress={onShowAllDates}
-        />
+        <View style={styles.allDates}>
+          <IconButton
+            icon={CalendarDays}
+            label="All dates"
+            variant="plain"
+            onPress={onShowAllDates}
+          />
+        </View>
       )}
       <ScrollView
         ref={scrollRef}
@@ -77,7 +81,14 @@ export function DateChips({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: space.xs },
-  chips: { alignItems: 'center', gap: 6 },
-});
+const useStyles = createStyles((colors) => ({
+  // The negative margin cancels the card's padding, so that chips scroll out at its edges.
+  row: { flexDirection: 'row', marginVertical: space.xs, marginHorizontal: -space.md },
+  allDates: {
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderEndWidth: 1,
+    borderColor: colors.divider,
+  },
+  chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.md },
+}));
