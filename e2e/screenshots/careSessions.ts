@@ -1,7 +1,13 @@
 import type { Page } from 'playwright-core';
 
 import { advanceTimer, startSession, checkStep } from '../support/careActions';
-import { openMoreEntry, openTab, pressButton, waitForText } from '../support/pageActions';
+import {
+  deleteRowsElsewhere,
+  openMoreEntry,
+  openTab,
+  pressButton,
+  waitForText,
+} from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
 const CELEBRATION_DURATION_MS = 800;
@@ -136,6 +142,15 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await openMoreEntry(page, 'Settings');
       await pressButton(page, 'My day ends at');
+    },
+  },
+  {
+    name: 'deleted-elsewhere',
+    scenario: 'careStreak',
+    async arrange(page) {
+      await openEditor(page);
+      await deleteRowsElsewhere(page);
+      await waitForText(page, 'Session deleted');
     },
   },
 ];

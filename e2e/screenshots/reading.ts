@@ -1,6 +1,11 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, waitForText } from '../support/pageActions';
+import {
+  deleteRowsElsewhere,
+  pressButton,
+  pressButtons,
+  waitForText,
+} from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
 /** Starts a reading from You, and captures the screen once `expectedText` shows. */
@@ -39,6 +44,7 @@ export const screenshotCases: ScreenshotCase[] = [
   createCase('filling-only', 'readingReady,fillingNoticed', 'A photo can miss problems'),
   createCase('no-description', 'readingReady,systemModelReassurance', 'No description'),
   createCase('not-mouth', 'readingReady,notMouth', 'No mouth found'),
+  createCase('unclear', 'readingReady,unclearPhoto', 'Too unclear to read'),
   createCase('failed', 'readingReady,visionModelError', 'Retry'),
   createCase('refused', 'unreadPhoto,visionModelInstalled,systemModelRefusal', 'Retry'),
   { name: 'past-readings', scenario: 'pastReadings', arrange: openPastReadings },
@@ -48,6 +54,21 @@ export const screenshotCases: ScreenshotCase[] = [
     async arrange(page) {
       await openPastReadings(page);
       await pressButton(page, 'Didn’t finish');
+    },
+  },
+  {
+    name: 'options',
+    scenario: 'readingReady',
+    arrange: (page) => pressButtons(page, 'Read this photo on-device', 'Reading options'),
+  },
+  {
+    name: 'photo-deleted',
+    scenario: 'readingReady',
+    async arrange(page) {
+      await pressButton(page, 'Read this photo on-device');
+      await waitForText(page, 'Ask your dentist');
+      await deleteRowsElsewhere(page);
+      await waitForText(page, 'This photo was deleted');
     },
   },
 ];

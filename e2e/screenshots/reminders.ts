@@ -34,4 +34,12 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'remindersRestored',
     arrange: (page) => turnRemindersOn(page, []),
   },
+  {
+    name: 'weekday',
+    scenario: 'empty',
+    async arrange(page) {
+      await turnRemindersOn(page, ['Photo day']);
+      await pressButton(page, /^Day/);
+    },
+  },
 ];

@@ -82,4 +82,18 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'costEstimate',
     arrange: createArrange(COST, 'Currency'),
   },
+  {
+    name: 'currencyNotFound',
+    scenario: 'costEstimate',
+    async arrange(page) {
+      await createArrange(COST, 'Currency')(page);
+      await fillField(page, 'Search currencies', 'doubloon');
+    },
+  },
+  {
+    name: 'visitDate',
+    scenario: 'visitQuestions',
+    arrange: createArrange(QUESTIONS, /^Next visit/),
+  },
+  { name: 'visitTomorrow', scenario: 'photos,visitQuestions,visitTomorrow' },
 ];

@@ -23,3 +23,8 @@ export async function openMoreEntry(page: Page, name: string | RegExp): Promise<
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Stands in for another window. The app sees the deletion at its next query. */
+export async function deleteRowsElsewhere(page: Page): Promise<void> {
+  await page.evaluate(() => previewContext.database.deleteAllRows());
+}

@@ -64,6 +64,10 @@ export const readingScenarios: Scenarios = {
     description: 'The vision model sees no mouth',
     apply: ({ modelRuntime }) => modelRuntime.setObservation([], 'notMouth'),
   },
+  unclearPhoto: {
+    description: 'The vision model finds the photo too unclear',
+    apply: ({ modelRuntime }) => modelRuntime.setObservation([], 'unclear'),
+  },
   visionModelPending: {
     description: 'The vision model never finishes',
     apply: ({ modelRuntime }) => void (modelRuntime.visionModel.ending = 'pending'),

@@ -65,4 +65,10 @@ export const visitPlanningScenarios: Scenarios = {
       if (lastItem) setCostItemIncluded(context, lastItem.id, false);
     },
   },
+  visitTomorrow: {
+    description: 'The next visit is tomorrow',
+    apply(context) {
+      setNextVisitDate(context, shiftLocalDate(toLocalDate(context.clock.getCurrentTime()), 1));
+    },
+  },
 };

@@ -122,6 +122,7 @@ const useStyles = createStyles((colors) => ({
   },
   lineText: { flexShrink: 1 },
   limitLink: {
+    paddingVertical: space.sm,
     minHeight: layout.minTargetSize,
     justifyContent: 'center',
     marginVertical: -space.md,

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDialogs } from '../../appWindow/dialogs';
 import { useSharedState } from '../../appWindow/sharedState';
 import { StepperRow } from '../../components/forms/StepperRow';
 import { listLocalDates } from '../../domain/dates/localDate';
@@ -9,9 +8,11 @@ import {
   MAX_REMINDER_DAY_OF_MONTH,
   type ReminderSettings,
 } from '../../domain/reminders/reminderSettings';
-import { Divider } from '../../ui/Card';
+import { Card, Divider } from '../../ui/Card';
+import { CheckRow } from '../../ui/CheckRow';
 import { ListRow } from '../../ui/ListRow';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Sheet } from '../../ui/Sheet';
 import { space } from '../../ui/tokens';
 
 type PhotoDayReminder = ReminderSettings['photoDay'];
@@ -26,15 +27,9 @@ interface PhotoDayRowsProps {
 
 export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactElement {
   const { dateFormatter } = useSharedState();
-  const { chooseAction } = useDialogs();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { frequency, weekday, dayOfMonth } = reminder;
   const weekdayNames = WEEKDAY_DATES.map((date) => dateFormatter.formatDate(date, 'weekday'));
-
-  async function chooseWeekday(): Promise<void> {
-    const actions = weekdayNames.map((name) => ({ value: name, label: name }));
-    const chosenName = await chooseAction({ title: 'Photo day', actions });
-    if (chosenName !== null) onChange({ weekday: weekdayNames.indexOf(chosenName) });
-  }
 
   return (
     <>
@@ -51,7 +46,7 @@ export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactEl
       </View>
       <Divider />
       {frequency === 'weekly' && (
-        <ListRow title="Day" value={weekdayNames[weekday]} onPress={() => void chooseWeekday()} />
+        <ListRow title="Day" value={weekdayNames[weekday]} onPress={() => setIsSheetOpen(true)} />
       )}
       {frequency === 'monthly' && (
         <StepperRow
@@ -61,6 +56,24 @@ export function PhotoDayRows({ reminder, onChange }: PhotoDayRowsProps): ReactEl
           canIncrease={dayOfMonth < MAX_REMINDER_DAY_OF_MONTH}
           onStep={(direction) => onChange({ dayOfMonth: dayOfMonth + direction })}
         />
+      )}
+      {isSheetOpen && (
+        <Sheet title="Photo day" onClose={() => setIsSheetOpen(false)}>
+          <Card>
+            {weekdayNames.map((name, index) => (
+              <CheckRow
+                key={name}
+                role="radio"
+                title={name}
+                isChecked={index === weekday}
+                onChange={() => {
+                  onChange({ weekday: index });
+                  setIsSheetOpen(false);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
       )}
     </>
   );

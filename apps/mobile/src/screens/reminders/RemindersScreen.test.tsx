@@ -39,7 +39,7 @@ test('schedules photo day on the chosen weekday', async () => {
 
   await pressControl('switch', /^Photo day/);
   await pressControl('button', /^Day/);
-  await pressControl('button', 'Wednesday');
+  await pressControl('radio', 'Wednesday');
 
   expect(getTrigger('photoDay')).toMatchObject({ type: 'weekly', weekday: 3 });
 });
