@@ -145,11 +145,12 @@ export const screenshotCases: ScreenshotCase[] = [
     },
   },
   {
-    name: 'deleted-elsewhere',
+    name: 'deleted-in-other-window',
     scenario: 'careStreak',
     async arrange(page) {
       await openEditor(page);
       await deleteRowsElsewhere(page);
+      await pressButton(page, 'Save');
       await waitForText(page, 'Session deleted');
     },
   },

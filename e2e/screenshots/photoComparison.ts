@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton, waitForText } from '../support/pageActions';
+import { deleteRowsElsewhere, pressButton, waitForText } from '../support/pageActions';
 import type { ScreenshotCase } from '../support/screenshotCase';
 
 async function openCompare(page: Page, expectedStatus = 'Lined up'): Promise<void> {
@@ -16,11 +16,6 @@ async function openMode(page: Page, name: string): Promise<void> {
 async function openFromCompare(page: Page, buttonName: string, status?: string): Promise<void> {
   await openCompare(page, status);
   await pressButton(page, buttonName);
-}
-
-/** Stands in for another window. The app sees the deletion at its next query. */
-async function deletePhotosInOtherWindow(page: Page): Promise<void> {
-  await page.evaluate(() => previewContext.database.deleteAllRows());
 }
 
 export const screenshotCases: ScreenshotCase[] = [
@@ -64,7 +59,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'comparison',
     async arrange(page) {
       await openCompare(page);
-      await deletePhotosInOtherWindow(page);
+      await deleteRowsElsewhere(page);
       await pressButton(page, 'Front photo, December 1,');
       await waitForText(page, 'A photo was deleted');
     },
@@ -91,7 +86,7 @@ export const screenshotCases: ScreenshotCase[] = [
     scenario: 'comparison,pro',
     async arrange(page) {
       await openCompare(page);
-      await deletePhotosInOtherWindow(page);
+      await deleteRowsElsewhere(page);
       await pressButton(page, 'Time-lapse');
       await waitForText(page, 'Not enough photos yet');
     },

@@ -68,6 +68,7 @@ export const screenshotCases: ScreenshotCase[] = [
       await pressButton(page, 'Read this photo on-device');
       await waitForText(page, 'Ask your dentist');
       await deleteRowsElsewhere(page);
+      await pressButtons(page, 'Reading options', 'Read again');
       await waitForText(page, 'This photo was deleted');
     },
   },
