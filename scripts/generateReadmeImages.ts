@@ -17,7 +17,7 @@ const BEZEL_COLOR = '#050807';
 
 const CASES_BY_THEME = {
   light: ['photos/you-pair', 'photoComparison/slider', 'careSessions/running', 'timeline/record'],
-  dark: ['photos/camera', 'reading/saved', 'careSessions/completed', 'visitPlanning/cost'],
+  dark: ['photos/camera-set', 'lesions/see-dentist', 'pro/chartsYear', 'visitPlanning/cost'],
 };
 
 async function renderPhone(screenshotPath: string, index: number): Promise<string> {

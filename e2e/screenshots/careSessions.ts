@@ -148,9 +148,10 @@ export const screenshotCases: ScreenshotCase[] = [
     name: 'deleted-in-other-window',
     scenario: 'careStreak',
     async arrange(page) {
-      await openEditor(page);
+      await openHistory(page);
+      await waitForText(page, 'Best streak');
       await deleteRowsElsewhere(page);
-      await pressButton(page, 'Save');
+      await pressButton(page, 'Care completed');
       await waitForText(page, 'Session deleted');
     },
   },

@@ -37,7 +37,9 @@ export function Chip({
   const background = isTinted ? tones[tone].background : unselectedBackground;
   const foreground = isTinted ? tones[tone].foreground : 'textSecondary';
   const pill = (
-    <View style={[styles.pill, { backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.pill, isOnCard && styles.pillOnCard, { backgroundColor: colors[background] }]}
+    >
       {icon && <Icon icon={icon} size={16} color={foreground} />}
       <AppText
         aria-label={onPress ? undefined : accessibleName}
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
+  pillOnCard: { paddingHorizontal: 11 },
   label: { flexShrink: 1 },
 });

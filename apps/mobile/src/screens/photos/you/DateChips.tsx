@@ -82,13 +82,12 @@ export function DateChips({
 }
 
 const useStyles = createStyles((colors) => ({
-  // The negative margin cancels the card's padding, so that chips scroll out at its edges.
-  row: { flexDirection: 'row', marginVertical: space.xs, marginHorizontal: -space.md },
+  row: { flexDirection: 'row', marginVertical: space.xs },
   allDates: {
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    marginEnd: space.xs,
     borderEndWidth: 1,
     borderColor: colors.divider,
   },
-  chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.md },
+  chips: { alignItems: 'center', gap: 6 },
 }));
