@@ -4,7 +4,7 @@ import {
   setCostItemIncluded,
   setInsuranceLimits,
 } from '../../src/domain/costEstimate/costEdits';
-import { getCostList } from '../../src/domain/costEstimate/costQueries';
+import { getCostList } from '../../src/domain/costEstimate/costRepository';
 import { shiftLocalDate, toLocalDate } from '../../src/domain/dates/localDate';
 import { acceptDisclaimer } from '../../src/domain/settings/acceptDisclaimer';
 import {

@@ -8,7 +8,7 @@ import { useQuery } from '../../appWindow/useQuery';
 import { useUndoableEdits } from '../../appWindow/useUndoableEdits';
 import { addVisitQuestion } from '../../domain/visitQuestions/visitQuestionEdits';
 import { validateVisitQuestion } from '../../domain/visitQuestions/visitQuestionFields';
-import { hasOpenQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import { hasOpenQuestion } from '../../domain/visitQuestions/visitQuestionRepository';
 import { Button } from '../../ui/Button';
 
 interface AddVisitQuestionButtonProps {

@@ -8,7 +8,7 @@ import { shiftLocalDate } from '../../domain/dates/localDate';
 import {
   countOpenQuestions,
   getNextVisitDate,
-} from '../../domain/visitQuestions/visitQuestionQueries';
+} from '../../domain/visitQuestions/visitQuestionRepository';
 import { RouteRow } from '../splitView/RouteRow';
 
 export function VisitQuestionsRow(): ReactElement {

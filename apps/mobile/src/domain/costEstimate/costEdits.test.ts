@@ -1,7 +1,7 @@
 import { createFakeContext } from '../../../dev/fakes/createFakeContext';
 import { addCostItem, changeCurrency, setCostItemIncluded, setInsuranceLimits } from './costEdits';
 import { parseCoverageField } from './costFields';
-import { getCostList } from './costQueries';
+import { getCostList } from './costRepository';
 import { createAmountFormatter } from './createAmountFormatter';
 import { formatCostEstimate } from './formatCostEstimate';
 

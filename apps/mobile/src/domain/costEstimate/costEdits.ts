@@ -18,7 +18,7 @@ import {
   type CostList,
   getCostList,
   getDefaultCurrency,
-} from './costQueries';
+} from './costRepository';
 import { rescaleAmount } from './money';
 
 type EditContext = Pick<DomainContext, 'database' | 'clock' | 'randomSource' | 'deviceInfo'>;

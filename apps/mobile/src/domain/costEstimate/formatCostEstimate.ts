@@ -3,7 +3,7 @@ import {
   type CostEstimate,
   type InsuranceLimits,
 } from './calculateCostEstimate';
-import type { CostList } from './costQueries';
+import type { CostList } from './costRepository';
 import type { AmountFormatter } from './createAmountFormatter';
 
 export const ESTIMATE_NOTICE = 'An estimate from your own figures, not a quote.';

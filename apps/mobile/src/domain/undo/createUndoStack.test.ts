@@ -8,7 +8,7 @@ import {
   deleteCostItem,
   updateCostItem,
 } from '../costEstimate/costEdits';
-import { getCostList } from '../costEstimate/costQueries';
+import { getCostList } from '../costEstimate/costRepository';
 import {
   addVisitQuestion,
   deleteVisitQuestion,
@@ -16,7 +16,7 @@ import {
   setQuestionAsked,
   updateVisitQuestion,
 } from '../visitQuestions/visitQuestionEdits';
-import { getVisitQuestion, listOpenQuestions } from '../visitQuestions/visitQuestionQueries';
+import { getVisitQuestion, listOpenQuestions } from '../visitQuestions/visitQuestionRepository';
 import { createUndoStack } from './createUndoStack';
 
 let context;

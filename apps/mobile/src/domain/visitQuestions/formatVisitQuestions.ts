@@ -1,4 +1,4 @@
-import type { VisitQuestion } from './visitQuestionQueries';
+import type { VisitQuestion } from './visitQuestionRepository';
 
 /** Formats the list for the share sheet. `visitDateLabel` is already localized. */
 export function formatVisitQuestions(

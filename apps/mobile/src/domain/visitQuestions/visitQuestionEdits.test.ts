@@ -12,7 +12,7 @@ import {
   hasOpenQuestion,
   listAskedQuestions,
   listOpenQuestions,
-} from './visitQuestionQueries';
+} from './visitQuestionRepository';
 
 let context;
 const listOpenTexts = () => listOpenQuestions(context.database).map(({ text }) => text);

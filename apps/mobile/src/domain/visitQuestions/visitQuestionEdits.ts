@@ -16,7 +16,7 @@ import {
   listOpenQuestions,
   VISIT_PLAN_ID,
   type VisitQuestion,
-} from './visitQuestionQueries';
+} from './visitQuestionRepository';
 
 type EditContext = Pick<DomainContext, 'database' | 'clock' | 'randomSource'>;
 

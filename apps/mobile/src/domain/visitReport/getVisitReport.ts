@@ -2,7 +2,7 @@ import type { DatabaseReader } from '../../database/appDatabase';
 import type { DeviceLocale } from '../../services/deviceInfo';
 import { getCareSummary, type CareSummary } from '../careSessions/getCareSummary';
 import { getCountedCareRange } from '../careSessions/getCountedCareRange';
-import { getCostList, getDefaultCurrency, type CostList } from '../costEstimate/costQueries';
+import { getCostList, getDefaultCurrency, type CostList } from '../costEstimate/costRepository';
 import { shiftLocalDate } from '../dates/localDate';
 import type { LesionWithEvents } from '../lesions/lesion';
 import { listHistoryEntries } from '../lesions/lesionHistory';
@@ -11,7 +11,7 @@ import { listMouthReadings } from '../photoReadings/readingRepository';
 import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
 import { listLesionPhotos } from '../photos/photoRepository';
-import { getNextVisitDate, listOpenQuestions } from '../visitQuestions/visitQuestionQueries';
+import { getNextVisitDate, listOpenQuestions } from '../visitQuestions/visitQuestionRepository';
 import { listReportPhotos, type ReportLesion, type VisitReport } from './visitReport';
 
 const CARE_DAY_COUNT = 90;

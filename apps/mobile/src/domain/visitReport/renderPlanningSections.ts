@@ -1,10 +1,10 @@
 import type { CareSummary } from '../careSessions/getCareSummary';
 import { calculateCostEstimate } from '../costEstimate/calculateCostEstimate';
-import type { CostList } from '../costEstimate/costQueries';
+import type { CostList } from '../costEstimate/costRepository';
 import { createAmountFormatter } from '../costEstimate/createAmountFormatter';
 import { listBreakdownLines } from '../costEstimate/formatCostEstimate';
 import { formatCount } from '../text/formatCount';
-import type { VisitQuestion } from '../visitQuestions/visitQuestionQueries';
+import type { VisitQuestion } from '../visitQuestions/visitQuestionRepository';
 import { html, renderUserText, type Html } from './html';
 
 export function renderQuestion({ text, answer }: VisitQuestion, index: number): Html {

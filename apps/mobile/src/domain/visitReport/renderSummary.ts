@@ -6,7 +6,7 @@ import { EVENT_LABELS, formatLesionTitle } from '../lesions/lesionText';
 import { PHOTO_VIEW_LABELS } from '../photos/photoViews';
 import { formatCount } from '../text/formatCount';
 import { detectUrgentSymptoms } from '../urgentCare/detectUrgentSymptoms';
-import type { VisitQuestion } from '../visitQuestions/visitQuestionQueries';
+import type { VisitQuestion } from '../visitQuestions/visitQuestionRepository';
 import { html, renderUserText, type Html } from './html';
 import { listUrgentNotes, type ReportNote } from './listUrgentNotes';
 import type { RenderContext } from './renderContext';

@@ -7,7 +7,7 @@ import { seedLesion } from '../../../dev/scenarios/seedLesions';
 import { seedReading } from '../../../dev/scenarios/seedModelOutput';
 import { seedPhoto } from '../../../dev/scenarios/seedPhotos';
 import { addCostItem, setCostItemIncluded } from '../costEstimate/costEdits';
-import { getCostList } from '../costEstimate/costQueries';
+import { getCostList } from '../costEstimate/costRepository';
 import { toLocalDate } from '../dates/localDate';
 import { DIAGNOSIS_NOTICE } from '../photoReadings/readingText';
 import { addVisitQuestion } from '../visitQuestions/visitQuestionEdits';

@@ -1,11 +1,11 @@
 import type { Reading } from '../../database/schema/photoReadings';
 import type { CareSummary } from '../careSessions/getCareSummary';
-import type { CostList } from '../costEstimate/costQueries';
+import type { CostList } from '../costEstimate/costRepository';
 import type { LesionWithEvents } from '../lesions/lesion';
 import type { HistoryEntry } from '../lesions/lesionHistory';
 import type { PhotoEntry } from '../photos/photo';
 import type { PhotoPair } from '../photos/photoPair';
-import type { VisitQuestion } from '../visitQuestions/visitQuestionQueries';
+import type { VisitQuestion } from '../visitQuestions/visitQuestionRepository';
 
 export interface ReportLesion extends LesionWithEvents {
   history: HistoryEntry[];

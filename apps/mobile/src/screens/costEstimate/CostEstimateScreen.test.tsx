@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { addTreatment } from '../../../test/costItemActions';
 import { failStatements } from '../../../test/failStatements';
 import { renderApp } from '../../../test/renderApp';
-import { getCostList } from '../../domain/costEstimate/costQueries';
+import { getCostList } from '../../domain/costEstimate/costRepository';
 
 async function openCostEstimate(scenario = 'costEstimate') {
   const app = await renderApp({ initialTab: 'More', scenarios: [scenario] });

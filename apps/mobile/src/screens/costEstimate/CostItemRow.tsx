@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CheckableRow } from '../../components/forms/CheckableRow';
-import type { CostItem } from '../../domain/costEstimate/costQueries';
+import type { CostItem } from '../../domain/costEstimate/costRepository';
 import type { AmountFormatter } from '../../domain/costEstimate/createAmountFormatter';
 import { AppText } from '../../ui/AppText';
 import { space } from '../../ui/tokens';

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useSharedState } from '../../appWindow/sharedState';
 import { useUndoableForm } from '../../components/undo/useUndoableForm';
 import { changeCurrency } from '../../domain/costEstimate/costEdits';
-import { getDefaultCurrency } from '../../domain/costEstimate/costQueries';
+import { getDefaultCurrency } from '../../domain/costEstimate/costRepository';
 import { searchCurrencies } from '../../domain/costEstimate/searchCurrencies';
 import type { ScreenProps } from '../../routeTypes';
 import { Divider } from '../../ui/Card';

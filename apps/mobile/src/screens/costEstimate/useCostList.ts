@@ -6,7 +6,7 @@ import {
   getCostList,
   getDefaultCurrency,
   type CostList,
-} from '../../domain/costEstimate/costQueries';
+} from '../../domain/costEstimate/costRepository';
 import {
   createAmountFormatter,
   type AmountFormatter,

@@ -6,7 +6,7 @@ import { pickValue } from '../../../test/pickValue';
 import { advanceTimeBySeconds, renderApp } from '../../../test/renderApp';
 import { listActiveLesions } from '../../domain/lesions/lesionRepository';
 import { listLesionPhotos } from '../../domain/photos/photoRepository';
-import { hasOpenQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import { hasOpenQuestion } from '../../domain/visitQuestions/visitQuestionRepository';
 
 const DENTIST_ADVICE = 'Time to show a dentist';
 

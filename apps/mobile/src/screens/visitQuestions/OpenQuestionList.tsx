@@ -5,7 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import type { VisitQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import type { VisitQuestion } from '../../domain/visitQuestions/visitQuestionRepository';
 import { Card, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { createStyles } from '../../ui/theme';

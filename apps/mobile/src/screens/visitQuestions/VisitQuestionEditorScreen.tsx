@@ -16,7 +16,7 @@ import {
   validateVisitQuestion,
   type VisitQuestionFields,
 } from '../../domain/visitQuestions/visitQuestionFields';
-import { getVisitQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import { getVisitQuestion } from '../../domain/visitQuestions/visitQuestionRepository';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

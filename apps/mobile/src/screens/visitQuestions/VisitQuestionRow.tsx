@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { CheckableRow } from '../../components/forms/CheckableRow';
-import type { VisitQuestion } from '../../domain/visitQuestions/visitQuestionQueries';
+import type { VisitQuestion } from '../../domain/visitQuestions/visitQuestionRepository';
 import { AppText } from '../../ui/AppText';
 
 export interface QuestionHandlers {

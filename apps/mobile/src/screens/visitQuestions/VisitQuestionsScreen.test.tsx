@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { advanceTimeBySeconds, getWindow, renderApp } from '../../../test/renderApp';
-import { listOpenQuestions } from '../../domain/visitQuestions/visitQuestionQueries';
+import { listOpenQuestions } from '../../domain/visitQuestions/visitQuestionRepository';
 
 // Views have no native tag under Jest, so Reanimated warns that it cannot follow the scroll offset.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

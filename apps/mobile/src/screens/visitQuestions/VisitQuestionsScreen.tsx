@@ -28,7 +28,7 @@ import {
   getNextVisitDate,
   listAskedQuestions,
   listOpenQuestions,
-} from '../../domain/visitQuestions/visitQuestionQueries';
+} from '../../domain/visitQuestions/visitQuestionRepository';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

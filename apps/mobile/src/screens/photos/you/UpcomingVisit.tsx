@@ -4,7 +4,7 @@ import { useCurrentDate } from '../../../appWindow/useClockValue';
 import { useQuery } from '../../../appWindow/useQuery';
 import { VisitQuestionsRow } from '../../../components/visitQuestions/VisitQuestionsRow';
 import { shiftLocalDate } from '../../../domain/dates/localDate';
-import { getNextVisitDate } from '../../../domain/visitQuestions/visitQuestionQueries';
+import { getNextVisitDate } from '../../../domain/visitQuestions/visitQuestionRepository';
 import { Card } from '../../../ui/Card';
 
 /** Leads to the visit questions on the day of a visit and on the day before. */
