@@ -30,6 +30,7 @@ async function renderPhone(screenshotPath: string, index: number): Promise<strin
       <rect ${screenShape} stroke="${BEZEL_COLOR}" stroke-width="${2 * BEZEL_WIDTH}" />
       <image width="${width}" height="${height}" clip-path="url(#screen${index})"
         href="data:image/png;base64,${screenshot.toString('base64')}" />
+      <rect ${screenShape} fill="none" stroke="${BEZEL_COLOR}" stroke-width="2" />
       <rect x="${width / 2 - 56}" y="12" width="112" height="32" rx="16" fill="${BEZEL_COLOR}" />
     </g>`;
 }
