@@ -4,6 +4,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { useIsTextLarge } from './textSize';
 import { createStyles, useTheme } from './theme';
 import { radius, space, typography } from './tokens';
 
@@ -17,7 +18,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   isLabelHidden?: boolean;
   /** Starts a multiline field one line high. */
   isCompact?: boolean;
-  /** Shown at the start of the field. */
+  /** Shown at the start of the field, except at large text sizes. */
   icon?: IconComponent;
   hint?: string;
   error?: string | null;
@@ -45,6 +46,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = Array.from(inputProps.value).length;
   const isOverLimit = characterCount > characterLimit;
@@ -66,7 +68,7 @@ export function TextField({
           (Boolean(error) || isOverLimit) && styles.invalidBox,
         ]}
       >
-        {icon && (
+        {icon && !isTextLarge && (
           <View style={styles.icon}>
             <Icon icon={icon} color="textSecondary" />
           </View>

@@ -58,7 +58,7 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
         value={query}
         onChangeText={setQuery}
       />
-      <View style={styles.list}>
+      <View style={[styles.list, options.length > 0 && styles.card]}>
         <FlashList
           data={options}
           keyExtractor={({ code }) => code}
@@ -90,11 +90,6 @@ export function CurrencyPickerScreen({ navigation }: ScreenProps<'CurrencyPicker
 
 const useStyles = createStyles((colors) => ({
   content: { gap: space.md, paddingTop: 6, paddingHorizontal: layout.screenMargin },
-  list: {
-    flex: 1,
-    marginBottom: space.sm,
-    borderRadius: radius.card,
-    overflow: 'hidden',
-    backgroundColor: colors.surface,
-  },
+  list: { flex: 1, marginBottom: space.sm },
+  card: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
 }));

@@ -84,7 +84,7 @@ export function ReadingScreen({ navigation, route }: ScreenProps<'Reading'>): Re
           title={photo ? 'This reading was deleted' : 'This photo was deleted'}
           message="It’s no longer in your journal."
         >
-          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+          <Button label="Go back" onPress={navigation.goBack} />
         </EmptyState>
       ) : (
         <>
