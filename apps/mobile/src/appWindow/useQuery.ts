@@ -3,6 +3,7 @@ import { useState, useSyncExternalStore } from 'react';
 
 import type { AppDatabase, DatabaseReader } from '../database/appDatabase';
 import { useSharedState } from './sharedState';
+import { useWriteSubscription } from './useWriteSubscription';
 
 type Query<Args extends unknown[], Result> = (database: DatabaseReader, ...args: Args) => Result;
 
@@ -16,7 +17,7 @@ export function useQuery<Args extends unknown[], Result>(
 ): Result {
   const { database } = useSharedState();
   const [runCachedQuery] = useState(() => createQueryCache<Args, Result>(database));
-  return useSyncExternalStore(database.subscribe, () => runCachedQuery(query, args));
+  return useSyncExternalStore(useWriteSubscription(), () => runCachedQuery(query, args));
 }
 
 function createQueryCache<Args extends unknown[], Result>(
