@@ -12,6 +12,7 @@ import { formatCount } from '../../domain/text/formatCount';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { useBackupStatus } from './useBackupStatus';
 
 /** Renders nothing until the reminder is due. */
@@ -25,22 +26,25 @@ export function BackupReminder(): ReactElement | null {
 
   if (!isDue) return null;
   return (
-    <Card>
-      <ListRow
-        icon={Archive}
-        title="Save a backup"
-        subtitle={`${formatCount(unsavedPhotoCount, 'photo')} not in a backup yet`}
-        hasChevron={false}
-        onPress={() => navigation.navigate('Backup')}
-        accessory={
-          <IconButton
-            icon={X}
-            label="Hide backup reminder"
-            variant="plain"
-            onPress={dismissal.run}
-          />
-        }
-      />
-    </Card>
+    <>
+      <SectionHeader title="Keeping your photos safe" />
+      <Card>
+        <ListRow
+          icon={Archive}
+          title="Save a backup"
+          subtitle={`${formatCount(unsavedPhotoCount, 'photo')} not in a backup yet`}
+          hasChevron={false}
+          onPress={() => navigation.navigate('Backup')}
+          accessory={
+            <IconButton
+              icon={X}
+              label="Hide backup reminder"
+              variant="plain"
+              onPress={dismissal.run}
+            />
+          }
+        />
+      </Card>
+    </>
   );
 }
