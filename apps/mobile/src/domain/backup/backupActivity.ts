@@ -14,6 +14,8 @@ export type BackupActivity =
   | { status: 'reviewing' | 'restored'; summary: RestoreSummary }
   | { status: 'failed'; direction: BackupDirection; failure: BackupFailure };
 
+export const IDLE_ACTIVITY: BackupActivity = { status: 'idle' };
+
 /** The part of the progress bar that each stage fills. */
 const PERCENT_RANGES: Record<BackupStage, [start: number, end: number]> = {
   collecting: [0, 35],

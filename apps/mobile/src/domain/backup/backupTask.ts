@@ -1,5 +1,6 @@
 import type { DomainContext } from '../domainContext';
 import type { YieldPoint } from '../operations/createYieldPoint';
+import { runIgnoringFailure } from '../operations/runIgnoringFailure';
 import { BackupError } from './backupError';
 
 export type BackupContext = Pick<
@@ -25,6 +26,11 @@ export const BATCH_SIZE = 100;
 
 /** Left free, so that the database can still be written. */
 const STORAGE_RESERVE_BYTES = 20e6;
+
+export function deleteWorkFiles({ cacheFiles }: Pick<BackupContext, 'cacheFiles'>): void {
+  // After a failure the next launch deletes them.
+  void runIgnoringFailure(() => cacheFiles.deletePath(BACKUP_WORK_DIRECTORY));
+}
 
 export async function assertFreeStorage(
   { deviceInfo }: Pick<BackupContext, 'deviceInfo'>,
