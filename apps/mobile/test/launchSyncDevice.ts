@@ -11,7 +11,7 @@ import { createSyncController } from '../src/domain/sync/syncController';
 
 export const waitForUpload = () => jest.advanceTimersByTimeAsync(UPLOAD_DEBOUNCE_MS);
 
-async function launch(services, settings) {
+async function launchWithServices(services, settings) {
   const context = await createFakeContext(services);
   if (settings) context.settings.update(settings);
   const controller = createSyncController(context);
@@ -41,7 +41,7 @@ async function launch(services, settings) {
       for (const key of context.keyValueStore.listKeys()) {
         keyValueStore.setString(key, context.keyValueStore.getString(key));
       }
-      return launch({
+      return launchWithServices({
         ...services,
         keyValueStore,
         appLifecycle: createFakeAppLifecycle(),
@@ -58,7 +58,10 @@ export async function launchSyncDevice({ settings, ...serviceOverrides } = {}) {
     ...(await createFakeServices()),
     ...serviceOverrides,
   };
-  return launch(services, { disclaimerAcceptedAt: '2026-01-01T00:00:00.000Z', ...settings });
+  return launchWithServices(services, {
+    disclaimerAcceptedAt: '2026-01-01T00:00:00.000Z',
+    ...settings,
+  });
 }
 
 /** Two devices that are signed in to one account, with no request recorded yet. */

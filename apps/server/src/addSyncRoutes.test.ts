@@ -68,16 +68,28 @@ describe('registration', () => {
 
 describe('bad input', () => {
   const json = 'application/json';
-  const stringify = (changes) => JSON.stringify({ ...samplePreferences, ...changes });
+  const serializePreferences = (changes) => JSON.stringify({ ...samplePreferences, ...changes });
 
   test.each([
     ['malformed JSON', json, '{"colorScheme":', 400, /not valid JSON/],
     ['an empty body', json, '', 400, /cannot be empty/],
     ['null', json, 'null', 400, /expected object/],
-    ['an extra field', json, stringify({ syncOn: true }), 400, /Unrecognized key: "syncOn"/],
-    ['a missing field', json, stringify({ colorScheme: undefined }), 400, /colorScheme/],
-    ['a value out of range', json, stringify({ dayStartHour: 5 }), 400, /<=4[^]*dayStartHour/],
-    ['a body over 4 KB', json, stringify({}).padEnd(4097), 413, /4096 bytes/],
+    [
+      'an extra field',
+      json,
+      serializePreferences({ syncOn: true }),
+      400,
+      /Unrecognized key: "syncOn"/,
+    ],
+    ['a missing field', json, serializePreferences({ colorScheme: undefined }), 400, /colorScheme/],
+    [
+      'a value out of range',
+      json,
+      serializePreferences({ dayStartHour: 5 }),
+      400,
+      /<=4[^]*dayStartHour/,
+    ],
+    ['a body over 4 KB', json, serializePreferences({}).padEnd(4097), 413, /4096 bytes/],
     ['plain text', 'text/plain', 'dark', 415, /application\/json/],
     ['an image', 'image/jpeg', Buffer.from([0xff, 0xd8]), 415, /application\/json/],
   ])('%s is refused with its cause', async (_name, contentType, body, statusCode, cause) => {

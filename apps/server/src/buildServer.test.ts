@@ -13,6 +13,7 @@ describe.each([
   let proxy;
   let server;
   let token;
+  const putPreferences = () => server.send('PUT', syncPaths.prefs, token, samplePreferences);
 
   beforeEach(async () => {
     proxy = await startTcpProxy(getDatabaseUrl());
@@ -26,18 +27,27 @@ describe.each([
     expect((await server.send('GET', '/health')).statusCode).toBe(503);
   });
 
-  test('a write gets 503, and succeeds after the outage without a restart', async () => {
-    const write = () => server.send('PUT', syncPaths.prefs, token, samplePreferences);
-    const response = await write();
+  test('a write gets 503', async () => {
+    const response = await putPreferences();
     expect([response.statusCode, response.json().code]).toEqual([503, 'databaseUnavailable']);
+  });
+
+  test('a write succeeds after the outage without a restart', async () => {
+    await putPreferences();
 
     proxy.setMode('forward');
 
-    expect((await write()).statusCode).toBe(204);
+    expect((await putPreferences()).statusCode).toBe(204);
   });
 });
 
-test('the health check answers 200 and is not rate limited', async () => {
+test('the health check answers 200', async () => {
+  const server = await startServer();
+
+  expect((await server.send('GET', '/health')).json()).toEqual({ status: 'ok' });
+});
+
+test('the health check is not rate limited', async () => {
   const server = await startServer({ requestsPerMinute: 1 });
 
   await server.send('GET', '/health');
@@ -73,13 +83,13 @@ describe('rate limits', () => {
     ['identifies the client behind a trusted proxy', ['127.0.0.1'], 204],
   ])('X-Forwarded-For %s', async (_name, trustedProxies, expectedStatusCode) => {
     const server = await startServer({ registrationsPerHour: 1, trustedProxies });
-    const register = (address) =>
+    const registerFromAddress = (address) =>
       server.send('PUT', syncPaths.device, createDeviceToken(), undefined, {
         headers: { 'x-forwarded-for': address },
       });
-    await register('192.0.2.1');
+    await registerFromAddress('192.0.2.1');
 
-    expect((await register('192.0.2.2')).statusCode).toBe(expectedStatusCode);
+    expect((await registerFromAddress('192.0.2.2')).statusCode).toBe(expectedStatusCode);
   });
 });
 

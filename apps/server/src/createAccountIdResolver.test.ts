@@ -84,14 +84,21 @@ test('unlinking one device keeps the values for the other', async () => {
   expect(await server.getValue('prefs', tablet)).toEqual(samplePreferences);
 });
 
-test('deleting the account removes all of its devices and no other account', async () => {
+test('deleting the account removes all of its devices', async () => {
   const phone = await registerSignedInDevice('user-1');
   const tablet = await registerSignedInDevice('user-1');
-  const otherDevice = await registerSignedInDevice('user-2');
 
   await server.send('DELETE', syncPaths.account, phone);
 
   expect((await server.send('GET', syncPaths.prefs, tablet)).statusCode).toBe(401);
+});
+
+test('deleting the account keeps other accounts', async () => {
+  const phone = await registerSignedInDevice('user-1');
+  const otherDevice = await registerSignedInDevice('user-2');
+
+  await server.send('DELETE', syncPaths.account, phone);
+
   expect((await server.send('GET', syncPaths.prefs, otherDevice)).statusCode).toBe(200);
 });
 
@@ -160,13 +167,13 @@ test('tables and logs hold no name, e-mail, subject, token or IP address', async
   const token = await server.registerDevice();
   const nonce = deriveNonce(token);
   const idToken = await getIdentityProvider().createIdToken({ ...claims, nonce });
-  const send = (url, body) => server.send('PUT', url, token, body, { remoteAddress });
+  const putValue = (url, body) => server.send('PUT', url, token, body, { remoteAddress });
 
-  await send(syncPaths.link, { provider: 'apple', idToken });
-  await send(syncPaths.prefs, claims);
-  await send(`/${claims.email}`, {});
+  await putValue(syncPaths.link, { provider: 'apple', idToken });
+  await putValue(syncPaths.prefs, claims);
+  await putValue(`/${claims.email}`, {});
   await query('alter table devices rename to renamed_devices');
-  await send(syncPaths.link, { provider: 'apple', idToken });
+  await putValue(syncPaths.link, { provider: 'apple', idToken });
   await query('alter table renamed_devices rename to devices');
 
   const tables = await readTables();

@@ -86,7 +86,7 @@ test('a file that does not load rejects with ImageDecodeError', async () => {
   await expect(result).rejects.toBeInstanceOf(ImageDecodeError);
 });
 
-test('a failed write keeps its own error and releases both bitmaps', async () => {
+test('a failed write keeps its own error', async () => {
   const { image } = mockManipulator();
   const writeError = new Error('ENOSPC');
   image.saveAsync.mockRejectedValue(writeError);
@@ -94,5 +94,15 @@ test('a failed write keeps its own error and releases both bitmaps', async () =>
   const result = createImageProcessorAdapter().renderJpeg('file:///a.jpg', photoOptions);
 
   await expect(result).rejects.toBe(writeError);
+});
+
+test('a failed write releases both bitmaps', async () => {
+  const { image } = mockManipulator();
+  image.saveAsync.mockRejectedValue(new Error('ENOSPC'));
+
+  await Promise.allSettled([
+    createImageProcessorAdapter().renderJpeg('file:///a.jpg', photoOptions),
+  ]);
+
   expect(image.release).toHaveBeenCalledTimes(2);
 });

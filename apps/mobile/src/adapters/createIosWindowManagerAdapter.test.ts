@@ -6,14 +6,16 @@ const mockModule = {
 };
 jest.mock('expo', () => ({ requireNativeModule: () => mockModule }));
 
-test('each window has its own state, and an unknown window is closed', () => {
+test('each window has its own state', () => {
   const { getWindowState } = createIosWindowManagerAdapter();
 
-  expect(['left', 'right', 'other'].map(getWindowState)).toEqual([
-    'active',
-    'background',
-    'closed',
-  ]);
+  expect(['left', 'right'].map(getWindowState)).toEqual(['active', 'background']);
+});
+
+test('an unknown window is closed', () => {
+  const { getWindowState } = createIosWindowManagerAdapter();
+
+  expect(getWindowState('other')).toBe('closed');
 });
 
 test('a scene event reaches the subscriber with its window id', () => {

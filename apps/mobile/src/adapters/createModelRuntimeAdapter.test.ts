@@ -27,14 +27,21 @@ function mockContext(overrides = {}) {
   return context;
 }
 
-test('a vision model is loaded from decoded paths, with an image budget that fits its context', async () => {
-  const context = mockContext();
+test('the weights are loaded from the decoded path into a fixed context', async () => {
+  mockContext();
 
   await createModelRuntimeAdapter().loadModel(visionFiles);
 
   expect(initLlama).toHaveBeenLastCalledWith(
     expect.objectContaining({ model: '/App Data/vision.gguf', n_ctx: 2048, ctx_shift: false }),
   );
+});
+
+test('the projector is loaded from the decoded path with an image token limit', async () => {
+  const context = mockContext();
+
+  await createModelRuntimeAdapter().loadModel(visionFiles);
+
   expect(context.initMultimodal).toHaveBeenCalledWith(
     expect.objectContaining({ path: '/App Data/projector.gguf', image_max_tokens: 512 }),
   );
@@ -49,33 +56,74 @@ test('a projector that fails to load releases the model', async () => {
   expect(context.release).toHaveBeenCalledTimes(1);
 });
 
-test('JSON is requested with the image and the schema, without thinking, and read from content', async () => {
+test('JSON is requested with the schema, without thinking', async () => {
   const context = mockContext();
   const model = await createModelRuntimeAdapter().loadModel(visionFiles);
   const schema = { type: 'object' };
 
-  const output = await model.generateJson({
+  await model.generateJson({
     ...createRequest(),
     schema,
-    imageUri: 'file:///photo.jpg',
   });
 
   const [params] = context.completion.mock.calls[0];
-  expect(output).toBe('{}');
   expect(params).toMatchObject({
     enable_thinking: false,
     n_predict: 50,
     response_format: { type: 'json_schema', json_schema: { schema } },
   });
+});
+
+test('JSON is requested with the image path', async () => {
+  const context = mockContext();
+  const model = await createModelRuntimeAdapter().loadModel(visionFiles);
+
+  await model.generateJson({
+    ...createRequest(),
+    schema: { type: 'object' },
+    imageUri: 'file:///photo.jpg',
+  });
+
+  const [params] = context.completion.mock.calls[0];
   expect(params.messages[1].content[0]).toEqual({
     type: 'image_url',
     image_url: { url: '/photo.jpg' },
   });
 });
 
-test('an abort stops the completion and drops the tokens that still arrive', async () => {
+test('JSON is read from content, which has no thinking tags', async () => {
+  mockContext();
+  const model = await createModelRuntimeAdapter().loadModel(visionFiles);
+  const schema = { type: 'object' };
+
+  const output = await model.generateJson({
+    ...createRequest(),
+    schema,
+  });
+
+  expect(output).toBe('{}');
+});
+
+test('an abort stops the completion', async () => {
   const controller = new AbortController();
   const context = mockContext({
+    async completion() {
+      controller.abort();
+      return { content: '' };
+    },
+  });
+  const model = await createModelRuntimeAdapter().loadModel({ ...visionFiles, projectorUri: null });
+
+  await expect(model.streamText(createRequest(controller.signal), jest.fn())).rejects.toThrow(
+    'aborted',
+  );
+
+  expect(context.stopCompletion).toHaveBeenCalled();
+});
+
+test('an abort drops the tokens that still arrive', async () => {
+  const controller = new AbortController();
+  mockContext({
     async completion(_, onToken) {
       onToken({ token: 'Before' });
       controller.abort();
@@ -90,6 +138,5 @@ test('an abort stops the completion and drops the tokens that still arrive', asy
     'aborted',
   );
 
-  expect(context.stopCompletion).toHaveBeenCalled();
   expect(onTextDelta.mock.calls).toEqual([['Before']]);
 });

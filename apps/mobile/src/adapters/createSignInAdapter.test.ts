@@ -21,13 +21,20 @@ const credential = {
   identityToken: 'jwt',
 };
 
-test('Apple receives the hashed nonce and supplies the identity', async () => {
+test('Apple supplies the identity', async () => {
   signInAsync.mockResolvedValue(credential);
 
   expect(await provider.signIn('raw')).toEqual({
     identity: { userId: 'user-1', name: 'Name', email: 'user@example.com' },
     idToken: 'jwt',
   });
+});
+
+test('Apple receives the hashed nonce', async () => {
+  signInAsync.mockResolvedValue(credential);
+
+  await provider.signIn('raw');
+
   expect(signInAsync).toHaveBeenCalledWith(expect.objectContaining({ nonce: 'SHA-256(raw)' }));
 });
 

@@ -44,14 +44,30 @@ test('cumulative updates of its own stream become deltas', async () => {
   expect(stream.textDeltas).toEqual(['Floss', ' daily.']);
 });
 
-test('an abort cancels the stream and rejects without waiting for an event', async () => {
+test('an abort rejects without waiting for an event', async () => {
+  const stream = await startStream();
+
+  stream.controller.abort();
+
+  await expect(stream.result).rejects.toThrow('aborted');
+});
+
+test('an abort cancels the stream', async () => {
+  const stream = await startStream();
+
+  stream.controller.abort();
+  await Promise.allSettled([stream.result]);
+
+  expect(AppleFoundationModels.cancelStream).toHaveBeenCalledWith('own');
+});
+
+test('an abort drops the text that still arrives', async () => {
   const stream = await startStream();
 
   stream.controller.abort();
   stream.onStreamUpdate.emit({ streamId: 'own', content: 'Late' });
+  await Promise.allSettled([stream.result]);
 
-  await expect(stream.result).rejects.toThrow('aborted');
-  expect(AppleFoundationModels.cancelStream).toHaveBeenCalledWith('own');
   expect(stream.textDeltas).toEqual([]);
 });
 
@@ -90,7 +106,19 @@ test('an error that is emitted before generateStream returns rejects', async () 
   await expect(result).rejects.toThrow('Model is not available');
 });
 
-test('guided JSON passes the schema and returns the text part', async () => {
+test('guided JSON passes the schema', async () => {
+  AppleFoundationModels.generateText = jest.fn(async () => [{ type: 'text', text: '{}' }]);
+  const schema = { type: 'object' };
+
+  await createSystemModelAdapter().generateJson({
+    ...createRequest(new AbortController().signal),
+    schema,
+  });
+
+  expect(AppleFoundationModels.generateText.mock.calls[0][1]).toEqual({ schema, maxTokens: 50 });
+});
+
+test('guided JSON returns the text part', async () => {
   AppleFoundationModels.generateText = jest.fn(async () => [{ type: 'text', text: '{}' }]);
   const schema = { type: 'object' };
 
@@ -100,5 +128,4 @@ test('guided JSON passes the schema and returns the text part', async () => {
   });
 
   expect(output).toBe('{}');
-  expect(AppleFoundationModels.generateText.mock.calls[0][1]).toEqual({ schema, maxTokens: 50 });
 });

@@ -43,17 +43,33 @@ beforeEach(() => {
 });
 
 describe('the connection', () => {
-  test('opens once, on the first request', async () => {
+  test('does not open before the first request', () => {
     const store = createAppStoreAdapter();
     store.subscribe(jest.fn());
+
     expect(iap.initConnection).not.toHaveBeenCalled();
+  });
+
+  test('opens once for concurrent requests', async () => {
+    const store = createAppStoreAdapter();
+    store.subscribe(jest.fn());
 
     await Promise.all([store.restorePurchases(), store.fetchProducts([PRODUCT_ID])]);
 
     expect(iap.initConnection).toHaveBeenCalledTimes(1);
   });
 
-  test('is retried after a failure, and then reports each purchase once', async () => {
+  test('is retried after a failure', async () => {
+    const store = createPlayStoreAdapter();
+    iap.initConnection.mockRejectedValueOnce(new Error('Billing is unavailable'));
+    await expect(store.restorePurchases()).rejects.toThrow('Billing is unavailable');
+
+    await store.restorePurchases();
+
+    expect(iap.initConnection).toHaveBeenCalledTimes(2);
+  });
+
+  test('reports each purchase once after a retry', async () => {
     const store = createPlayStoreAdapter();
     const listener = jest.fn();
     store.subscribe(listener);

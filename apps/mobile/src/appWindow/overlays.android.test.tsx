@@ -110,13 +110,20 @@ describe('toasts', () => {
     expect(screen.queryByText('Saved')).toBeNull();
   });
 
-  test('pressing the action runs it and closes the toast', async () => {
+  test('pressing the action runs it', async () => {
     const onPress = jest.fn();
     showToast({ message: 'Deleted', action: { label: 'Undo', onPress } });
 
     await pressButton('Undo');
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test('pressing the action closes the toast', async () => {
+    showToast({ message: 'Deleted', action: { label: 'Undo', onPress: jest.fn() } });
+
+    await pressButton('Undo');
+
     expect(screen.queryByText('Deleted')).toBeNull();
   });
 });

@@ -19,7 +19,7 @@ function listDeclaredRouteNames() {
 }
 
 /** The Android fakes have no system model by default, and so no Ask tab. */
-const prepare = ({ systemModel }) => systemModel.setAvailable(true);
+const enableSystemModel = ({ systemModel }) => systemModel.setAvailable(true);
 
 function getRootNavigation() {
   const navigator = screen.UNSAFE_getByType(RootNavigator);
@@ -54,7 +54,7 @@ test.each([
   await renderApp({
     scenarios,
     initialTab: tab,
-    prepare,
+    prepare: enableSystemModel,
     windowSize: { width: 1024, height: 1366 },
   });
 
@@ -69,7 +69,7 @@ test.each([
 ])(
   'every control of %s has a role, a label and its state',
   async (_state, tab, scenarios, name) => {
-    const { user } = await renderApp({ scenarios, initialTab: tab, prepare });
+    const { user } = await renderApp({ scenarios, initialTab: tab, prepare: enableSystemModel });
 
     await user.press(screen.getAllByRole('button', { name })[0]);
 

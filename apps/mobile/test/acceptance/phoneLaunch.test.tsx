@@ -33,11 +33,11 @@ jest.mock('expo-sqlite', () => ({
   openDatabaseSync: () => ({
     execSync: (sql) => mockDatabase.exec(sql),
     prepareSync(sql) {
-      function execute(parameters) {
+      function executeStatement(parameters) {
         const rows = mockDatabase.exec(sql, parameters)[0]?.values ?? [];
         return { changes: mockDatabase.getRowsModified(), getAllSync: () => rows };
       }
-      return { executeSync: execute, executeForRawResultSync: execute };
+      return { executeSync: executeStatement, executeForRawResultSync: executeStatement };
     },
   }),
 }));

@@ -79,16 +79,25 @@ describe.each(Object.keys(implementations))('contract of %s', (name) => {
     expect(await backend.store.get('continue', request)).toEqual(sampleNote);
   });
 
-  test('the change event reports acknowledged writes only, until unsubscribed', async () => {
+  test('the change event stops after unsubscribing', async () => {
     const request = await registerDevice();
     const listener = jest.fn();
     const unsubscribe = backend.store.subscribe(listener);
 
+    unsubscribe();
+    await backend.store.set('continue', sampleNote, request);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('the change event reports acknowledged writes only', async () => {
+    const request = await registerDevice();
+    const listener = jest.fn();
+    backend.store.subscribe(listener);
+
     await backend.store.set('continue', sampleNote, request);
     await expectFailure(backend.store.set('continue', sampleNote, createRequest()), 'unauthorized');
     await backend.store.remove('continue', request);
-    unsubscribe();
-    await backend.store.set('continue', sampleNote, request);
 
     expect(listener.mock.calls).toEqual([
       ['continue', sampleNote],

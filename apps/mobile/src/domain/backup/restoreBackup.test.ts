@@ -63,7 +63,7 @@ describe('onto an empty journal', () => {
     expect(getPhoto(target.database, photos[1].id).note).toBe('Note 2');
   });
 
-  test('uses the image in place of a missing thumbnail', async () => {
+  test('uses the image instead of a missing thumbnail', async () => {
     const incomplete = editArchive(archive, (files) => void delete files[photos[1].thumbnailUri]);
 
     await restoreBackup(target, incomplete);
@@ -172,7 +172,7 @@ describe('onto a journal that has some of the data', () => {
     expect(readJournal(source)).toEqual(journal);
   });
 
-  test('brings back what was deleted since, with the references to it', async () => {
+  test('restores deleted records with the references to them', async () => {
     const journal = readJournal(source);
     deletePhoto(source, photos[0].id);
 

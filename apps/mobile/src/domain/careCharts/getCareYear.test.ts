@@ -68,10 +68,17 @@ test('the weekly average of rare sessions is not rounded to zero', () => {
 test('the current year is the twelve months that end with this one', () => {
   seedCareSessions(context, { dayCount: 800, endDate: CURRENT_DATE });
 
-  const { months, hasEarlierYear } = getYear();
+  const { months } = getYear();
 
   expect(months[0]).toMatchObject({ startDate: '2026-02-01', dayCount: 28 });
   expect(months[11]).toMatchObject({ startDate: '2027-01-01', dayCount: 12 });
+});
+
+test('a history of 800 days has an earlier year', () => {
+  seedCareSessions(context, { dayCount: 800, endDate: CURRENT_DATE });
+
+  const { hasEarlierYear } = getYear();
+
   expect(hasEarlierYear).toBe(true);
 });
 

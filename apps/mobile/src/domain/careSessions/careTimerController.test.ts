@@ -50,7 +50,17 @@ describe('finishing', () => {
     expect(context.keyValueStore.listKeys()).toEqual([]);
   });
 
-  test('finishing twice saves one session and writes one health event', async () => {
+  test('finishing twice saves one session', () => {
+    careTimer.toggleStep('brushed');
+    startSessionFor(120);
+
+    careTimer.finishSession();
+    careTimer.finishSession();
+
+    expect(listAllCareSessions(context.database)).toHaveLength(1);
+  });
+
+  test('finishing twice writes one health event', async () => {
     await context.healthSharing.turnSharingOn('toothbrushing');
     careTimer.toggleStep('brushed');
     startSessionFor(120);
@@ -59,7 +69,6 @@ describe('finishing', () => {
     careTimer.finishSession();
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(listAllCareSessions(context.database)).toHaveLength(1);
     expect(context.healthStore.writtenEvents).toHaveLength(1);
   });
 

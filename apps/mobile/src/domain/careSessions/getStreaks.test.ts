@@ -68,12 +68,18 @@ test('two completed sessions on one day count once', () => {
   });
 });
 
-test('a long streak is read as one row from a covering index', () => {
+test('a long streak is read as one row', () => {
   seedCareSessions(context, { dayCount: 400, endDate: CURRENT_DATE });
   const readStreaks = () => getStreaks(context.database, CURRENT_DATE);
 
   expect(readStreaks().currentDayCount).toBe(400);
   expect(context.databaseDriver.countQueries(readStreaks)).toEqual({ queryCount: 1, rowCount: 1 });
+});
+
+test('a streak is read from a covering index', () => {
+  seedCareSessions(context, { dayCount: 400, endDate: CURRENT_DATE });
+  const readStreaks = () => getStreaks(context.database, CURRENT_DATE);
+
   expect(context.databaseDriver.explainQueries(readStreaks)).toContainEqual(
     expect.stringContaining('COVERING INDEX'),
   );

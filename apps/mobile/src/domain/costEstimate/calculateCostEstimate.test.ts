@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { calculateCostEstimate } from './calculateCostEstimate';
 
-function calculate(costsAndCoverages, limits = {}) {
+function calculateEstimate(costsAndCoverages, limits = {}) {
   const items = costsAndCoverages.map(([costMinor, coveragePct, isIncluded = true], index) => ({
     id: String(index),
     costMinor,
@@ -19,7 +19,7 @@ function calculate(costsAndCoverages, limits = {}) {
 
 test('2,000.00 at 50% with a deductible of 50 and 500 of benefit left costs 1,500.00', () => {
   expect(
-    calculate([[200000, 50]], { deductibleLeftMinor: 5000, benefitLeftMinor: 50000 }),
+    calculateEstimate([[200000, 50]], { deductibleLeftMinor: 5000, benefitLeftMinor: 50000 }),
   ).toMatchObject({
     outOfPocketMinor: 150000,
     coinsuranceMinor: 100000,
@@ -29,12 +29,14 @@ test('2,000.00 at 50% with a deductible of 50 and 500 of benefit left costs 1,50
 });
 
 test('2,000.00 at 50% with a deductible of 50 and no benefit limit costs 1,025.00', () => {
-  expect(calculate([[200000, 50]], { deductibleLeftMinor: 5000 }).outOfPocketMinor).toBe(102500);
+  expect(calculateEstimate([[200000, 50]], { deductibleLeftMinor: 5000 }).outOfPocketMinor).toBe(
+    102500,
+  );
 });
 
 test('the deductible is taken from the highest coverage first', () => {
   expect(
-    calculate(
+    calculateEstimate(
       [
         [10000, 50],
         [3000, 100],
@@ -45,12 +47,12 @@ test('the deductible is taken from the highest coverage first', () => {
 });
 
 test('a benefit of zero leaves the whole cost to the user', () => {
-  expect(calculate([[10000, 80]], { benefitLeftMinor: 0 }).outOfPocketMinor).toBe(10000);
+  expect(calculateEstimate([[10000, 80]], { benefitLeftMinor: 0 }).outOfPocketMinor).toBe(10000);
 });
 
 test('the sum is rounded once, half up', () => {
   expect(
-    calculate([
+    calculateEstimate([
       [1, 50],
       [1, 50],
       [1, 50],
@@ -60,7 +62,7 @@ test('the sum is rounded once, half up', () => {
 
 test('an item that is switched out counts toward nothing', () => {
   expect(
-    calculate([
+    calculateEstimate([
       [10000, 50],
       [7000, 0, false],
     ]),
@@ -79,7 +81,7 @@ const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 test('the user’s lines and the insurer’s share are non-negative and add up to the total', () => {
   fc.assert(
     fc.property(itemsArbitrary, limitsArbitrary, (items, limits) => {
-      const estimate = calculate(items, limits);
+      const estimate = calculateEstimate(items, limits);
       const userLines = [
         ...estimate.shareMinorByItemId.values(),
         estimate.deductibleEffectMinor,
@@ -100,7 +102,9 @@ test('without limits the result is the sum of cost × (100 − coverage) / 100',
       const hundredths = sumValues(
         items.map(([cost, coverage, isIncluded]) => (isIncluded ? cost * (100 - coverage) : 0)),
       );
-      expect(calculate(items).outOfPocketMinor).toBe(Number((BigInt(hundredths) + 50n) / 100n));
+      expect(calculateEstimate(items).outOfPocketMinor).toBe(
+        Number((BigInt(hundredths) + 50n) / 100n),
+      );
     }),
   );
 });

@@ -14,10 +14,10 @@ function getAdvice({ kind = 'sore', daysAgo = 0, note = '', changes = [], checkI
   return getLesionAdvice({ kind, firstNoticedDate, note, events, photoNotes: [] }, CURRENT_DATE);
 }
 
-const seeDentist = (reason) => ({ action: 'seeDentist', reason });
+const createDentistAdvice = (reason) => ({ action: 'seeDentist', reason });
 
 test.each(['lump', 'patch'])('a %s first noticed today advises a dentist now', (kind) => {
-  expect(getAdvice({ kind })).toEqual(seeDentist(kind));
+  expect(getAdvice({ kind })).toEqual(createDentistAdvice(kind));
 });
 
 test.each(['sore', 'other'])('kind "%s" is watched until 14 days have passed', (kind) => {
@@ -25,13 +25,13 @@ test.each(['sore', 'other'])('kind "%s" is watched until 14 days have passed', (
 });
 
 test.each(['sore', 'other'])('kind "%s" first noticed 14 days ago advises a dentist', (kind) => {
-  expect(getAdvice({ kind, daysAgo: 14 })).toEqual(seeDentist('duration'));
+  expect(getAdvice({ kind, daysAgo: 14 })).toEqual(createDentistAdvice('duration'));
 });
 
 test.each(['bigger', 'redder', 'morePainful', 'bleeding'])(
   'a 3-day-old sore checked in as %s advises a dentist now',
   (change) => {
-    expect(getAdvice({ daysAgo: 3, changes: [change] })).toEqual(seeDentist(change));
+    expect(getAdvice({ daysAgo: 3, changes: [change] })).toEqual(createDentistAdvice(change));
   },
 );
 
@@ -40,27 +40,29 @@ test.each(['same', 'better'])('a 3-day-old sore checked in as %s is still watche
 });
 
 test('a sore that is better but still there after 14 days advises a dentist', () => {
-  expect(getAdvice({ daysAgo: 14, changes: ['better'] })).toEqual(seeDentist('duration'));
+  expect(getAdvice({ daysAgo: 14, changes: ['better'] })).toEqual(createDentistAdvice('duration'));
 });
 
 test('a growing lump gets the advice for growth, which is the more urgent', () => {
-  expect(getAdvice({ kind: 'lump', changes: ['redder', 'bigger'] })).toEqual(seeDentist('bigger'));
+  expect(getAdvice({ kind: 'lump', changes: ['redder', 'bigger'] })).toEqual(
+    createDentistAdvice('bigger'),
+  );
 });
 
 test('an urgent symptom in the note advises a dentist now', () => {
-  expect(getAdvice({ note: URGENT_NOTE })).toEqual(seeDentist('urgentNote'));
+  expect(getAdvice({ note: URGENT_NOTE })).toEqual(createDentistAdvice('urgentNote'));
 });
 
 test('an urgent symptom in a check-in’s note advises a dentist now', () => {
   expect(getAdvice({ changes: ['same'], checkInNote: URGENT_NOTE })).toEqual(
-    seeDentist('urgentNote'),
+    createDentistAdvice('urgentNote'),
   );
 });
 
 test.each([{ kind: 'lump' }, { daysAgo: 14 }, { changes: ['redder'] }])(
   'the advice for an urgent symptom takes priority over that for %j',
   (lesion) => {
-    expect(getAdvice({ ...lesion, note: URGENT_NOTE })).toEqual(seeDentist('urgentNote'));
+    expect(getAdvice({ ...lesion, note: URGENT_NOTE })).toEqual(createDentistAdvice('urgentNote'));
   },
 );
 
@@ -88,13 +90,13 @@ test('no later check-in or day withdraws the advice to see a dentist', () => {
   );
 });
 
-test.each(Object.entries(DENTIST_MESSAGES))(
-  'the %s advice names a next step and no disease',
-  (_, message) => {
-    expect(message).toMatch(/Contact a dentist|Book a visit/);
-    expect(message).not.toMatch(/cancer|tumor|infection|abscess|disease/i);
-  },
-);
+test.each(Object.entries(DENTIST_MESSAGES))('the %s advice names a next step', (_, message) => {
+  expect(message).toMatch(/Contact a dentist|Book a visit/);
+});
+
+test.each(Object.entries(DENTIST_MESSAGES))('the %s advice names no disease', (_, message) => {
+  expect(message).not.toMatch(/cancer|tumor|infection|abscess|disease/i);
+});
 
 test.each([
   ['2027-01-11', 1],

@@ -96,15 +96,19 @@ describe('edits', () => {
     ]);
   });
 
-  test('deleting a lesion deletes its events and leaves its photos in the journal', async () => {
-    const { id } = seedLesion(context, {
-      events: [{ type: 'same', daysAgo: 0 }],
-      photoDaysAgo: [0],
-    });
+  test('deleting a lesion deletes its events', async () => {
+    const { id } = seedLesion(context, { events: [{ type: 'same', daysAgo: 0 }] });
 
     await deleteLesion(context, id);
 
     expect(context.database.select().from(lesionEvents).all()).toEqual([]);
+  });
+
+  test('deleting a lesion leaves its photos in the journal', async () => {
+    const { id } = seedLesion(context, { photoDaysAgo: [0] });
+
+    await deleteLesion(context, id);
+
     expect(listPhotoIds(context.database, 'other')).toHaveLength(1);
   });
 

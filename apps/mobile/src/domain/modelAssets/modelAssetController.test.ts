@@ -89,7 +89,7 @@ describe('a download', () => {
 });
 
 describe('interruptions', () => {
-  test.each([
+  const INTERRUPTIONS = [
     [
       'offline',
       () => context.networkMonitor.setConnectionType('offline'),
@@ -105,17 +105,29 @@ describe('interruptions', () => {
       () => context.appLifecycle.setState('background'),
       () => context.appLifecycle.setState('active'),
     ],
-  ])('%s pauses the download until it ends', async (pauseReason, interrupt, endInterruption) => {
+  ];
+
+  test.each(INTERRUPTIONS)('%s pauses the download', async (pauseReason, interrupt) => {
     await downloadForSeconds(1);
 
     interrupt();
     await advanceBySeconds(30);
     expect(getVision()).toMatchObject({ state: 'paused', pauseReason });
-
-    endInterruption();
-    await advanceBySeconds(30);
-    expect(getVision().state).toBe('ready');
   });
+
+  test.each(INTERRUPTIONS)(
+    'resumes when the pause for %s ends',
+    async (_, interrupt, endInterruption) => {
+      await downloadForSeconds(1);
+
+      interrupt();
+      await advanceBySeconds(30);
+
+      endInterruption();
+      await advanceBySeconds(30);
+      expect(getVision().state).toBe('ready');
+    },
+  );
 
   test('a pause by the user outlasts a change of network', async () => {
     await downloadForSeconds(1);
@@ -252,7 +264,16 @@ describe('deletion', () => {
     expect(context.disk.listPaths('documents/models')).toEqual([]);
   });
 
-  test('of all data stops a download, deletes its part and keeps a ready model', async () => {
+  test('of all data stops a download', async () => {
+    await downloadForSeconds(1);
+
+    await context.operations.runExclusively(async () => controller.reset());
+    await advanceBySeconds(20);
+
+    expect(controller.getSnapshot()).toMatchObject({ vision: { state: 'notDownloaded' } });
+  });
+
+  test('of all data keeps only the file of a ready model', async () => {
     controller.downloadModel('text');
     await advanceBySeconds(20);
     await downloadForSeconds(1);
@@ -260,10 +281,7 @@ describe('deletion', () => {
     await context.operations.runExclusively(async () => controller.reset());
     await advanceBySeconds(20);
 
-    expect(controller.getSnapshot()).toMatchObject({
-      vision: { state: 'notDownloaded' },
-      text: { state: 'ready' },
-    });
+    expect(controller.getSnapshot()).toMatchObject({ text: { state: 'ready' } });
     expect(context.disk.listPaths('documents/models')).toHaveLength(1);
   });
 });

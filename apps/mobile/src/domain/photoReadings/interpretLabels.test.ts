@@ -51,18 +51,18 @@ function interpretOutput(
 
 test('no selection output sets a condition, task or question that the labels do not allow', async () => {
   const { careTasks, questions } = getReadingCandidates(VISION_LABELS);
-  const choice = (values) =>
+  const createChoiceArbitrary = (values) =>
     fc.oneof(
       { arbitrary: fc.constantFrom(...values), weight: 4 },
       { arbitrary: fc.jsonValue(), weight: 1 },
     );
   const selection = fc
     .record({
-      condition: choice([...Object.entries(CONDITION_NAMES).flat(), 'Oral cancer']),
-      conditionCode: choice(Object.keys(CONDITION_NAMES)),
-      careTask: choice(careTasks),
-      firstQuestion: choice(questions),
-      secondQuestion: choice(questions),
+      condition: createChoiceArbitrary([...Object.entries(CONDITION_NAMES).flat(), 'Oral cancer']),
+      conditionCode: createChoiceArbitrary(Object.keys(CONDITION_NAMES)),
+      careTask: createChoiceArbitrary(careTasks),
+      firstQuestion: createChoiceArbitrary(questions),
+      secondQuestion: createChoiceArbitrary(questions),
     })
     .map((value) => JSON.stringify(value));
   const truncatedSelection = fc

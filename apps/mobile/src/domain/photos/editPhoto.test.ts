@@ -44,10 +44,15 @@ test.each([
   expect(reloadPhoto()).toEqual(photo);
 });
 
-test('rotating writes new files and deletes the old ones', async () => {
+test('rotating swaps the width and the height', async () => {
   await editPhotoImage(context, photo, { rotationDegrees: 90 });
 
   expect(reloadPhoto()).toMatchObject({ width: photo.height, height: photo.width });
+});
+
+test('rotating replaces the files', async () => {
+  await editPhotoImage(context, photo, { rotationDegrees: 90 });
+
   expect(reloadPhoto().localUri).not.toBe(photo.localUri);
   expect(listStoredFiles(context)).toEqual(listReferencedFiles(context));
 });

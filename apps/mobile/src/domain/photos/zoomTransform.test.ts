@@ -4,7 +4,7 @@ const viewport = { width: 400, height: 800 };
 const content = { width: 400, height: 300 };
 const unzoomed = { scale: 1, x: 0, y: 0 };
 
-test('the point under the fingers stays in place while zooming', () => {
+test('the point under the fingers stays fixed while zooming', () => {
   const focus = { x: 300, y: 400 };
 
   const { scale, x } = scaleZoomTransform(unzoomed, 3, focus, viewport, content);

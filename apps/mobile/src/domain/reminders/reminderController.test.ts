@@ -12,10 +12,15 @@ beforeEach(async () => {
   reminders = createReminderController(context);
 });
 
-test('a fresh install schedules nothing and asks for no permission', async () => {
+test('a fresh install schedules nothing', async () => {
   await reminders.rescheduleReminders();
 
   expect(listTriggers()).toEqual([]);
+});
+
+test('a fresh install asks for no permission', async () => {
+  await reminders.rescheduleReminders();
+
   expect(context.localNotifications.permission).toBe('undetermined');
 });
 
@@ -84,11 +89,18 @@ test.each(['morning', 'evening', 'photoDay'])(
   },
 );
 
-test('reset cancels notifications and restores the defaults', async () => {
+test('reset cancels notifications', async () => {
   await reminders.updateReminder('morning', { isOn: true });
 
   await reminders.reset();
 
   expect(listTriggers()).toEqual([]);
+});
+
+test('reset restores the defaults', async () => {
+  await reminders.updateReminder('morning', { isOn: true });
+
+  await reminders.reset();
+
   expect(createReminderController(context).getSnapshot().morning.isOn).toBe(false);
 });

@@ -214,7 +214,17 @@ describe('preferences', () => {
 
 describe('failures', () => {
   test.each(['unreachable', 'quotaExceeded'])(
-    'after "%s" the local value stays and is sent at the next launch',
+    '"%s" is reported as a failure',
+    async (failureReason) => {
+      const { phone } = await launchLinkedDevices();
+      phone.syncBackend.failureReason = failureReason;
+      await phone.changeSettings({ colorScheme: 'dark' });
+      expect(phone.getSnapshot().status).toBe('failed');
+    },
+  );
+
+  test.each(['unreachable', 'quotaExceeded'])(
+    'after "%s" the local value is sent at the next launch',
     async (failureReason) => {
       const { phone, tablet } = await launchLinkedDevices();
       await tablet.changeSettings({ colorScheme: 'light' });
@@ -239,11 +249,17 @@ describe('failures', () => {
     expect(phone.takeRequestNames()).toEqual(['get prefs']);
   });
 
-  test('an edit made offline is sent when the connection returns', async () => {
+  test('an edit made offline sends no request', async () => {
     const { phone } = await launchLinkedDevices();
     phone.networkMonitor.setConnectionType('offline');
     await phone.changeSettings({ colorScheme: 'dark' });
     expect([phone.getSnapshot().status, phone.takeRequestNames()]).toEqual(['offline', []]);
+  });
+
+  test('an edit made offline is sent when the connection returns', async () => {
+    const { phone } = await launchLinkedDevices();
+    phone.networkMonitor.setConnectionType('offline');
+    await phone.changeSettings({ colorScheme: 'dark' });
 
     phone.networkMonitor.setConnectionType('cellular');
     await waitForUpload();

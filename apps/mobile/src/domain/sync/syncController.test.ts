@@ -132,13 +132,21 @@ describe('sign-in', () => {
 });
 
 describe('sign-out', () => {
-  test.each([true, false])('removes Identity and leaves syncOn=%s', async (syncOn) => {
+  test.each([true, false])('removes the identity with syncOn=%s', async (syncOn) => {
     const { phone } = await launchLinkedDevices();
     await phone.changeSettings({ syncOn });
 
     await phone.controller.signOut();
 
     expect(phone.keychain.items.has('identity')).toBe(false);
+  });
+
+  test.each([true, false])('leaves syncOn=%s unchanged', async (syncOn) => {
+    const { phone } = await launchLinkedDevices();
+    await phone.changeSettings({ syncOn });
+
+    await phone.controller.signOut();
+
     expect(phone.settings.getSnapshot().syncOn).toBe(syncOn);
   });
 

@@ -52,10 +52,17 @@ describe('content', () => {
     expect(text).not.toContain('Oldest');
   });
 
-  test('photos are downsized and inline', async () => {
+  test('photos are inline', async () => {
     seedPhoto(context, {});
 
     expect(await shareReport()).toContain('src="data:image/jpeg;base64,/9j/');
+  });
+
+  test('photos are downsized', async () => {
+    seedPhoto(context, {});
+
+    await shareReport();
+
     expect(context.imageProcessor.requests).toMatchObject([{ maxLongEdge: 1000 }]);
   });
 

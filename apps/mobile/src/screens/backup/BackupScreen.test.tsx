@@ -23,7 +23,7 @@ test('a saved backup shows its date in More', async () => {
   expect(screen.getByRole('button', { name: /Last saved Jan 12/ })).toBeOnTheScreen();
 });
 
-test('canceling the folder picker saves nothing', async () => {
+test('canceling the directory picker saves nothing', async () => {
   const { user, documentPicker } = await openBackup('onePhoto');
   documentPicker.isCancelling = true;
 

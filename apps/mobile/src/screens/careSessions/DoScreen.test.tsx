@@ -193,10 +193,10 @@ describe('preferences', () => {
 });
 
 describe('the 14-day list', () => {
-  const prepare = (context) => insertCareSessions(context, [buildCareSession('2027-01-11')]);
+  const seedSession = (context) => insertCareSessions(context, [buildCareSession('2027-01-11')]);
 
   async function openList(options) {
-    await openDo({ prepare, ...options });
+    await openDo({ prepare: seedSession, ...options });
     await pressButton('See list');
   }
 

@@ -63,7 +63,7 @@ test('a yearly benefit replaces the no-limit note with its own line', async () =
   expect(screen.queryByText(/Assumes no yearly limit/)).toBeNull();
 });
 
-test('changing the currency keeps the amounts and says so', async () => {
+test('changing the currency keeps the amounts', async () => {
   const { user, pressButton } = await openCostEstimate();
   await pressButton(/^Currency/);
   await user.paste(screen.getByLabelText('Search currencies'), 'yen');
@@ -71,6 +71,15 @@ test('changing the currency keeps the amounts and says so', async () => {
   await user.press(screen.getByRole('radio', { name: /Japanese Yen/ }));
 
   expect(getOutOfPocket('¥710')).toBeOnTheScreen();
+});
+
+test('changing the currency says that amounts are not converted', async () => {
+  const { user, pressButton } = await openCostEstimate();
+  await pressButton(/^Currency/);
+  await user.paste(screen.getByLabelText('Search currencies'), 'yen');
+
+  await user.press(screen.getByRole('radio', { name: /Japanese Yen/ }));
+
   expect(screen.getByText(/not converted/)).toBeOnTheScreen();
 });
 

@@ -31,12 +31,19 @@ test('access withdrawn in the system settings turns the toggle off on return', a
   expect(getSwitch(/^Brushing/)).not.toBeChecked();
 });
 
-test('sugar stays on without entries, and says where to check access', async () => {
+test('sugar stays on without entries', async () => {
   await openHealthSharing('empty');
 
   await app.user.press(getSwitch(/^Dietary sugar/));
 
   expect(getSwitch(/^Dietary sugar/)).toBeChecked();
+});
+
+test('sugar without entries says where to check access', async () => {
+  await openHealthSharing('empty');
+
+  await app.user.press(getSwitch(/^Dietary sugar/));
+
   expect(screen.getByText('No sugar entries found')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Apple Health' })).toBeOnTheScreen();
 });

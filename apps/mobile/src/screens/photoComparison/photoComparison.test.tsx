@@ -176,10 +176,15 @@ describe('time-lapse', () => {
     expect(screen.queryByRole('slider', { name: 'Date' })).toBeNull();
   });
 
-  test('playback runs from the oldest photo to the newest and stops', async () => {
+  test('playback starts at the oldest photo', async () => {
     const app = await openCompare(['pro'], seedAlignedPhotos(3));
     await pressButtons(app, /^Time-lapse/);
     expect(screen.getByRole('img', { name: 'Photo of December 29, 2026' })).toBeVisible();
+  });
+
+  test('playback stops at the newest photo', async () => {
+    const app = await openCompare(['pro'], seedAlignedPhotos(3));
+    await pressButtons(app, /^Time-lapse/);
 
     await advanceTimeBySeconds(3);
 

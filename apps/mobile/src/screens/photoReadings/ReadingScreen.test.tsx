@@ -17,7 +17,7 @@ async function startReading(scenarios, prepare) {
   return app;
 }
 
-test.each([
+const READING_STATES = [
   ['unreadPhoto', 'Get model'],
   ['readingReady,visionModelPending', /Step 1 of 2/],
   ['readingReady,systemModelPending', /Lighting can change/],
@@ -28,13 +28,23 @@ test.each([
   ['readingReady,soreNoticed', 'Have a dentist look at this'],
   ['readingReady,visionModelError', 'Retry'],
   ['unreadPhoto,visionModelInstalled,systemModelRefusal', 'Get model'],
-])('%s shows %s, with the notice and the way to urgent help', async (scenarios, expectedText) => {
+];
+
+test.each(READING_STATES)('%s shows %s', async (scenarios, expectedText) => {
   await startReading(scenarios.split(','));
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.getByText(/Only a dentist can diagnose/)).toBeOnTheScreen();
-  expect(getButton(/urgent help/)).toBeOnTheScreen();
 });
+
+test.each(READING_STATES)(
+  '%s shows the safety notice with its link to urgent help',
+  async (scenarios) => {
+    await startReading(scenarios.split(','));
+
+    expect(screen.getByText(/Only a dentist can diagnose/)).toBeOnTheScreen();
+    expect(getButton(/urgent help/)).toBeOnTheScreen();
+  },
+);
 
 test('the possible condition opens its pack', async () => {
   const { user } = await startReading(['readingReady']);

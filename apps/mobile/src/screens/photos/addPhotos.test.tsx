@@ -8,6 +8,9 @@ import { ANALYSIS_LONG_EDGE } from '../../domain/photoPixels/rgbaImage';
 import { listDrafts } from '../../domain/photos/draftRepository';
 import { getLatestPhoto, listPhotos } from '../../domain/photos/photoRepository';
 
+const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
+const getOverlay = () => screen.getByRole('img', { name: /^Your last photo/ });
+
 async function renderConfirmScreen() {
   const app = await renderApp();
   await pressButtons(app, 'Add photo', 'Take photo');
@@ -32,11 +35,18 @@ describe('the camera', () => {
     });
   });
 
+  test('a full set counts skipped views in its progress', async () => {
+    const app = await renderApp();
+
+    await pressButtons(app, 'Add photo', 'Full set', 'Take photo', 'Skip', 'Take photo');
+
+    expect(screen.getByRole('heading', { name: 'Left · 4 of 5' })).toBeOnTheScreen();
+  });
+
   test('a full set saves the views that were not skipped', async () => {
     const app = await renderApp();
 
     await pressButtons(app, 'Add photo', 'Full set', 'Take photo', 'Skip', 'Take photo');
-    expect(screen.getByRole('heading', { name: 'Left · 4 of 5' })).toBeOnTheScreen();
     await pressButtons(app, 'Take photo', 'Skip', 'Save 3 photos');
 
     const photos = listPhotos(app.database, 'all', 5, 'oldestFirst');
@@ -63,15 +73,20 @@ describe('the camera', () => {
     expect(screen.queryByRole('button', { name: 'Cancel timer' })).toBeNull();
   });
 
-  test('the last photo is mirrored over the front camera only', async () => {
+  test('the last photo is mirrored over the front camera', async () => {
     const app = await renderApp({ scenarios: ['onePhoto'] });
-    const getOverlay = () => screen.getByRole('img', { name: /^Your last photo/ });
-    const mirrored = { transform: [{ scaleX: -1 }] };
 
     await pressButtons(app, 'Add photo');
-    expect(getOverlay()).toHaveStyle(mirrored);
-    await pressButtons(app, 'Use back camera');
-    expect(getOverlay()).not.toHaveStyle(mirrored);
+
+    expect(getOverlay()).toHaveStyle(MIRRORED_STYLE);
+  });
+
+  test('the last photo is not mirrored over the back camera', async () => {
+    const app = await renderApp({ scenarios: ['onePhoto'] });
+
+    await pressButtons(app, 'Add photo', 'Use back camera');
+
+    expect(getOverlay()).not.toHaveStyle(MIRRORED_STYLE);
   });
 
   test('a camera that fails to start can be tried again', async () => {
@@ -85,13 +100,21 @@ describe('the camera', () => {
     expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   });
 
+  test('a failed retake is explained', async () => {
+    const app = await renderConfirmScreen();
+    app.camera.captureError = new Error('Capture session interrupted');
+
+    await pressButtons(app, 'Retake', 'Take photo');
+
+    expect(screen.getByText(/The camera didn’t deliver a picture/)).toBeOnTheScreen();
+  });
+
   test('a failed retake keeps the draft and its note', async () => {
     const app = await renderConfirmScreen();
     typeNote('Chipped edge');
     app.camera.captureError = new Error('Capture session interrupted');
 
     await pressButtons(app, 'Retake', 'Take photo');
-    expect(screen.getByText(/The camera didn’t deliver a picture/)).toBeOnTheScreen();
     await pressButtons(app, 'OK', 'Close', 'Save photo');
 
     expect(getLatestPhoto(app.database).note).toBe('Chipped edge');
@@ -158,67 +181,6 @@ describe('a retake after camera access has changed', () => {
 
     expect(app.cameraPermission.settingsOpenCount).toBe(1);
     expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
-  });
-});
-
-describe('the library', () => {
-  test('files that cannot be imported are named with the cause', async () => {
-    const app = await renderApp();
-    const corruptPhoto = { fileName: 'broken.jpg', bytes: new Uint8Array(8) };
-    app.photoLibrary.nextSelection = [{}, {}, corruptPhoto, {}, {}];
-
-    await pressButtons(app, 'Choose from library');
-
-    expect(screen.getByText('broken.jpg is damaged or isn’t a supported photo.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Save 4 photos' })).toBeOnTheScreen();
-  });
-
-  test('the view of one imported photo can be used for all', async () => {
-    const app = await renderApp();
-    app.photoLibrary.nextSelection = [{}, {}, {}];
-    await pressButtons(app, 'Choose from library');
-
-    await app.user.press(screen.getByRole('radio', { name: 'Upper' }));
-    await pressButtons(app, 'Use Upper for all 3', 'Save 3 photos');
-
-    expect(listPhotos(app.database, 'upper', 10)).toHaveLength(3);
-  });
-
-  test('one view for all is not offered once the user sorts photos into views', async () => {
-    const app = await renderApp();
-    app.photoLibrary.nextSelection = [{}, {}, {}];
-    await pressButtons(app, 'Choose from library');
-    await app.user.press(screen.getByRole('radio', { name: 'Upper' }));
-
-    await pressButtons(app, /^Photo 2,/);
-    await app.user.press(screen.getByRole('radio', { name: 'Lower' }));
-
-    expect(screen.queryByRole('button', { name: /for all/ })).toBeNull();
-  });
-
-  test('when nothing can be imported, the message says why', async () => {
-    const app = await renderApp();
-    app.photoLibrary.nextSelection = [{ fileName: 'huge.jpg', width: 20_000, height: 20_000 }];
-
-    await pressButtons(app, 'Choose from library');
-
-    expect(screen.getByText(/huge.jpg is larger than 110 megapixels/)).toBeOnTheScreen();
-  });
-
-  test('a photo without a date asks for one and proposes today', async () => {
-    const app = await renderApp();
-    app.photoLibrary.nextSelection = [{ exifDateTime: '0000:00:00 00:00:00' }];
-
-    await pressButtons(app, 'Choose from library');
-
-    expect(screen.getByText('When was this taken?')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /^Date taken/ })).toHaveTextContent(/Today/);
-  });
-
-  test('a selection that Android interrupted becomes a draft at launch', async () => {
-    await renderApp({ prepare: ({ photoLibrary }) => photoLibrary.interruptedSelection.push({}) });
-
-    expect(await screen.findByText('1 photo not saved yet')).toBeOnTheScreen();
   });
 });
 

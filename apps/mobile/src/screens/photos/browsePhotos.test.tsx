@@ -127,14 +127,22 @@ describe('photo detail', () => {
     expect(getLatestPhoto(app.database).localUri).not.toBe(localUri);
   });
 
-  test('the shared file is the photo, named by its date and view', async () => {
+  test('the shared file is the photo', async () => {
     const app = await renderPhotoDetail();
 
     await pressButtons(app, 'Save or share');
 
-    const [{ uri, bytes }] = app.shareSheet.sharedFiles;
-    expect(uri).toMatch(/\/2027-01-12-front\.jpg$/);
+    const [{ bytes }] = app.shareSheet.sharedFiles;
     expect(bytes).toBe(await app.documentFiles.readBytes(getLatestPhoto(app.database).localUri));
+  });
+
+  test('the shared file is named by its date and view', async () => {
+    const app = await renderPhotoDetail();
+
+    await pressButtons(app, 'Save or share');
+
+    const [{ uri }] = app.shareSheet.sharedFiles;
+    expect(uri).toMatch(/\/2027-01-12-front\.jpg$/);
   });
 
   test('a confirmed deletion returns to You with the remaining pair', async () => {
