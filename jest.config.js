@@ -19,7 +19,6 @@ const transformedPackages = [
   'marked',
   'dinero.js',
   'jose',
-  'cookie',
 ];
 
 const sharedOptions = {
