@@ -64,6 +64,8 @@ const adapterTests = '<rootDir>/apps/mobile/src/adapters/**/*.test.ts';
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
