@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Portal } from './Portal';
 import { ThemeProvider, useTheme } from './theme';
 import { motion } from './tokens';
+import { useAndroidBackPress } from './useAndroidBackPress';
 
 interface OverlayProps {
   /** The accessible name. */
@@ -19,17 +20,7 @@ interface OverlayProps {
 /** The modal layer under sheets and dialogs. */
 export function Overlay({ label, position, onDismiss, children }: OverlayProps): ReactElement {
   const { themeName, colors } = useTheme();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-  // Subscribes once, because Android calls the latest subscriber first: the top overlay.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-    };
-  }, []);
+  useAndroidBackPress(onDismiss);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(label);
   }, [label]);

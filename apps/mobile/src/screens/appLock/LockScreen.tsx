@@ -8,20 +8,15 @@ import { describeAuthenticationFailure } from '../../domain/appLock/describeAuth
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
+import { useAndroidBackPress } from '../../ui/useAndroidBackPress';
 
 export function LockScreen(): ReactElement {
   const { appLock } = useSharedState();
   const lastResult = useSnapshot(appLock, (snapshot) => snapshot.lastResult);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    // Android's back button would otherwise reach the screens under the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  // Android's back button would otherwise reach the screens under the lock.
+  useAndroidBackPress(() => BackHandler.exitApp());
 
   return (
     <Screen>
