@@ -4,7 +4,6 @@ import {
   type lesionEvents,
   type lesions,
 } from '../../database/schema/lesions';
-import { findTextLengthError } from '../text/findTextLengthError';
 
 export type Lesion = typeof lesions.$inferSelect;
 export type LesionKind = Lesion['kind'];
@@ -22,13 +21,6 @@ export interface LesionWithEvents extends Lesion {
   events: LesionEvent[];
   /** The notes of its photos that are not empty, oldest first. */
   photoNotes: string[];
-}
-
-export const MAX_LESION_NOTE_LENGTH = 500;
-
-/** A message for the user when `note` cannot be saved. */
-export function findLesionNoteError(note: string): string | undefined {
-  return findTextLengthError(note, MAX_LESION_NOTE_LENGTH);
 }
 
 /** Why and when watching ended, or null while `lesion` is active. */

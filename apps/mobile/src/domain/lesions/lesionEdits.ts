@@ -5,11 +5,10 @@ import { getNextUpdatedAt } from '../../database/columns';
 import { lesionEvents, lesions } from '../../database/schema/lesions';
 import { toLocalDate } from '../dates/localDate';
 import type { DomainContext } from '../domainContext';
+import { normalizeNote } from '../text/note';
 import { updateRecord } from '../undo/recordChanges';
 import {
-  findLesionNoteError,
   getClosure,
-  MAX_LESION_NOTE_LENGTH,
   type Lesion,
   type LesionChange,
   type LesionEvent,
@@ -28,13 +27,6 @@ function requireLesion(database: DatabaseReader, lesionId: string): LesionWithEv
   const lesion = getLesion(database, lesionId);
   if (!lesion) throw new Error(`Lesion not found: lesionId=${lesionId}`);
   return lesion;
-}
-
-function normalizeNote(note: string): string {
-  if (findLesionNoteError(note)) {
-    throw new RangeError(`Lesion note too long: maxLength=${MAX_LESION_NOTE_LENGTH}`);
-  }
-  return note.trim();
 }
 
 function assertNotAfter(localDate: string, maxDate: string): void {

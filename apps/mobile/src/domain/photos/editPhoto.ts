@@ -3,8 +3,9 @@ import { eq } from 'drizzle-orm';
 import { getNextUpdatedAt } from '../../database/columns';
 import { photoEntries } from '../../database/schema/photos';
 import type { DomainContext } from '../domainContext';
+import { normalizeNote } from '../text/note';
 import type { PhotoDetails, PhotoEntry } from './photo';
-import { getChangedColumns, normalizeNote } from './photoDetails';
+import { getChangedColumns } from './photoDetails';
 import {
   commitAndDeleteFiles,
   writePhotoFiles,

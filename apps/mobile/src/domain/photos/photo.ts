@@ -17,4 +17,3 @@ export type PhotoFiles = Pick<PhotoEntry, 'localUri' | 'thumbnailUri' | 'width' 
 export type PhotoDetails = Pick<PhotoEntry, 'photoView' | 'localDate' | 'note'>;
 
 export const PHOTO_DIRECTORY = 'photos';
-export const MAX_PHOTO_NOTE_LENGTH = 500;

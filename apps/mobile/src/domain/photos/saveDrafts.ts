@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../database/appDatabase';
 import { photoDrafts, photoEntries } from '../../database/schema/photos';
 import { AbortError } from '../operations/abortError';
+import { normalizeNote } from '../text/note';
 import { toPixelRect } from './cropRect';
 import { listDrafts } from './draftRepository';
 import type { PhotoDraft, PhotoFiles } from './photo';
-import { normalizeNote } from './photoDetails';
 import { writePhotoFiles, type PhotoFileContext } from './photoFiles';
 
 /** Aborts if the user discarded or retook `draft` while an image was being cropped. */

@@ -9,10 +9,11 @@ import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { DateField } from '../../components/forms/DateField';
 import { HISTORY_ICONS } from '../../components/lesions/lesionIcons';
-import { findLesionNoteError, type LesionOutcome } from '../../domain/lesions/lesion';
+import type { LesionOutcome } from '../../domain/lesions/lesion';
 import { closeLesion, getLastEntryDate } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
 import { formatLesionTitle, OUTCOME_TITLES } from '../../domain/lesions/lesionText';
+import { findNoteError } from '../../domain/text/note';
 import type { ScreenProps } from '../../routeTypes';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -65,7 +66,7 @@ export function CloseLesionScreen({ navigation, route }: ScreenProps<'CloseLesio
       footer={
         <Button
           label="Move to past spots"
-          isDisabled={findLesionNoteError(note) !== undefined}
+          isDisabled={findNoteError(note) !== undefined}
           onPress={save.run}
         />
       }

@@ -9,10 +9,11 @@ import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { HISTORY_ICONS } from '../../components/lesions/lesionIcons';
 import { LESION_CHANGES } from '../../database/schema/lesions';
 import { isWorsening } from '../../domain/lesions/getLesionAdvice';
-import { findLesionNoteError, type LesionChange } from '../../domain/lesions/lesion';
+import type { LesionChange } from '../../domain/lesions/lesion';
 import { addCheckIn } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
 import { EVENT_LABELS, formatLesionTitle } from '../../domain/lesions/lesionText';
+import { findNoteError } from '../../domain/text/note';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -26,7 +27,7 @@ import { LesionNoteField } from './LesionNoteField';
 
 function findFormError(change: LesionChange | null, note: string): string | null {
   if (!change) return 'Choose how it looks first.';
-  return findLesionNoteError(note) ? 'Shorten the note first.' : null;
+  return findNoteError(note) ? 'Shorten the note first.' : null;
 }
 
 export function LesionCheckInScreen({

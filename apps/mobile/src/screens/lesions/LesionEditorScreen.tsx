@@ -8,14 +8,11 @@ import { useQuery } from '../../appWindow/useQuery';
 import { useUnsavedChangesGuard } from '../../appWindow/useUnsavedChangesGuard';
 import { DateField } from '../../components/forms/DateField';
 import { LESION_KINDS } from '../../database/schema/lesions';
-import {
-  findLesionNoteError,
-  type LesionFields,
-  type LesionKind,
-} from '../../domain/lesions/lesion';
+import type { LesionFields, LesionKind } from '../../domain/lesions/lesion';
 import { addLesion, getMaxFirstNoticedDate, updateLesion } from '../../domain/lesions/lesionEdits';
 import { getLesion } from '../../domain/lesions/lesionRepository';
 import { LESION_KIND_NOUNS } from '../../domain/lesions/lesionText';
+import { findNoteError } from '../../domain/text/note';
 import type { ScreenProps } from '../../routeTypes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -42,7 +39,7 @@ const KIND_HINTS: Record<LesionKind, string> = {
 function findFormError({ kind, location, note = '' }: Partial<LesionFields>): string | null {
   if (!kind) return 'Choose what it is first.';
   if (!location) return 'Choose where it is first.';
-  return findLesionNoteError(note) ? 'Shorten the note first.' : null;
+  return findNoteError(note) ? 'Shorten the note first.' : null;
 }
 
 export function LesionEditorScreen({

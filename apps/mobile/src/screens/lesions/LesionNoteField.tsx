@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
-import { findLesionNoteError, MAX_LESION_NOTE_LENGTH } from '../../domain/lesions/lesion';
+import { findNoteError, MAX_NOTE_LENGTH } from '../../domain/text/note';
 import { TextField } from '../../ui/TextField';
 
 interface LesionNoteFieldProps {
@@ -23,8 +23,8 @@ export function LesionNoteField({
         multiline
         value={note}
         onChangeText={onChange}
-        characterLimit={MAX_LESION_NOTE_LENGTH}
-        error={findLesionNoteError(note)}
+        characterLimit={MAX_NOTE_LENGTH}
+        error={findNoteError(note)}
       />
       <UrgentHelpCard text={note} />
     </>

@@ -6,13 +6,9 @@ import { useCurrentDate } from '../../appWindow/useClockValue';
 import { DateField } from '../../components/forms/DateField';
 import { PhotoLesionRow } from '../../components/lesions/PhotoLesionRow';
 import { UrgentHelpCard } from '../../components/urgentCare/UrgentHelpCard';
-import {
-  MAX_PHOTO_NOTE_LENGTH,
-  type PhotoDetails,
-  type PhotoEntry,
-} from '../../domain/photos/photo';
-import { findNoteError } from '../../domain/photos/photoDetails';
+import type { PhotoDetails, PhotoEntry } from '../../domain/photos/photo';
 import { ALL_PHOTO_VIEWS, PHOTO_VIEW_LABELS } from '../../domain/photos/photoViews';
+import { findNoteError, MAX_NOTE_LENGTH } from '../../domain/text/note';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
@@ -72,7 +68,7 @@ export function PhotoDetailsFields({
         multiline
         value={note}
         onChangeText={(value) => onChange({ note: value })}
-        characterLimit={MAX_PHOTO_NOTE_LENGTH}
+        characterLimit={MAX_NOTE_LENGTH}
         error={findNoteError(note)}
       />
       <UrgentHelpCard text={note} />
